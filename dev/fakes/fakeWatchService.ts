@@ -1,0 +1,5 @@
+import type { WatchService } from '../../src/services/watchService';
+
+export function createFakeWatchService(): WatchService {
+  return {};
+}

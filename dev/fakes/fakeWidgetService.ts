@@ -1,0 +1,5 @@
+import type { WidgetService } from '../../src/services/widgetService';
+
+export function createFakeWidgetService(): WidgetService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { EntitlementService } from '../../services/entitlementService';
+
+export function createEntitlementService(): EntitlementService {
+  return {};
+}

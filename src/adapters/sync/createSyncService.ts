@@ -1,0 +1,5 @@
+import type { SyncService } from '../../services/syncService';
+
+export function createSyncService(): SyncService {
+  return {};
+}

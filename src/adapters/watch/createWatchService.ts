@@ -1,0 +1,5 @@
+import type { WatchService } from '../../services/watchService';
+
+export function createWatchService(): WatchService {
+  return {};
+}

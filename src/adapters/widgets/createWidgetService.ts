@@ -1,0 +1,5 @@
+import type { WidgetService } from '../../services/widgetService';
+
+export function createWidgetService(): WidgetService {
+  return {};
+}

@@ -1,0 +1,75 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { DecodedRecord } from '../domain/records/envelope';
+import { RECORD_TYPES, type RecordType } from '../domain/records/recordTypes';
+import { splitIntoBatches } from './batches';
+import type { Reader, Writer } from './database';
+import { findEntities } from './entities';
+import { createReplaceClause, deleteEntityRows, upsertEntityRows } from './entityRows';
+import { recordVersions } from './schema/recordVersions';
+
+// Whole records, with their `updatedAt` and tombstones, for backup and sync.
+
+export type RecordVersion = typeof recordVersions.$inferSelect;
+
+/** Ids that have neither a live record nor a tombstone are left out. */
+export async function findRecordVersions(
+  reader: Reader,
+  type: RecordType,
+  ids: readonly string[],
+): Promise<RecordVersion[]> {
+  const batches = splitIntoBatches(ids).map((batch) =>
+    reader.orm
+      .select()
+      .from(recordVersions)
+      .where(and(eq(recordVersions.type, type), inArray(recordVersions.id, batch))),
+  );
+  return (await Promise.all(batches)).flat();
+}
+
+/** Joins each of `versions` with its entity. The result is grouped by type. */
+export async function loadRecords(
+  reader: Reader,
+  versions: readonly RecordVersion[],
+): Promise<DecodedRecord[]> {
+  const records: DecodedRecord[] = [];
+  for (const type of RECORD_TYPES) {
+    const typeVersions = versions.filter((version) => version.type === type);
+    const entities = await findEntities(
+      reader,
+      type,
+      typeVersions.map(({ id }) => id),
+    );
+    const entitiesById = new Map(entities.map((entity) => [entity.id, entity]));
+    for (const { id, updatedAt, extraData } of typeVersions) {
+      records.push({ type, id, updatedAt, extraData, entity: entitiesById.get(id) ?? null });
+    }
+  }
+  return records;
+}
+
+/** Stores `records` as they are, `updatedAt` included. Each type and id must occur at most once. */
+export async function storeRecords(
+  writer: Writer,
+  records: readonly DecodedRecord[],
+  { isDirty }: { isDirty: boolean },
+): Promise<void> {
+  for (const type of RECORD_TYPES) {
+    const typeRecords = records.filter((record) => record.type === type);
+    const deletedIds = typeRecords.filter(({ entity }) => !entity).map(({ id }) => id);
+    await upsertEntityRows(
+      writer,
+      type,
+      typeRecords.flatMap(({ entity }) => entity ?? []),
+    );
+    await deleteEntityRows(writer, type, deletedIds);
+  }
+  for (const batch of splitIntoBatches(records)) {
+    await writer.orm
+      .insert(recordVersions)
+      .values(batch.map(({ entity, ...version }) => ({ ...version, isDeleted: !entity, isDirty })))
+      .onConflictDoUpdate({
+        target: [recordVersions.type, recordVersions.id],
+        set: createReplaceClause(recordVersions),
+      });
+  }
+}

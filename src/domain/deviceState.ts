@@ -1,0 +1,22 @@
+import type { Instant } from './time/instant';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
+/** Values that belong to this device, and are never synced or backed up. */
+export interface DeviceState {
+  hasCompletedOnboarding: boolean;
+  appearance: (typeof APPEARANCES)[number];
+  proUnlocked: boolean;
+  syncEnabled: boolean;
+  crashReportsEnabled: boolean;
+  lastBackupAt: Instant | null;
+}
+
+export const DEFAULT_DEVICE_STATE: DeviceState = {
+  hasCompletedOnboarding: false,
+  appearance: 'system',
+  proUnlocked: false,
+  syncEnabled: false,
+  crashReportsEnabled: false,
+  lastBackupAt: null,
+};

@@ -1,0 +1,1 @@
+export const rotations = {} as const;

@@ -1,0 +1,3 @@
+export interface HapticsService {
+  play(feedback: 'impact' | 'selection' | 'success'): void;
+}

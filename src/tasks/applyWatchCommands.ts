@@ -1,0 +1,3 @@
+import type { Task } from './task';
+
+export const applyWatchCommandsTask: Task = { triggers: [], run: () => Promise.resolve() };

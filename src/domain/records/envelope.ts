@@ -1,17 +1,7 @@
-import { z } from 'zod';
+import type { Envelope } from '@shift-planner/protocol';
+import type { z } from 'zod';
 import type { Instant } from '../time/instant';
-import { idField } from './fields';
 import { RECORD_SCHEMAS, type EntityOf, type RecordType } from './recordTypes';
-
-/** A record as backups and sync carry it. `type` may be one that only a newer app knows. */
-export const envelopeSchema = z.object({
-  type: z.string().min(1).max(64),
-  id: idField,
-  updatedAt: z.iso.datetime(),
-  deleted: z.boolean(),
-  data: z.record(z.string(), z.unknown()),
-});
-export type Envelope = z.output<typeof envelopeSchema>;
 
 /** A record as the database stores it. */
 export interface DecodedRecord {

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+/** PostgreSQL text can hold neither U+0000 nor an unpaired surrogate. */
+const keyField = z
+  .string()
+  .min(1)
+  .max(64)
+  .regex(/^[^\p{Cc}\p{Cs}]*$/u, { error: 'must hold no control character or unpaired surrogate' });
+
+/** A record as backups and sync carry it. `type` may be one that only a newer app knows. */
+export const envelopeSchema = z.object({
+  type: keyField,
+  id: keyField,
+  updatedAt: z.iso.datetime(),
+  deleted: z.boolean(),
+  data: z.record(z.string(), z.unknown()),
+});
+export type Envelope = z.output<typeof envelopeSchema>;
+
+/** A record's identity within an account. `keyField` excludes the separator. */
+export function getRecordKey({ type, id }: Pick<Envelope, 'type' | 'id'>): string {
+  return `${type}\n${id}`;
+}

@@ -1,0 +1,19 @@
+function getRootCause(error: Error): Error {
+  return error.cause instanceof Error ? getRootCause(error.cause) : error;
+}
+
+/**
+ * The loggable part of `error`. Messages are omitted: drizzle's hold query parameters, and
+ * Google's hold the purchase token.
+ */
+export function serializeError(error: Error) {
+  const cause = getRootCause(error);
+  const stack = cause.stack ?? '';
+  return {
+    type: cause.constructor.name,
+    code: 'code' in cause ? cause.code : undefined,
+    status: 'status' in cause ? cause.status : undefined,
+    message: '',
+    stack: stack.slice(stack.indexOf(cause.message) + cause.message.length),
+  };
+}

@@ -29,7 +29,7 @@ const bindPushStatement = prepareStatement(
   'push_records',
   sql`
     with account as (
-      select id, version from accounts
+      select id, version, record_count from accounts
       where id = ${sql.placeholder('accountId')}
         and epoch::text = ${sql.placeholder('epoch')}
         and version >= ${sql.placeholder('version')}
@@ -54,7 +54,7 @@ const bindPushStatement = prepareStatement(
     )
     update accounts
     set version = coalesce((select max(version) from stored), account.version),
-      record_count = record_count + (select count(*) from stored where is_new)
+      record_count = account.record_count + (select count(*) from stored where is_new)
     from account
     where accounts.id = account.id
     returning account.version as "previousVersion", accounts.version,
@@ -113,7 +113,9 @@ export async function pushRecords(
 
   // A device that was up to date has no need to pull its own records back.
   const wasCurrent = Number(row.previousVersion) === cursor.version;
-  const nextCursor = encodeCursor(wasCurrent ? { ...cursor, version: Number(row.version) } : cursor);
+  const nextCursor = encodeCursor(
+    wasCurrent ? { ...cursor, version: Number(row.version) } : cursor,
+  );
 
   const storedIndexes = new Set(row.storedIndexes);
   const rejectedRecords = request.records.filter((_, index) => !storedIndexes.has(index + 1));

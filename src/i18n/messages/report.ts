@@ -1,1 +1,3 @@
-export const report = {} as const;
+export const report = {
+  lines: { base: 'Base', premium: 'Premium', overtime: 'Overtime extra', leave: 'Paid leave' },
+} as const;

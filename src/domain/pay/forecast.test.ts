@@ -1,0 +1,59 @@
+import {
+  buildLeave,
+  buildSession,
+  buildShift,
+  parseInstant,
+} from '../../../test/builders/entities';
+import { buildPayInput, WEEK, type PayInputOverrides } from '../../../test/builders/pay';
+import type { Session } from '../records/session';
+import { computeForecast } from './forecast';
+
+const NOW = parseInstant('2027-01-20 12:00');
+const FRIDAY = '2027-01-22';
+
+function computeTestForecast(input: PayInputOverrides, unsavedSessions: Session[] = []) {
+  return computeForecast(buildPayInput(input), { range: WEEK }, unsavedSessions, NOW);
+}
+
+test('remaining shifts are priced with the saved sessions, less their planned breaks', () => {
+  const forecast = computeTestForecast({
+    policy: { weeklyOTThresholdMin: 900 },
+    sessions: [buildSession()],
+    shifts: [buildShift({ date: FRIDAY, unpaidBreakMin: 30 })],
+  });
+  expect(forecast).toMatchObject({
+    shiftCount: 1,
+    totals: { paidMin: 930, overtimeMin: 30 },
+    pay: [{ gross: '315.00' }],
+  });
+});
+
+test('a shift in progress counts in full', () => {
+  const forecast = computeTestForecast({ shifts: [buildShift({ date: '2027-01-20' })] });
+  expect(forecast?.totals.paidMin).toBe(480);
+});
+
+test('an ended shift remains while its session is unsaved', () => {
+  const shift = buildShift();
+  const session = buildSession({ state: 'review', shiftId: shift.id });
+  expect(computeTestForecast({ shifts: [shift] }, [session])?.shiftCount).toBe(1);
+});
+
+test.each<[string, PayInputOverrides]>([
+  ['has ended', { shifts: [buildShift()] }],
+  ['is skipped', { shifts: [buildShift({ date: FRIDAY, isSkipped: true })] }],
+  ['follows the range', { shifts: [buildShift({ date: '2027-01-25' })] }],
+  [
+    'is replaced by leave',
+    { shifts: [buildShift({ date: FRIDAY })], leaves: [buildLeave({ date: FRIDAY })] },
+  ],
+  [
+    'has a saved session',
+    {
+      shifts: [buildShift({ id: 'worked', date: '2027-01-20' })],
+      sessions: [buildSession({ shiftId: 'worked' })],
+    },
+  ],
+])('there is no forecast when the only shift %s', (_, input) => {
+  expect(computeTestForecast(input)).toBeNull();
+});

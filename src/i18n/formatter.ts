@@ -48,7 +48,10 @@ function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Va
  * Formats values for one locale, and instants for `timezone`. Constructing an `Intl` formatter
  * costs about 2 ms on Hermes, so each is created once, on first use.
  */
-export function createFormatter({ languageTag, uses24HourClock }: DeviceLocale, timezone: string) {
+export function createFormatter(
+  { languageTag, uses24HourClock }: Omit<DeviceLocale, 'currency'>,
+  timezone: string,
+) {
   const getDateFormat = memoize(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' }),

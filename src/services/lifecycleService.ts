@@ -1,4 +1,4 @@
 export interface LifecycleService {
   /** Calls `listener` on each return to the foreground, and returns a function that unsubscribes. */
-  subscribeToForeground(listener: () => void): () => void;
+  subscribeToForeground: (listener: () => void) => () => void;
 }

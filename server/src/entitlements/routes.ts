@@ -53,8 +53,8 @@ export function addStoreRoutes(scope: FastifyInstance, context: ServerContext): 
 }
 
 export function addCurrentEntitlementRoute(scope: FastifyInstance): void {
-  scope.get(
-    ROUTES.currentEntitlement,
-    (request): Entitlement => ({ productId: PRO_PRODUCT_ID, owned: getAccount(request).isOwned }),
-  );
+  scope.get(ROUTES.currentEntitlement, (request): Entitlement => ({
+    productId: PRO_PRODUCT_ID,
+    owned: getAccount(request).isOwned,
+  }));
 }

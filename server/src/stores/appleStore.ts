@@ -52,14 +52,23 @@ async function decodeNotification(verifier: SignedDataVerifier, signedPayload: s
   const statement = createStatement(transaction);
   if (!statement) return null;
   const isRevoked = REVOCATION_TYPES.includes(notificationType);
-  return { ...statement, revokedAt: isRevoked ? (statement.revokedAt ?? statement.statedAt) : null };
+  return {
+    ...statement,
+    revokedAt: isRevoked ? (statement.revokedAt ?? statement.statedAt) : null,
+  };
 }
 
 export function createAppleStore(options: AppleStoreOptions): AppleStore {
   const { rootCertificates, enableOnlineChecks, bundleId, appAppleId } = options;
   const verifiers = ENVIRONMENTS.map(
     (environment) =>
-      new SignedDataVerifier(rootCertificates, enableOnlineChecks, environment, bundleId, appAppleId),
+      new SignedDataVerifier(
+        rootCertificates,
+        enableOnlineChecks,
+        environment,
+        bundleId,
+        appAppleId,
+      ),
   );
 
   async function verifyInAnyEnvironment<Result>(

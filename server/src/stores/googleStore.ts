@@ -67,8 +67,9 @@ export function createGoogleStore({ packageName, ...options }: GoogleStoreOption
     const { data } = await purchases.voidedpurchases
       .list({ packageName, token: pageToken })
       .catch(throwStoreUnavailable);
-    const statements = (data.voidedPurchases ?? []).flatMap(({ purchaseToken, voidedTimeMillis }) =>
-      purchaseToken ? [createStatement(purchaseToken, new Date(Number(voidedTimeMillis)))] : [],
+    const statements = (data.voidedPurchases ?? []).flatMap(
+      ({ purchaseToken, voidedTimeMillis }) =>
+        purchaseToken ? [createStatement(purchaseToken, new Date(Number(voidedTimeMillis)))] : [],
     );
     const nextPageToken = data.tokenPagination?.nextPageToken;
     return nextPageToken

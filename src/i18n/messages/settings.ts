@@ -1,1 +1,33 @@
-export const settings = {} as const;
+export const settings = {
+  work: {
+    title: 'Your work',
+    workplaces: 'Workplaces & Rates',
+    workplacesHint: 'Hourly rate, overtime and premiums',
+    templates: 'Templates',
+    templatesHint: 'Shifts you work again and again',
+    rotations: 'Rotations',
+    rotationsHint: 'Patterns that fill the calendar',
+    calendars: 'Calendars',
+    calendarsHint: 'Groups to filter your shifts by',
+  },
+  periods: {
+    title: 'Weeks and pay periods',
+    weekStart: 'Week starts on',
+    payPeriod: 'Pay period',
+    anchor: 'A period starts on',
+    currentPeriod: 'The current pay period is {{range}}.',
+    weekStartTitle: 'Start weeks on {{weekday}}?',
+    weekStartMessage:
+      'Weekly overtime is counted from the start of the week, so the pay of sessions you have already saved may change.',
+    weekStartConfirm: 'Change week start',
+  },
+  payPeriods: {
+    weekly: 'Weekly',
+    fortnightly: 'Every 2 weeks',
+    fourWeekly: 'Every 4 weeks',
+    semiMonthly: 'Twice a month',
+    monthly: 'Monthly',
+  },
+  appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  more: 'More',
+} as const;

@@ -1,0 +1,21 @@
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import productionConfig from '../app.config';
+
+/** The development build installs beside the production app, and adds the browser preview. */
+const config: ExpoConfig = {
+  ...productionConfig,
+  name: 'Shift Planner Dev',
+  platforms: ['ios', 'android', 'web'],
+  ios: {
+    ...productionConfig.ios,
+    bundleIdentifier: `${productionConfig.ios?.bundleIdentifier ?? ''}.dev`,
+  },
+  android: {
+    ...productionConfig.android,
+    package: `${productionConfig.android?.package ?? ''}.dev`,
+  },
+  web: { output: 'single' },
+};
+
+export default config;

@@ -1,0 +1,3 @@
+export function PurchaseControls() {
+  return null;
+}

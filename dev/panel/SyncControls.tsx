@@ -1,0 +1,3 @@
+export function SyncControls() {
+  return null;
+}

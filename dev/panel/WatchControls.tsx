@@ -1,0 +1,3 @@
+export function WatchControls() {
+  return null;
+}

@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import { ConfirmProvider } from '../../ui/overlays/ConfirmProvider';
+import { OverlayHost } from '../../ui/overlays/OverlayHost';
+import { ToastProvider } from '../../ui/overlays/ToastProvider';
+import { useReminderNavigation } from '../reminders/useReminderNavigation';
+
+// No screen is a native modal: on iOS one would cover the sheets, dialogs and toasts.
+export function RootLayout() {
+  useReminderNavigation();
+  return (
+    <ToastProvider>
+      <OverlayHost>
+        <ConfirmProvider>
+          <Stack screenOptions={{ headerShown: false }} />
+        </ConfirmProvider>
+      </OverlayHost>
+    </ToastProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import { t } from '../../i18n/translate';
+import { TabScreen } from '../../ui/layout/TabScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { ListCard } from '../../ui/ListCard';
+import { Section } from '../../ui/Section';
+import { ReminderSettingsSection } from '../reminders/ReminderSettingsSection';
+import { SyncSettingsSection } from '../sync/SyncSettingsSection';
+import { ProSettingsCard } from '../upgrade/ProSettingsCard';
+import { WearablesSettingsRow } from '../wearables/WearablesSettingsRow';
+import { AppearanceSection } from './AppearanceSection';
+import { PeriodSection } from './PeriodSection';
+import { WorkSection } from './WorkSection';
+
+export function SettingsScreen() {
+  return (
+    <TabScreen title={t('common.tabs.settings')}>
+      <TwoPane
+        primary={
+          <>
+            <ProSettingsCard />
+            <WorkSection />
+            <PeriodSection />
+            <ReminderSettingsSection />
+          </>
+        }
+        secondary={
+          <>
+            <AppearanceSection />
+            <SyncSettingsSection />
+            <Section title={t('settings.more')}>
+              <ListCard>
+                <WearablesSettingsRow />
+              </ListCard>
+            </Section>
+          </>
+        }
+      />
+    </TabScreen>
+  );
+}

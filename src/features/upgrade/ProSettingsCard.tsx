@@ -1,0 +1,3 @@
+export function ProSettingsCard() {
+  return null;
+}

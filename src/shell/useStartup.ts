@@ -1,0 +1,50 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { openDatabase } from '../database/database';
+import type { AppContext, Services } from '../services/services';
+import { createQueryClient, refreshQueries } from '../state/queryClient';
+import { APP_TASKS } from '../tasks/appTasks';
+import { startTasks } from '../tasks/startTasks';
+import { createSharedQueries } from './sharedQueries';
+
+type Startup =
+  | { status: 'pending' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; context: AppContext; queryClient: QueryClient };
+
+async function runStartup(services: Services): Promise<Startup> {
+  try {
+    const database = await openDatabase(await services.openSqlDriver(), services.time);
+    const context = { ...services, database };
+    const queryClient = createQueryClient(context);
+    const { deviceState, referenceData } = createSharedQueries(context);
+    await Promise.all([queryClient.fetchQuery(deviceState), queryClient.fetchQuery(referenceData)]);
+    return { status: 'ready', context, queryClient };
+  } catch (error) {
+    return { status: 'failed', error };
+  }
+}
+
+/** Opens the database, then keeps the queries fresh and the tasks running while it is mounted. */
+export function useStartup(services: Services) {
+  const [startup, setStartup] = useState<Startup>({ status: 'pending' });
+
+  useEffect(() => {
+    void runStartup(services).then(setStartup);
+  }, [services]);
+
+  useEffect(() => {
+    if (startup.status !== 'ready') return;
+    const { context, queryClient } = startup;
+    const stopFunctions = [
+      context.database.subscribe(() => refreshQueries(queryClient)),
+      context.lifecycle.subscribeToForeground(() => void refreshQueries(queryClient)),
+      startTasks(context, APP_TASKS),
+    ];
+    return () => {
+      for (const stop of stopFunctions) stop();
+    };
+  }, [startup]);
+
+  return { startup, retryStartup: () => runStartup(services).then(setStartup) };
+}

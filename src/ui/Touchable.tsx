@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import type { AccessibilityProps, Insets, StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { getTint } from './theme/colors';
+import { useTheme } from './theme/theme';
+
+interface TouchableProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-selected' | 'aria-expanded' | 'aria-busy' | 'accessibilityHint'
+> {
+  /** What a screen reader announces. */
+  label: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+  isDisabled?: boolean;
+  hitSlop?: Insets | number;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: it has a role and a label, and shows that it is pressed. */
+export function Touchable({
+  label,
+  role = 'button',
+  isDisabled = false,
+  onPress,
+  children,
+  ...props
+}: TouchableProps) {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      borderless
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      rippleColor={getTint(colors.textSecondary)}
+      onPress={() => onPress()}
+      {...props}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  );
+}

@@ -1,0 +1,103 @@
+import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { HERO_COLORS } from '../theme/colors';
+import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/metrics';
+import { createThemedStyles, HERO_THEME, ThemeContext } from '../theme/theme';
+import { useRequiredContext } from '../useRequiredContext';
+
+interface Toast {
+  message: string;
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+}
+
+const SHORT_DURATION_MS = 4000;
+/** For an error or an action, which take longer to read and to reach. */
+const LONG_DURATION_MS = 10_000;
+/** Clears the tab bar and a form's footer. */
+const BOTTOM_OFFSET = 84;
+
+const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+/** Returns a function that shows a toast, which outlives the screen that called it. */
+export function useToast() {
+  return useRequiredContext(ToastContext, 'ToastProvider');
+}
+
+function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const { message, isError, action } = toast;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeout = setTimeout(
+      onDismiss,
+      toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [toast, onDismiss]);
+
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(MOTION_DURATION_MS)}
+      exiting={FadeOut.duration(MOTION_DURATION_MS)}
+      pointerEvents="box-none"
+      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
+    >
+      <ThemeContext value={HERO_THEME}>
+        <View style={styles.toast}>
+          {isError && <Icon name="alert-circle-outline" color="error" />}
+          <Text role="alert" weight="medium" maxScale={1.5} style={styles.message}>
+            {message}
+          </Text>
+          {action && (
+            <Button
+              variant="text"
+              size="small"
+              label={action.label}
+              style={styles.action}
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
+      </ThemeContext>
+    </Animated.View>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const dismissToast = useCallback(() => setToast(null), []);
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastView toast={toast} onDismiss={dismissToast} />}
+    </ToastContext>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center' },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: 480,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: HERO_COLORS.surfaceVariant,
+  },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+  action: { marginRight: -SPACING.md },
+}));

@@ -1,0 +1,37 @@
+import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { DeviceState } from '../../domain/deviceState';
+import { createNavigationTheme, createPaperTheme } from './libraryThemes';
+import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
+
+interface ThemeProviderProps {
+  appearance: DeviceState['appearance'];
+  children: ReactNode;
+}
+
+export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
+  const systemScheme = useColorScheme();
+  const isMotionReduced = useReducedMotion();
+  const theme =
+    (appearance === 'system' ? systemScheme : appearance) === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const paperTheme = useMemo(
+    () => createPaperTheme(theme, isMotionReduced),
+    [theme, isMotionReduced],
+  );
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme}>
+        <NavigationThemeProvider value={navigationTheme}>
+          <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+          {children}
+        </NavigationThemeProvider>
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,60 @@
+import { DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { Theme } from './theme';
+import { FONT_FAMILIES } from './typography';
+
+export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
+  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    animation: { scale: isMotionReduced ? 0 : 1 },
+    fonts: configureFonts({
+      config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
+    }),
+    colors: {
+      ...base.colors,
+      primary: colors.primary,
+      onPrimary: colors.onPrimary,
+      primaryContainer: colors.primaryContainer,
+      onPrimaryContainer: colors.primary,
+      secondary: colors.primary,
+      onSecondary: colors.onPrimary,
+      secondaryContainer: colors.primaryContainer,
+      onSecondaryContainer: colors.primary,
+      background: colors.background,
+      onBackground: colors.text,
+      surface: colors.surface,
+      onSurface: colors.text,
+      surfaceVariant: colors.surfaceVariant,
+      onSurfaceVariant: colors.textSecondary,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      error: colors.error,
+      onError: colors.onAccent,
+      backdrop: colors.backdrop,
+      elevation: {
+        level0: 'transparent',
+        level1: colors.surface,
+        level2: colors.surface,
+        level3: colors.surface,
+        level4: colors.surface,
+        level5: colors.surface,
+      },
+    },
+  };
+}
+
+export function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.error,
+    },
+  };
+}

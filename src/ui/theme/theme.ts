@@ -1,0 +1,49 @@
+import { createContext, use } from 'react';
+import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { SHIFT_COLOURS } from '../../domain/shiftColours';
+import { DARK_COLORS, HERO_COLORS, LIGHT_COLORS, type Colors } from './colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  /** The colour to draw for a record's stored colour. */
+  getShiftColor: (storedColour: string) => string;
+}
+
+function getDarkShiftColor(storedColour: string): string {
+  const pair = Object.values(SHIFT_COLOURS).find(
+    ({ light }) => light === storedColour.toUpperCase(),
+  );
+  return pair?.dark ?? storedColour;
+}
+
+export const LIGHT_THEME: Theme = {
+  isDark: false,
+  colors: LIGHT_COLORS,
+  getShiftColor: (storedColour) => storedColour,
+};
+export const DARK_THEME: Theme = {
+  isDark: true,
+  colors: DARK_COLORS,
+  getShiftColor: getDarkShiftColor,
+};
+export const HERO_THEME: Theme = { ...DARK_THEME, colors: HERO_COLORS };
+
+export const ThemeContext = createContext(LIGHT_THEME);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Returns a hook that gives the styles for the current theme, built once per theme. */
+export function createThemedStyles<
+  Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
+>(buildStyles: (colors: Colors) => Styles): () => Styles {
+  const stylesByTheme = new Map(
+    [LIGHT_THEME, DARK_THEME, HERO_THEME].map((theme) => [theme, buildStyles(theme.colors)]),
+  );
+  return function useStyles() {
+    const theme = useTheme();
+    return stylesByTheme.get(theme) ?? buildStyles(theme.colors);
+  };
+}

@@ -32,6 +32,7 @@ export function checkCursor(cursor: Cursor, account: Cursor): void {
   if (cursor.epoch !== account.epoch || cursor.version > account.version) throw createEpochError();
   // The pages of a full pull precede `purgedVersion`, and are valid until the next purge.
   if (Math.max(cursor.version, cursor.purgedVersion) < account.purgedVersion) {
-    throw new ApiError('cursorExpired', 'tombstones after this cursor have been purged');
+    throw new ApiError('cursorExpired', 'tombstones after this cursor have been purged', {
+ restartCursor: encodeCursor({ ...account, version: 0 }) });
   }
 }

@@ -26,17 +26,25 @@ export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 export const errorResponseSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS_CODES) as ErrorCode[]),
   message: z.string(),
+  restartCursor: z.string().optional(),
 });
+
+interface ApiErrorOptions extends ErrorOptions {
+  restartCursor?: string;
+}
 
 /** A refusal that the API defines. The server throws it, and the client throws it again. */
 export class ApiError extends Error {
   override name = 'ApiError';
   readonly code: ErrorCode;
   readonly statusCode: number;
+  /** With `cursorExpired`: the cursor that starts a full pull in the same epoch. */
+  readonly restartCursor: string | undefined;
 
-  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+  constructor(code: ErrorCode, message: string, options?: ApiErrorOptions) {
     super(message, options);
     this.code = code;
     this.statusCode = ERROR_STATUS_CODES[code];
+    this.restartCursor = options?.restartCursor;
   }
 }

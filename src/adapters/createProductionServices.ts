@@ -9,6 +9,7 @@ import { deviceTime } from './deviceTime';
 import { createEntitlementService } from './entitlements/createEntitlementService';
 import { openExpoSqlDriver } from './expoSqlDriver';
 import { createNotificationService } from './notifications/createNotificationService';
+import { deviceServerClient } from './server/deviceServerClient';
 import { createSyncService } from './sync/createSyncService';
 import { createWatchService } from './watch/createWatchService';
 import { createWidgetService } from './widgets/createWidgetService';
@@ -26,7 +27,7 @@ export function createProductionServices(): Services {
     files: deviceFiles,
     notifications: createNotificationService(),
     entitlements: createEntitlementService(),
-    sync: createSyncService(),
+    sync: createSyncService(deviceServerClient),
     widgets: createWidgetService(),
     watch: createWatchService(),
     crashReporter: createCrashReporter(),

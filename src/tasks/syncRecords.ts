@@ -1,3 +1,31 @@
+import { readSyncState } from '../database/syncState';
+import type { AppContext } from '../services/services';
+import { synchronizeRecords } from '../sync/synchronizeRecords';
 import type { Task } from './task';
 
-export const syncRecordsTask: Task = { triggers: [], run: () => Promise.resolve() };
+/** Keeps a timer at the sync state's `nextRunAt`, which a failure or the user's request sets. */
+function subscribeToNextRun({ database, time }: AppContext, requestRun: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isSubscribed = true;
+
+  const unsubscribe = database.subscribe(async (topics) => {
+    if (!topics.has('localTables')) return;
+    const { nextRunAt } = await database.read(readSyncState);
+    clearTimeout(timer);
+    if (isSubscribed && nextRunAt !== null) {
+      timer = setTimeout(requestRun, Math.max(nextRunAt - time.getNow(), 0));
+    }
+  });
+
+  return () => {
+    isSubscribed = false;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+export const syncRecordsTask: Task = {
+  triggers: ['foreground', 'records', 'syncEnabled', 'proUnlocked'],
+  run: synchronizeRecords,
+  subscribe: subscribeToNextRun,
+};

@@ -23,8 +23,8 @@ export function handleError(
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  const { statusCode, code, message } = toApiError(error, request);
+  const { statusCode, code, message, restartCursor } = toApiError(error, request);
   if (statusCode >= 500) request.log.error({ err: error, code }, 'request failed');
   else request.log.info({ code }, 'request refused');
-  void reply.code(statusCode).send({ code, message });
+  void reply.code(statusCode).send({ code, message, restartCursor });
 }

@@ -58,7 +58,10 @@ export function createServerClient(options: ServerClientOptions): ServerClient {
         if (result.success) return result.data;
       } else {
         const result = errorResponseSchema.safeParse(json);
-        if (result.success) throw new ApiError(result.data.code, result.data.message);
+        if (result.success) {
+const { code, message, restartCursor } = result.data;
+throw new ApiError(code, message, { restartCursor });
+}
       }
       throw new ApiError('serverUnavailable', 'the response body does not match the protocol');
     },

@@ -140,4 +140,19 @@ CREATE TABLE `recordVersions` (
 );
 --> statement-breakpoint
 CREATE INDEX `recordVersionsByDirty` ON `recordVersions` (`isDirty`);--> statement-breakpoint
-CREATE INDEX `recordVersionsByDeleted` ON `recordVersions` (`isDeleted`,`updatedAt`);
+CREATE INDEX `recordVersionsByDeleted` ON `recordVersions` (`isDeleted`,`updatedAt`);--> statement-breakpoint
+CREATE TABLE `quarantinedRecords` (
+	`key` text PRIMARY KEY NOT NULL,
+	`envelope` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `syncStates` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unseenRecords` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);

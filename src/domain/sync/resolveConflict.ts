@@ -1,0 +1,25 @@
+import type { DecodedRecord } from '../records/envelope';
+
+/** A session's state, which its tombstone keeps. Undefined for any other record. */
+function getSessionState({ type, entity, extraData }: DecodedRecord): unknown {
+  if (type !== 'Session') return undefined;
+  return entity && 'state' in entity ? entity.state : extraData?.state;
+}
+
+/** Whether `first` follows a session's Save and `second` precedes it. */
+function hasSavePrecedence(first: DecodedRecord, second: DecodedRecord): boolean {
+  const secondState = getSessionState(second);
+  return getSessionState(first) === 'saved' && secondState !== undefined && secondState !== 'saved';
+}
+
+/**
+ * Chooses between the device's and the server's version of one record. The result is `remote`
+ * itself, or else `local` with an `updatedAt` that the server will accept.
+ */
+export function resolveConflict(local: DecodedRecord, remote: DecodedRecord): DecodedRecord {
+  if (hasSavePrecedence(remote, local)) return remote;
+  if (hasSavePrecedence(local, remote)) {
+    return { ...local, updatedAt: Math.max(local.updatedAt, remote.updatedAt + 1) };
+  }
+  return remote.updatedAt >= local.updatedAt ? remote : local;
+}

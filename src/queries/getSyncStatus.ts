@@ -1,0 +1,27 @@
+import { readDeviceState } from '../database/deviceState';
+import { countDirtyRecords } from '../database/syncRecords';
+import { readSyncState } from '../database/syncState';
+import type { SyncFailure, SyncProgress } from '../domain/sync/syncState';
+import type { Instant } from '../domain/time/instant';
+import type { AppContext } from '../services/services';
+
+export type SyncStatus =
+  | { kind: 'off'; hasServerCopy: boolean }
+  | { kind: 'syncing'; progress: SyncProgress | null }
+  | { kind: 'synced'; lastSyncedAt: Instant }
+  | { kind: 'waiting' | SyncFailure; pendingCount: number };
+
+export function getSyncStatus({ database }: AppContext): Promise<SyncStatus> {
+  return database.read(async (reader) => {
+    const { syncEnabled, proUnlocked } = await readDeviceState(reader);
+    const { cursor, runId, progress, failure, lastSyncedAt } = await readSyncState(reader);
+    if (!syncEnabled || !proUnlocked) return { kind: 'off', hasServerCopy: cursor !== null };
+    if (runId !== null) return { kind: 'syncing', progress };
+
+    const pendingCount = await countDirtyRecords(reader);
+    if (failure) return { kind: failure, pendingCount };
+    // The task is about to start the first sync.
+    if (lastSyncedAt === null) return { kind: 'syncing', progress: null };
+    return pendingCount > 0 ? { kind: 'waiting', pendingCount } : { kind: 'synced', lastSyncedAt };
+  });
+}

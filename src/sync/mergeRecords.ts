@@ -1,0 +1,38 @@
+import { getRecordKey, type Envelope } from '@shift-planner/protocol';
+import type { Writer } from '../database/database';
+import { storeRecords } from '../database/records';
+import { addToQuarantine, findRecords, removeFromQuarantine } from '../database/syncRecords';
+import { decodeRecord, type DecodedRecord } from '../domain/records/envelope';
+import { resolveConflict } from '../domain/sync/resolveConflict';
+
+function decodeRecords(envelopes: readonly Envelope[]) {
+  const remoteRecords: DecodedRecord[] = [];
+  const invalidEnvelopes: Envelope[] = [];
+  for (const envelope of envelopes) {
+    const result = decodeRecord(envelope);
+    if (result.isValid) remoteRecords.push(result.record);
+    // The tombstone of an unknown type only removes that record from the quarantine.
+    else if (!envelope.deleted) invalidEnvelopes.push(envelope);
+  }
+  return { remoteRecords, invalidEnvelopes };
+}
+
+/** Merges up to one page of the server's records. A local version that wins becomes dirty. */
+export async function mergeRecords(writer: Writer, envelopes: readonly Envelope[]): Promise<void> {
+  if (envelopes.length === 0) return;
+  const { remoteRecords, invalidEnvelopes } = decodeRecords(envelopes);
+  await removeFromQuarantine(writer, envelopes);
+  await addToQuarantine(writer, invalidEnvelopes);
+
+  const localRecords = await findRecords(writer, remoteRecords);
+  const localRecordsByKey = new Map(localRecords.map((record) => [getRecordKey(record), record]));
+  const remoteWinners: DecodedRecord[] = [];
+  const localWinners: DecodedRecord[] = [];
+  for (const remote of remoteRecords) {
+    const local = localRecordsByKey.get(getRecordKey(remote));
+    const winner = local ? resolveConflict(local, remote) : remote;
+    (winner === remote ? remoteWinners : localWinners).push(winner);
+  }
+  await storeRecords(writer, remoteWinners, { isDirty: false });
+  await storeRecords(writer, localWinners, { isDirty: true });
+}

@@ -33,6 +33,7 @@ export function checkCursor(cursor: Cursor, account: Cursor): void {
   // The pages of a full pull precede `purgedVersion`, and are valid until the next purge.
   if (Math.max(cursor.version, cursor.purgedVersion) < account.purgedVersion) {
     throw new ApiError('cursorExpired', 'tombstones after this cursor have been purged', {
- restartCursor: encodeCursor({ ...account, version: 0 }) });
+      restartCursor: encodeCursor({ ...account, version: 0 }),
+    });
   }
 }

@@ -22,7 +22,10 @@ function matchRows(columns: Column[], rows: (string | number)[][]): SQL {
   return sql`(${sql.join(columns, sql`, `)}) in (select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)}))`;
 }
 
-function matchKeys(table: { type: Column; id: Column }, keys: readonly Pick<Envelope, 'type' | 'id'>[]): SQL {
+function matchKeys(
+  table: { type: Column; id: Column },
+  keys: readonly Pick<Envelope, 'type' | 'id'>[],
+): SQL {
   return matchRows(
     [table.type, table.id],
     keys.map(({ type, id }) => [type, id]),
@@ -43,7 +46,10 @@ export function countDirtyRecords(reader: Reader): Promise<number> {
 }
 
 export function listDirtyKeys(reader: Reader): Promise<RecordKey[]> {
-  return reader.orm.select(KEY_COLUMNS).from(recordVersions).where(eq(recordVersions.isDirty, true));
+  return reader.orm
+    .select(KEY_COLUMNS)
+    .from(recordVersions)
+    .where(eq(recordVersions.isDirty, true));
 }
 
 /** A record that was edited after it was read for the push has another stamp, and stays dirty. */
@@ -100,7 +106,9 @@ export async function removeFromQuarantine(writer: Writer, envelopes: readonly E
 export async function markAllRecordsUnseen(writer: Writer) {
   await writer.orm.delete(quarantinedRecords);
   await writer.orm.delete(unseenRecords);
-  await writer.orm.insert(unseenRecords).select(writer.orm.select(KEY_COLUMNS).from(recordVersions));
+  await writer.orm
+    .insert(unseenRecords)
+    .select(writer.orm.select(KEY_COLUMNS).from(recordVersions));
 }
 
 export async function markRecordsSeen(writer: Writer, envelopes: readonly Envelope[]) {

@@ -55,7 +55,9 @@ export async function pushChanges(run: SyncRun, initialCursor: string): Promise<
   const keys = await run.read(listDirtyKeys);
   // Parents first: a device that received new shifts before their restarted rotation would take
   // them for the shifts of a stopped rotation, and remove them.
-  keys.sort((first, second) => RECORD_TYPES.indexOf(first.type) - RECORD_TYPES.indexOf(second.type));
+  keys.sort(
+    (first, second) => RECORD_TYPES.indexOf(first.type) - RECORD_TYPES.indexOf(second.type),
+  );
 
   const totalCount = keys.length;
   let cursor = initialCursor;

@@ -59,9 +59,9 @@ export function createServerClient(options: ServerClientOptions): ServerClient {
       } else {
         const result = errorResponseSchema.safeParse(json);
         if (result.success) {
-const { code, message, restartCursor } = result.data;
-throw new ApiError(code, message, { restartCursor });
-}
+          const { code, message, restartCursor } = result.data;
+          throw new ApiError(code, message, { restartCursor });
+        }
       }
       throw new ApiError('serverUnavailable', 'the response body does not match the protocol');
     },

@@ -36,8 +36,9 @@ export interface Database {
 }
 
 export async function openDatabase(driver: SqlDriver, time: TimeProvider): Promise<Database> {
-  // With WAL, only synchronous = FULL makes a commit survive a power loss.
-  await driver.execute('PRAGMA journal_mode = WAL', []);
+  // Without WAL the one file is the whole database, for a device backup or a copy. With these
+  // settings a commit survives a power loss, and deleted content does not stay in the file.
+  await driver.execute('PRAGMA journal_mode = TRUNCATE', []);
   await driver.execute('PRAGMA synchronous = FULL', []);
   await driver.execute('PRAGMA secure_delete = ON', []);
   await migrateDatabase(driver);

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from '../../ui/overlays/ConfirmProvider';
 import { OverlayHost } from '../../ui/overlays/OverlayHost';
 import { ToastProvider } from '../../ui/overlays/ToastProvider';
@@ -8,12 +9,14 @@ import { useReminderNavigation } from '../reminders/useReminderNavigation';
 export function RootLayout() {
   useReminderNavigation();
   return (
-    <ToastProvider>
-      <OverlayHost>
-        <ConfirmProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-        </ConfirmProvider>
-      </OverlayHost>
-    </ToastProvider>
+    <SafeAreaProvider>
+      <ToastProvider>
+        <OverlayHost>
+          <ConfirmProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ConfirmProvider>
+        </OverlayHost>
+      </ToastProvider>
+    </SafeAreaProvider>
   );
 }

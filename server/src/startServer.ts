@@ -30,6 +30,11 @@ export async function startServer(options: ServerOptions) {
   database.$client.on('error', logConnectionError);
   database.$client.on('connect', (client) => client.on('error', logConnectionError));
 
+  // A connection that answers during shutdown would otherwise stay open for its 72 s keep-alive.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
   const stopMaintenance = scheduleMaintenance(context, app.log);
   app.addHook('onClose', async () => {
     await stopMaintenance();

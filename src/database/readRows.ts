@@ -12,8 +12,8 @@ export async function readRows<Table extends SQLiteTable>(
 ): Promise<Table['$inferSelect'][]> {
   const columns = Object.entries(getTableColumns<SQLiteTable>(table));
   const names = columns.map(([name]) => name);
-  const encodedColumns = columns.filter(([, { dataType }]) =>
-    ['json', 'boolean'].includes(dataType),
+  const encodedColumns = columns.filter(
+    ([, { dataType }]) => dataType === 'json' || dataType === 'boolean',
   );
   const valueRows = (await query.values()) as unknown[][];
   return valueRows.map((values) => {

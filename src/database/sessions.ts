@@ -5,6 +5,7 @@ import type { InstantRange } from '../domain/time/instant';
 import { MS_PER_MINUTE } from '../domain/time/units';
 import { splitIntoBatches } from './batches';
 import type { Reader } from './database';
+import { readRows } from './readRows';
 import { sessions } from './schema/entities';
 
 /** Bounds the index scan. The extra minute covers the seconds that the session limit ignores. */
@@ -16,7 +17,7 @@ export function listSavedSessions(
   range: InstantRange,
   workplaceId?: string,
 ): Promise<Session[]> {
-  return reader.orm
+  const query = reader.orm
     .select()
     .from(sessions)
     .where(
@@ -29,6 +30,7 @@ export function listSavedSessions(
       ),
     )
     .orderBy(asc(sessions.startAt));
+  return readRows(sessions, query);
 }
 
 /** The sessions that are running, on break or awaiting review, newest first. */

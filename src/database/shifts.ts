@@ -5,6 +5,7 @@ import type { Instant, InstantRange } from '../domain/time/instant';
 import type { DateRange } from '../domain/time/localDate';
 import { MS_PER_MINUTE } from '../domain/time/units';
 import type { Reader } from './database';
+import { readRows } from './readRows';
 import { leaves, sessions, shifts } from './schema/entities';
 
 /** Bounds the index scan. The extra minute covers the seconds that the shift limit ignores. */
@@ -28,11 +29,12 @@ function createIsOpenCondition({ orm }: Reader) {
 
 /** The shifts whose `date` is in `range`, earliest first. */
 export function listShiftsByDate(reader: Reader, range: DateRange): Promise<Shift[]> {
-  return reader.orm
+  const query = reader.orm
     .select()
     .from(shifts)
     .where(between(shifts.date, range.fromDate, range.toDate))
     .orderBy(asc(shifts.date), asc(shifts.startAt));
+  return readRows(shifts, query);
 }
 
 /** The shifts that intersect `range`, earliest first. */

@@ -1,7 +1,8 @@
+import { groupBy } from '../collections';
 import type { OvertimeTier } from '../records/payPolicy';
 import { DAYS_PER_WEEK } from '../time/units';
 import { isExemptFromOvertime, type Segment } from './splitSession';
-import { getPeriodStartDay } from './workplaceRules';
+import { getPeriodStartDay, type WorkplaceRules } from './workplaceRules';
 
 /** All or part of `segment`. `overtimeTier` is null for regular and for unpaid minutes. */
 export interface ClassifiedSpan {
@@ -11,68 +12,70 @@ export interface ClassifiedSpan {
   overtimeTier: OvertimeTier | null;
 }
 
-/** The first of `tiers` whose threshold the minute after `countMin` exceeds. */
-function findExceededTier(tiers: readonly OvertimeTier[], countMin: number): OvertimeTier | null {
-  return tiers.find(({ thresholdMin }) => countMin >= thresholdMin) ?? null;
+/**
+ * The highest of `tiers` whose threshold the minute after `countMin` exceeds, and for how many
+ * minutes, at most `limitMin`, no higher tier does. `tiers` are sorted highest first.
+ */
+function findTier(tiers: readonly OvertimeTier[], countMin: number, limitMin: number) {
+  let lengthMin = limitMin;
+  const tier = tiers.find(({ thresholdMin }) => {
+    if (countMin < thresholdMin) lengthMin = Math.min(lengthMin, thresholdMin - countMin);
+    return countMin >= thresholdMin;
+  });
+  return { tier: tier ?? null, lengthMin };
 }
 
-/** How many minutes after `countMin` reach the next threshold of `tiers`, at most `limitMin`. */
-function getMinutesToThreshold(tiers: readonly OvertimeTier[], countMin: number, limitMin: number) {
-  return tiers.reduce(
-    (minutes, { thresholdMin }) =>
-      thresholdMin > countMin ? Math.min(minutes, thresholdMin - countMin) : minutes,
-    limitMin,
-  );
-}
-
-function getDayTiers({ counted, workday }: Segment, paidWorkdays: ReadonlySet<number>) {
-  const { rules, policy } = counted;
-  if (policy.seventhDayTiers.length === 0 || rules.periodDays !== DAYS_PER_WEEK) {
-    return policy.dayTiers;
-  }
-  const periodStartDay = getPeriodStartDay(rules, workday);
-  const isSeventhDay =
-    workday === periodStartDay + DAYS_PER_WEEK - 1 &&
-    [0, 1, 2, 3, 4, 5].every((dayIndex) => paidWorkdays.has(periodStartDay + dayIndex));
-  return isSeventhDay ? policy.seventhDayTiers : policy.dayTiers;
+/** The last workday of each 7-day period in which all seven workdays have paid minutes. */
+function findSeventhDays(rules: WorkplaceRules, sessionSegments: readonly Segment[][]) {
+  if (!rules.hasSeventhDayTier) return new Set<number>();
+  const paidSegments = sessionSegments.flat().filter(({ isPaid }) => isPaid);
+  const paidWorkdays = new Set(paidSegments.map(({ workday }) => workday));
+  const workdaysByPeriod = groupBy([...paidWorkdays], (day) => getPeriodStartDay(rules, day));
+  const fullPeriods = [...workdaysByPeriod].filter(([, days]) => days.length === DAYS_PER_WEEK);
+  return new Set(fullPeriods.map(([periodStartDay]) => periodStartDay + DAYS_PER_WEEK - 1));
 }
 
 /**
- * Step 3: splits the time-ordered `segments` of one workplace at each overtime threshold. A minute
- * is tested against its workday's tiers first, and only otherwise counts towards its period.
+ * Step 3: splits the segments of one workplace's time-ordered sessions at each overtime threshold.
+ * A minute is tested against its workday's tiers first, and only otherwise counts towards its period.
  */
-export function classifyOvertime(segments: readonly Segment[]): ClassifiedSpan[] {
-  const paidWorkdays = new Set(segments.filter(({ isPaid }) => isPaid).map((item) => item.workday));
+export function classifyOvertime(
+  rules: WorkplaceRules,
+  sessionSegments: readonly Segment[][],
+): ClassifiedSpan[][] {
+  const seventhDays = findSeventhDays(rules, sessionSegments);
   const countsByWorkday = new Map<number, number>();
   const countsByPeriod = new Map<number, number>();
 
-  function classifySpan(segment: Segment, startMinute: number, limitMin: number): ClassifiedSpan {
+  /** Counts the minutes of `segment` from `offsetMin` up to the next change of tier. */
+  function classifySpan(segment: Segment, offsetMin: number): ClassifiedSpan {
+    const { workday, periodStartDay } = segment;
+    const { policy } = segment.counted;
+    const startMinute = segment.startMinute + offsetMin;
     if (!segment.isPaid || isExemptFromOvertime(segment)) {
-      return { segment, startMinute, lengthMin: limitMin, overtimeTier: null };
+      return { segment, startMinute, lengthMin: segment.lengthMin, overtimeTier: null };
     }
-    const dayTiers = getDayTiers(segment, paidWorkdays);
-    const dayCountMin = countsByWorkday.get(segment.workday) ?? 0;
-    let lengthMin = getMinutesToThreshold(dayTiers, dayCountMin, limitMin);
-    let overtimeTier = findExceededTier(dayTiers, dayCountMin);
-    if (overtimeTier === null) {
-      const { periodTiers } = segment.counted.policy;
-      const periodCountMin = countsByPeriod.get(segment.periodStartDay) ?? 0;
-      lengthMin = getMinutesToThreshold(periodTiers, periodCountMin, lengthMin);
-      overtimeTier = findExceededTier(periodTiers, periodCountMin);
-      countsByPeriod.set(segment.periodStartDay, periodCountMin + lengthMin);
+    const dayTiers = seventhDays.has(workday) ? policy.seventhDayTiers : policy.dayTiers;
+    const dayCountMin = countsByWorkday.get(workday) ?? 0;
+    let match = findTier(dayTiers, dayCountMin, segment.lengthMin - offsetMin);
+    if (match.tier === null) {
+      const periodCountMin = countsByPeriod.get(periodStartDay) ?? 0;
+      match = findTier(policy.periodTiers, periodCountMin, match.lengthMin);
+      countsByPeriod.set(periodStartDay, periodCountMin + match.lengthMin);
     }
-    countsByWorkday.set(segment.workday, dayCountMin + lengthMin);
-    return { segment, startMinute, lengthMin, overtimeTier };
+    countsByWorkday.set(workday, dayCountMin + match.lengthMin);
+    return { segment, startMinute, lengthMin: match.lengthMin, overtimeTier: match.tier };
   }
 
-  const spans: ClassifiedSpan[] = [];
-  for (const segment of segments) {
-    for (let offsetMin = 0; offsetMin < segment.lengthMin;) {
-      const { startMinute, lengthMin } = segment;
-      const span = classifySpan(segment, startMinute + offsetMin, lengthMin - offsetMin);
-      spans.push(span);
-      offsetMin += span.lengthMin;
-    }
-  }
-  return spans;
+  return sessionSegments.map((segments) => {
+    const spans: ClassifiedSpan[] = [];
+    segments.forEach((segment) => {
+      for (let offsetMin = 0; offsetMin < segment.lengthMin;) {
+        const span = classifySpan(segment, offsetMin);
+        spans.push(span);
+        offsetMin += span.lengthMin;
+      }
+    });
+    return spans;
+  });
 }

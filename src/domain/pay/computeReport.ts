@@ -3,8 +3,7 @@ import type { Decimal } from '../records/fields';
 import type { Leave } from '../records/leave';
 import { isDateInRange, toEpochDay } from '../time/localDate';
 import { MS_PER_MINUTE } from '../time/units';
-import type { ClassifiedSpan } from './classifyOvertime';
-import { sumMinutes } from './minuteTotals';
+import { sumMinutes, sumMinutesByDay, toMinuteTotals } from './minuteTotals';
 import { UNKNOWN_CURRENCY } from './money';
 import type { PayInput } from './payInput';
 import { getLeavePrice, toFraction, type Price } from './prices';
@@ -32,7 +31,7 @@ function clipSession({ counted, spans: allSpans }: PricedSession, fromDay: numbe
   const lastSpan = spans.at(-1);
   const isEmptyInRange =
     allSpans.length === 0 && fromDay <= counted.startDay && counted.startDay <= toDay;
-  if (!firstSpan && !isEmptyInRange) return [];
+  if (!firstSpan && !isEmptyInRange) return null;
   const endMinute = lastSpan ? lastSpan.startMinute + lastSpan.lengthMin : counted.endMinute;
   const row: SessionRow = {
     session: counted.session,
@@ -44,7 +43,7 @@ function clipSession({ counted, spans: allSpans }: PricedSession, fromDay: numbe
     currency: counted.rules.currency,
     isRateMissing: counted.baseRate === null,
   };
-  return [{ workplaceId: counted.rules.workplaceId, localDay: counted.startDay, spans, row }];
+  return { workplaceId: counted.rules.workplaceId, localDay: counted.startDay, spans, row };
 }
 
 function priceLeaves(leaves: readonly Leave[], input: PayInput): Entry<LeaveRow>[] {
@@ -79,17 +78,6 @@ function shareGross(entries: Entry<SessionRow | LeaveRow>[]): CurrencyPay[] {
   });
 }
 
-function sumMinutesByDay(spans: readonly ClassifiedSpan[], fromDay: number, toDay: number) {
-  const paidMinByDay = new Array<number>(toDay - fromDay + 1).fill(0);
-  const overtimeMinByDay = [...paidMinByDay];
-  for (const { segment, lengthMin, overtimeTier } of spans) {
-    const index = segment.localDay - fromDay;
-    if (segment.isPaid) paidMinByDay[index] = (paidMinByDay[index] ?? 0) + lengthMin;
-    if (overtimeTier) overtimeMinByDay[index] = (overtimeMinByDay[index] ?? 0) + lengthMin;
-  }
-  return { paidMinByDay, overtimeMinByDay };
-}
-
 /** Classifies all of `input`, then keeps the minutes whose local date is in `range`. */
 export function computeReport(input: PayInput, params: ReportParams): Report {
   const { range, workplaceId, calendarId } = params;
@@ -102,27 +90,32 @@ export function computeReport(input: PayInput, params: ReportParams): Report {
 
   const sessionEntries = priceSessions({ ...input, sessions: input.sessions.filter(isAtWorkplace) })
     .filter(({ counted }) => isInCalendar(counted.shift))
-    .flatMap((priced) => clipSession(priced, fromDay, toDay));
+    .map((priced) => clipSession(priced, fromDay, toDay))
+    .filter((entry) => entry !== null);
   const leaves = input.leaves.filter(
     (leave) => !calendarId && isAtWorkplace(leave) && isDateInRange(leave.date, range),
   );
   const leaveEntries = priceLeaves(leaves, input);
   const shifts = input.shifts.filter((shift) => isAtWorkplace(shift) && isInCalendar(shift));
   const entries = [...leaveEntries, ...sessionEntries];
-  const spans = sessionEntries.flatMap((entry) => entry.spans);
+  const sessionRows = sessionEntries.map(({ row }) => row);
   const missingRateEntries = entries.filter(({ row }) => row.isRateMissing);
 
   return {
     range,
     totals: {
       scheduledMin: sumScheduledMin(excludeShiftsOnLeave(shifts, input.leaves), range),
-      ...sumMinutes(spans),
+      ...toMinuteTotals(
+        sumBy(sessionRows, ({ minutes }) => minutes.workedMin),
+        sumBy(sessionRows, ({ minutes }) => minutes.paidMin),
+        sumBy(sessionRows, ({ minutes }) => minutes.overtimeMin),
+      ),
       paidLeaveMin: sumBy(leaves, ({ paidMin }) => paidMin),
     },
     pay: shareGross(entries),
-    sessionRows: sessionEntries.map(({ row }) => row),
+    sessionRows,
     leaveRows: leaveEntries.map(({ row }) => row),
     missingRateWorkplaceIds: [...new Set(missingRateEntries.map((entry) => entry.workplaceId))],
-    ...sumMinutesByDay(spans, fromDay, toDay),
+    ...sumMinutesByDay(sessionEntries, fromDay, toDay - fromDay + 1),
   };
 }

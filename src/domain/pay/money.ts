@@ -40,16 +40,16 @@ export function shareByLargestRemainder<Item extends { amount: bigint }>(
   items: readonly Item[],
   divisor: bigint,
 ): { item: Item; share: bigint }[] {
-  const shares = items.map((item) => ({
+  const shares = items.map((item, index) => ({
     item,
+    index,
     share: item.amount / divisor,
     remainder: item.amount % divisor,
   }));
   const inexactShares = shares.filter(({ remainder }) => remainder > 0n);
   const remainderSum = inexactShares.reduce((sum, { remainder }) => sum + remainder, 0n);
   const roundedUpCount = Number(divideHalfUp(remainderSum, divisor));
-  const indexedShares = inexactShares.map((entry, index) => ({ entry, index }));
-  indexedShares.sort((a, b) => Number(b.entry.remainder - a.entry.remainder) || a.index - b.index);
-  for (const { entry } of indexedShares.slice(0, roundedUpCount)) entry.share += 1n;
+  inexactShares.sort((a, b) => Number(b.remainder - a.remainder) || a.index - b.index);
+  for (const entry of inexactShares.slice(0, roundedUpCount)) entry.share += 1n;
   return shares;
 }

@@ -27,8 +27,7 @@ export function getPayWindow(
     // Before `workdayStartTime`, a minute of `fromDay` belongs to the previous date's period.
     const periodStartDay = getPeriodStartDay(rules, fromDay - (rules.workdayStartMin ? 1 : 0));
     // A seventh workday can run into the next period, and depends on the six before it.
-    const hasSeventhDay = rules.policies.some((policy) => policy.seventhDayTiers.length > 0);
-    firstDay = Math.min(firstDay, periodStartDay - (hasSeventhDay ? DAYS_PER_WEEK : 0));
+    firstDay = Math.min(firstDay, periodStartDay - (rules.hasSeventhDayTier ? DAYS_PER_WEEK : 0));
     lastDay = Math.max(lastDay, getPeriodStartDay(rules, toDay) + rules.periodDays - 1);
   }
   return {

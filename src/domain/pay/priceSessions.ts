@@ -2,7 +2,7 @@ import { groupBy } from '../collections';
 import { classifyOvertime } from './classifyOvertime';
 import { countSessions, type CountedSession } from './countSessions';
 import type { PayInput } from './payInput';
-import { priceSpans, type PricedSpan } from './priceSpans';
+import { createSpanPricer, type PricedSpan } from './priceSpans';
 import { splitSession } from './splitSession';
 import { compileWorkplaceRules } from './workplaceRules';
 
@@ -20,12 +20,12 @@ export function priceSessions(input: PayInput): PricedSession[] {
     .flatMap(([workplaceId, sessions]) => {
       const rules = compileWorkplaceRules(workplaceId, input);
       const countedSessions = countSessions(sessions, shiftsById, rules);
-      const segments = countedSessions.flatMap(splitSession);
-      const spans = priceSpans(classifyOvertime(segments), segments);
-      const spansBySession = groupBy(spans, ({ segment }) => segment.counted);
-      return countedSessions.map((counted) => ({
+      const sessionSegments = countedSessions.map(splitSession);
+      const sessionSpans = classifyOvertime(rules, sessionSegments);
+      const priceSpans = createSpanPricer(sessionSegments);
+      return countedSessions.map((counted, index) => ({
         counted,
-        spans: spansBySession.get(counted) ?? [],
+        spans: priceSpans(counted, sessionSpans[index] ?? []),
       }));
     })
     .sort((a, b) => a.counted.session.startAt - b.counted.session.startAt);

@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 import { getOrInsert, groupBy, sumBy } from '../collections';
 import type { Decimal } from '../records/fields';
+import type { OvertimeTier } from '../records/payPolicy';
 import type { ClassifiedSpan } from './classifyOvertime';
 import type { CountedSession } from './countSessions';
 import { fromPremiumMask, type PremiumMask } from './premiums';
@@ -13,27 +14,37 @@ export interface PricedSpan extends ClassifiedSpan {
   price: Price | null;
 }
 
+type PricesByMask = Map<PremiumMask, Price>;
+
 /**
  * Rational arithmetic is slow, so each distinct price is computed once, and spans with equal terms
  * share one `Price` object.
  */
-function createPriceCache(segments: readonly Segment[]) {
-  const straightPrices = new Map<PolicyRules, Map<Decimal | null, Map<PremiumMask, Price>>>();
+function createPriceCache(sessionSegments: readonly Segment[][]) {
+  const straightPrices = new Map<PolicyRules, Map<Decimal | null, PricesByMask>>();
   const overtimePrices = new Map<Price, Map<string, Price>>();
   const averageRates = new Map<number, Fraction>();
   let segmentsByPeriod: Map<number, Segment[]> | undefined;
 
-  function getStraight({ policy, baseRate }: CountedSession, mask: PremiumMask): Price {
-    const pricesByRate = getOrInsert(straightPrices, policy, () => new Map());
-    const pricesByMask = getOrInsert(pricesByRate, baseRate, () => new Map<PremiumMask, Price>());
-    return getOrInsert(pricesByMask, mask, () =>
+  function getPricesByMask({ policy, baseRate }: CountedSession) {
+    const pricesByRate = getOrInsert(
+      straightPrices,
+      policy,
+      () => new Map<Decimal | null, PricesByMask>(),
+    );
+    return getOrInsert(pricesByRate, baseRate, (): PricesByMask => new Map());
+  }
+
+  function getStraight(counted: CountedSession, mask: PremiumMask): Price {
+    const { policy, baseRate } = counted;
+    return getOrInsert(getPricesByMask(counted), mask, () =>
       getStraightPrice(toFraction(baseRate), fromPremiumMask(policy.fields.premiums, mask)),
     );
   }
 
   /** The mean straight rate of a period. Minutes that are exempt from overtime count at base rate. */
   function computeAverageRate(periodStartDay: number): Fraction {
-    segmentsByPeriod ??= groupBy(segments, (segment) => segment.periodStartDay);
+    segmentsByPeriod ??= groupBy(sessionSegments.flat(), (segment) => segment.periodStartDay);
     const paidSegments = segmentsByPeriod.get(periodStartDay)?.filter(({ isPaid }) => isPaid) ?? [];
     const segmentsByPrice = groupBy(paidSegments, (segment) =>
       getStraight(segment.counted, isExemptFromOvertime(segment) ? 0 : segment.premiumMask),
@@ -44,12 +55,9 @@ function createPriceCache(segments: readonly Segment[]) {
       .div(sumMinutes(paidSegments));
   }
 
-  return function getPrice({ segment, overtimeTier }: ClassifiedSpan): Price {
-    const { counted, premiumMask, periodStartDay } = segment;
-    const straightPrice = getStraight(counted, premiumMask);
-    if (overtimeTier === null) return straightPrice;
+  function getOvertime(segment: Segment, straightPrice: Price, { multiplier }: OvertimeTier) {
+    const { counted, periodStartDay } = segment;
     const method = counted.policy.fields.otCalculationMethod;
-    const { multiplier } = overtimeTier;
     const key = method === 'averageRate' ? `${multiplier}/${periodStartDay}` : multiplier;
     const pricesByKey = getOrInsert(overtimePrices, straightPrice, () => new Map<string, Price>());
     return getOrInsert(pricesByKey, key, () =>
@@ -60,20 +68,24 @@ function createPriceCache(segments: readonly Segment[]) {
           getOrInsert(averageRates, periodStartDay, () => computeAverageRate(periodStartDay)),
       }),
     );
-  };
+  }
+
+  return { getPricesByMask, getStraight, getOvertime };
 }
 
-/** Step 4: prices `spans`. `segments` are all of their workplace's, for the average rate. */
-export function priceSpans(
-  spans: readonly ClassifiedSpan[],
-  segments: readonly Segment[],
-): PricedSpan[] {
-  const getPrice = createPriceCache(segments);
-  return spans.map((span) => ({
-    segment: span.segment,
-    startMinute: span.startMinute,
-    lengthMin: span.lengthMin,
-    overtimeTier: span.overtimeTier,
-    price: span.segment.isPaid ? getPrice(span) : null,
-  }));
+/**
+ * Step 4: returns a function that prices the spans of one session. `sessionSegments` are those of
+ * all sessions of its workplace, for the average rate.
+ */
+export function createSpanPricer(sessionSegments: readonly Segment[][]) {
+  const { getPricesByMask, getStraight, getOvertime } = createPriceCache(sessionSegments);
+  return function priceSpans(counted: CountedSession, spans: ClassifiedSpan[]): PricedSpan[] {
+    const knownPrices = getPricesByMask(counted);
+    return spans.map(({ segment, startMinute, lengthMin, overtimeTier }) => {
+      const { premiumMask, isPaid } = segment;
+      const straight = knownPrices.get(premiumMask) ?? getStraight(counted, premiumMask);
+      const price = overtimeTier ? getOvertime(segment, straight, overtimeTier) : straight;
+      return { segment, startMinute, lengthMin, overtimeTier, price: isPaid ? price : null };
+    });
+  };
 }

@@ -2,7 +2,7 @@ import { toEpochMinute } from '../time/instant';
 import { MINUTES_PER_DAY } from '../time/units';
 import { getOffsetEndMinute, getOffsetMin } from '../time/zoneOffsets';
 import type { CountedSession } from './countSessions';
-import { matchPremiums, type PremiumMask } from './premiums';
+import { findSlot, type PremiumMask } from './premiums';
 import { getPeriodStartDay } from './workplaceRules';
 
 /** Consecutive minutes of one session that agree in every other field. Days are epoch days. */
@@ -17,39 +17,65 @@ export interface Segment {
   premiumMask: PremiumMask;
 }
 
-function createSegment(counted: CountedSession, startMinute: number): Segment {
-  const { session, rules, policy } = counted;
-  const wallMinute = startMinute + getOffsetMin(startMinute, session.timezone);
-  const localDay = Math.floor(wallMinute / MINUTES_PER_DAY);
-  const minuteOfDay = wallMinute - localDay * MINUTES_PER_DAY;
-  const nextEdge = policy.edgeMinutes.find((edge) => edge > minuteOfDay) ?? MINUTES_PER_DAY;
+interface MinuteRange {
+  startMinute: number;
+  endMinute: number;
+}
 
-  let endMinute = Math.min(
-    counted.endMinute,
-    startMinute + nextEdge - minuteOfDay,
-    getOffsetEndMinute(startMinute, session.timezone),
-  );
-  let isPaid = true;
-  for (const { startAt, endAt, paid } of session.breaks) {
-    const breakStartMinute = toEpochMinute(startAt);
-    const breakEndMinute = toEpochMinute(endAt ?? session.endAt);
-    if (paid || breakEndMinute <= startMinute) continue;
-    const hasStarted = breakStartMinute <= startMinute;
-    if (hasStarted) isPaid = false;
-    endMinute = Math.min(endMinute, hasStarted ? breakEndMinute : breakStartMinute);
+/** The counted minutes of a session, as ranges that are each wholly paid or wholly unpaid. */
+function splitAtBreaks({ session, startMinute, endMinute }: CountedSession) {
+  const ranges: (MinuteRange & { isPaid: boolean })[] = [];
+  let minute = startMinute;
+  function extendTo(targetMinute: number, isPaid: boolean) {
+    const rangeEndMinute = Math.min(targetMinute, endMinute);
+    if (rangeEndMinute <= minute) return;
+    ranges.push({ startMinute: minute, endMinute: rangeEndMinute, isPaid });
+    minute = rangeEndMinute;
   }
+  const unpaidBreaks = session.breaks.filter(({ paid }) => !paid);
+  for (const { startAt, endAt } of unpaidBreaks.sort((a, b) => a.startAt - b.startAt)) {
+    extendTo(toEpochMinute(startAt), true);
+    extendTo(toEpochMinute(endAt ?? session.endAt), false);
+  }
+  extendTo(endMinute, true);
+  return ranges;
+}
 
-  const shiftedDay = minuteOfDay < (rules.workdayStartMin ?? 0) ? localDay - 1 : localDay;
-  return {
-    counted,
-    startMinute,
-    lengthMin: endMinute - startMinute,
-    localDay,
-    workday: rules.workdayStartMin === null ? counted.workday : shiftedDay,
-    periodStartDay: getPeriodStartDay(rules, shiftedDay),
-    isPaid,
-    premiumMask: matchPremiums(policy.premiumMatchers, localDay, minuteOfDay),
-  };
+function listSegments(counted: CountedSession): Segment[] {
+  const { rules, policy } = counted;
+  const { timezone } = counted.session;
+  const segments: Segment[] = [];
+  let offsetMin = 0;
+  let offsetEndMinute = -Infinity;
+  for (const { startMinute: firstMinute, endMinute, isPaid } of splitAtBreaks(counted)) {
+    for (let startMinute = firstMinute; startMinute < endMinute;) {
+      if (startMinute >= offsetEndMinute) {
+        offsetMin = getOffsetMin(startMinute, timezone);
+        offsetEndMinute = getOffsetEndMinute(startMinute, timezone);
+      }
+      const localDay = Math.floor((startMinute + offsetMin) / MINUTES_PER_DAY);
+      const minuteOfDay = startMinute + offsetMin - localDay * MINUTES_PER_DAY;
+      const { endMinuteOfDay, premiumMask } = findSlot(policy.getSlots(localDay), minuteOfDay);
+      const lengthMin = Math.min(
+        endMinuteOfDay - minuteOfDay,
+        endMinute - startMinute,
+        offsetEndMinute - startMinute,
+      );
+      const shiftedDay = minuteOfDay < (rules.workdayStartMin ?? 0) ? localDay - 1 : localDay;
+      segments.push({
+        counted,
+        startMinute,
+        lengthMin,
+        localDay,
+        workday: rules.workdayStartMin === null ? counted.workday : shiftedDay,
+        periodStartDay: getPeriodStartDay(rules, shiftedDay),
+        isPaid,
+        premiumMask,
+      });
+      startMinute += lengthMin;
+    }
+  }
+  return segments;
 }
 
 /** The premiums of `candidateMask` that match more than half of the paid minutes of `segments`. */
@@ -68,12 +94,7 @@ function findMajorityPremiums(segments: Segment[], candidateMask: PremiumMask): 
 
 /** Step 2: splits a session at each break, premium edge, workday start, midnight and clock change. */
 export function splitSession(counted: CountedSession): Segment[] {
-  const segments: Segment[] = [];
-  for (let minute = counted.startMinute; minute < counted.endMinute;) {
-    const segment = createSegment(counted, minute);
-    segments.push(segment);
-    minute += segment.lengthMin;
-  }
+  const segments = listSegments(counted);
   const majorityMask = findMajorityPremiums(segments, counted.policy.extendsOnMajorityMask);
   return majorityMask === 0
     ? segments

@@ -41,11 +41,10 @@ const LINE_ORDER: PayKind[] = ['base', 'premium', 'overtime', 'leave'];
 
 function sumMinutesByPrice(earnings: readonly Earning[]): Map<Price, number> {
   const minutesByPrice = new Map<Price, number>();
-  for (const { spans } of earnings) {
-    for (const { price, lengthMin } of spans) {
-      if (price) minutesByPrice.set(price, (minutesByPrice.get(price) ?? 0) + lengthMin);
-    }
+  function addSpan({ price, lengthMin }: Earning['spans'][number]) {
+    if (price) minutesByPrice.set(price, (minutesByPrice.get(price) ?? 0) + lengthMin);
   }
+  for (const { spans } of earnings) spans.forEach(addSpan);
   return minutesByPrice;
 }
 

@@ -2,16 +2,10 @@ import { PAY_POLICY_DEFAULTS, type OvertimeTier, type PayPolicy } from '../recor
 import { findById } from '../referenceData';
 import { getEpochDayWeekday, getModulo, toEpochDay } from '../time/localDate';
 import { toMinuteOfDay } from '../time/localTime';
-import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../time/units';
+import { DAYS_PER_WEEK } from '../time/units';
 import { UNKNOWN_CURRENCY } from './money';
 import type { PayInput } from './payInput';
-import {
-  createPremiumMatcher,
-  getWindowEdges,
-  toPremiumMask,
-  type PremiumMask,
-  type PremiumMatcher,
-} from './premiums';
+import { createSlotLookup, toPremiumMask, type DaySlot, type PremiumMask } from './premiums';
 
 type PolicyFields = typeof PAY_POLICY_DEFAULTS;
 
@@ -19,15 +13,13 @@ type PolicyFields = typeof PAY_POLICY_DEFAULTS;
 export interface PolicyRules {
   fields: PolicyFields;
   effectiveFromDay: number;
-  premiumMatchers: PremiumMatcher[];
+  getSlots: (epochDay: number) => DaySlot[];
   replacesOvertimeMask: PremiumMask;
   extendsOnMajorityMask: PremiumMask;
-  /** The minutes of the day at which a premium, workday or date can change, ascending. */
-  edgeMinutes: number[];
   /** Each list of tiers is sorted by multiplier, highest first. */
   dayTiers: OvertimeTier[];
   periodTiers: OvertimeTier[];
-  /** Includes the day tiers. Empty when the policy has no `seventhDay` tier. */
+  /** Includes the day tiers. */
   seventhDayTiers: OvertimeTier[];
 }
 
@@ -38,6 +30,8 @@ export interface WorkplaceRules {
   periodDays: number;
   /** The epoch day on which any one overtime period starts. */
   periodAnchorDay: number;
+  /** False for periods longer than 7 days, which have no seventh day. */
+  hasSeventhDayTier: boolean;
   /** Latest first. */
   policies: PolicyRules[];
 }
@@ -55,18 +49,15 @@ function listTiers(fields: PolicyFields): OvertimeTier[] {
 function compilePolicy(fields: PolicyFields, workdayStartMin: number | null): PolicyRules {
   const { effectiveFrom, premiums } = fields;
   const tiers = listTiers(fields);
-  const hasSeventhDay = tiers.some(({ scope }) => scope === 'seventhDay');
-  const windowEdges = premiums.filter(({ kind }) => kind === 'timeWindow').flatMap(getWindowEdges);
   return {
     fields,
     effectiveFromDay: effectiveFrom === null ? -Infinity : toEpochDay(effectiveFrom),
-    premiumMatchers: premiums.map(createPremiumMatcher),
+    getSlots: createSlotLookup(premiums, workdayStartMin ?? 0),
     replacesOvertimeMask: toPremiumMask(premiums, (premium) => premium.replacesOvertime),
     extendsOnMajorityMask: toPremiumMask(premiums, (premium) => premium.extendsOnMajority),
-    edgeMinutes: [...windowEdges, workdayStartMin ?? 0, MINUTES_PER_DAY].sort((a, b) => a - b),
     dayTiers: tiers.filter(({ scope }) => scope === 'day'),
     periodTiers: tiers.filter(({ scope }) => scope === 'period'),
-    seventhDayTiers: hasSeventhDay ? tiers.filter(({ scope }) => scope !== 'period') : [],
+    seventhDayTiers: tiers.filter(({ scope }) => scope !== 'period'),
   };
 }
 
@@ -86,11 +77,15 @@ export function compileWorkplaceRules(
     ? toMinuteOfDay(workplace.workdayStartTime)
     : null;
   const policies = input.payPolicies.filter((policy) => policy.workplaceId === workplace?.id);
+  const periodDays = workplace?.otPeriodAnchor ? workplace.otPeriodDays : DAYS_PER_WEEK;
   return {
     workplaceId,
     currency: workplace?.currency ?? UNKNOWN_CURRENCY,
     workdayStartMin,
-    periodDays: workplace?.otPeriodAnchor ? workplace.otPeriodDays : DAYS_PER_WEEK,
+    periodDays,
+    hasSeventhDayTier:
+      periodDays === DAYS_PER_WEEK &&
+      policies.some(({ otTiers }) => otTiers.some(({ scope }) => scope === 'seventhDay')),
     periodAnchorDay: workplace?.otPeriodAnchor
       ? toEpochDay(workplace.otPeriodAnchor)
       : input.weekStart - getEpochDayWeekday(0),

@@ -1,0 +1,49 @@
+import { excludeShiftsOnLeave } from '../domain/pay/scheduledTime';
+import type { Shift } from '../domain/records/shift';
+import { getClockState, type ClockState } from '../domain/session/clockState';
+import { selectClockInShift } from '../domain/session/shiftLink';
+import type { Instant } from '../domain/time/instant';
+import { addDays } from '../domain/time/localDate';
+import { toLocalDate } from '../domain/time/zonedTime';
+import type { Reader, Writer } from './database';
+import { saveEntities } from './entities';
+import { listLeaves } from './leaves';
+import { listLinkedSessions, listUnsavedSessions } from './sessions';
+import { listShiftsByDate } from './shifts';
+
+export async function readClockState(reader: Reader): Promise<ClockState> {
+  return getClockState(await listUnsavedSessions(reader));
+}
+
+/**
+ * Stores the running sessions that the active one supersedes as awaiting review. Otherwise one of
+ * them would become active when the active one ends.
+ */
+export async function endSupersededSessions(writer: Writer): Promise<void> {
+  const sessions = await listUnsavedSessions(writer);
+  const supersededSessions = getClockState(sessions).reviewSessions.filter(({ id }) =>
+    sessions.some((stored) => stored.id === id && stored.state !== 'review'),
+  );
+  await saveEntities(writer, 'Session', supersededSessions);
+}
+
+/** The shift that a Clock In at `punchAt` links to. */
+export async function findClockInShift(
+  reader: Reader,
+  punchAt: Instant,
+  timezone: string,
+): Promise<Shift | null> {
+  const date = toLocalDate(punchAt, timezone);
+  // A shift's date is in its own zone, which can be a day away from `timezone`.
+  const range = { fromDate: addDays(date, -2), toDate: addDays(date, 2) };
+  const shifts = excludeShiftsOnLeave(
+    await listShiftsByDate(reader, range),
+    await listLeaves(reader, range),
+  ).filter(({ isSkipped }) => !isSkipped);
+  const linkedSessions = await listLinkedSessions(
+    reader,
+    shifts.map(({ id }) => id),
+  );
+  const linkedShiftIds = new Set(linkedSessions.map(({ shiftId }) => shiftId));
+  return selectClockInShift({ shifts, linkedShiftIds }, punchAt, timezone);
+}

@@ -8,6 +8,7 @@ import type { Rotation } from '../../src/domain/records/rotation';
 import type { Session } from '../../src/domain/records/session';
 import type { Shift } from '../../src/domain/records/shift';
 import type { Template } from '../../src/domain/records/template';
+import { createTemplateShift } from '../../src/domain/roster/templateShift';
 import {
   addDays,
   addMonths,
@@ -19,7 +20,7 @@ import {
   type LocalDate,
 } from '../../src/domain/time/localDate';
 import { MS_PER_MINUTE } from '../../src/domain/time/units';
-import { toLocalDate, toShiftRange } from '../../src/domain/time/zonedTime';
+import { toLocalDate } from '../../src/domain/time/zonedTime';
 import type { AppContext } from '../../src/services/services';
 import {
   CAFE_TEMPLATE,
@@ -47,21 +48,13 @@ const OVERRUNS_MIN = [0, 0, 0, 0, 0, 0, 0, 120, 0, 0, 0, 0, 10, 0, 0, 75, 0, 0, 
 const BREAK_OFFSET_MIN = 270;
 
 function createShift(template: Template, date: LocalDate, timezone: string): Shift {
-  return {
-    ...toShiftRange(date, template.startTime, template.endTime, timezone),
+  return createTemplateShift(template, {
     id: deriveGeneratedShiftId(NURSE_ROTATION_ID, date),
     date,
     timezone,
-    unpaidBreakMin: template.unpaidBreakMin,
-    isSkipped: false,
-    workplaceId: template.workplaceId,
-    calendarId: null,
-    templateId: template.id,
     rotationId: NURSE_ROTATION_ID,
-    editedAfterGenerate: false,
     reminderMin: 60,
-    note: '',
-  };
+  });
 }
 
 function createSession(shift: Shift, today: LocalDate): Session {

@@ -1,0 +1,43 @@
+import type { Template } from '../records/template';
+import { SHIFT_COLOURS } from '../shiftColours';
+
+type StarterFields = Pick<Template, 'startTime' | 'endTime' | 'colour' | 'icon'>;
+
+export const STARTER_TEMPLATES = {
+  day: {
+    startTime: '07:00',
+    endTime: '15:00',
+    colour: SHIFT_COLOURS.orange.light,
+    icon: 'white-balance-sunny',
+  },
+  evening: {
+    startTime: '14:00',
+    endTime: '22:00',
+    colour: SHIFT_COLOURS.purple.light,
+    icon: 'weather-sunset',
+  },
+  night: {
+    startTime: '22:00',
+    endTime: '06:00',
+    colour: SHIFT_COLOURS.indigo.light,
+    icon: 'weather-night',
+  },
+  fullDay: {
+    startTime: '07:00',
+    endTime: '07:00',
+    colour: SHIFT_COLOURS.red.light,
+    icon: 'hours-24',
+  },
+} as const satisfies Record<string, StarterFields>;
+
+export type StarterKind = keyof typeof STARTER_TEMPLATES;
+
+/** Offered while there is no template. Only a rotation pattern creates `fullDay`. */
+export const OFFERED_STARTER_KINDS = ['day', 'evening', 'night'] as const;
+
+export function createStarterTemplate(
+  kind: StarterKind,
+  fields: Pick<Template, 'id' | 'name' | 'workplaceId'>,
+): Template {
+  return { ...STARTER_TEMPLATES[kind], ...fields, unpaidBreakMin: 0, archived: false };
+}

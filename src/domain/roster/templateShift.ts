@@ -1,0 +1,46 @@
+import type { Shift } from '../records/shift';
+import type { Template } from '../records/template';
+import type { LocalDate } from '../time/localDate';
+import { toMinuteOfDay } from '../time/localTime';
+import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
+import { toShiftRange } from '../time/zonedTime';
+
+type TemplateTimes = Pick<Template, 'startTime' | 'endTime'>;
+
+export function isOvernight({ startTime, endTime }: TemplateTimes): boolean {
+  return endTime <= startTime;
+}
+
+/** The length on a day without a clock change, breaks included. */
+export function getTemplateLengthMin(times: TemplateTimes): number {
+  const differenceMin = toMinuteOfDay(times.endTime) - toMinuteOfDay(times.startTime);
+  return differenceMin + (isOvernight(times) ? MINUTES_PER_DAY : 0);
+}
+
+/** What a shift copies from its template, so that editing the template changes no past figure. */
+export function getTemplateFields(template: Template, date: LocalDate, timezone: string) {
+  const { startAt, endAt } = toShiftRange(date, template.startTime, template.endTime, timezone);
+  return {
+    startAt,
+    // A clock change that skips only `startTime` can move the start to or past the end.
+    endAt: endAt > startAt ? endAt : startAt + getTemplateLengthMin(template) * MS_PER_MINUTE,
+    unpaidBreakMin: template.unpaidBreakMin,
+    workplaceId: template.workplaceId,
+    templateId: template.id,
+  };
+}
+
+type NewShiftFields = Pick<Shift, 'id' | 'date' | 'timezone' | 'reminderMin'> &
+  Partial<Pick<Shift, 'calendarId' | 'rotationId'>>;
+
+export function createTemplateShift(template: Template, fields: NewShiftFields): Shift {
+  return {
+    ...fields,
+    ...getTemplateFields(template, fields.date, fields.timezone),
+    isSkipped: false,
+    calendarId: fields.calendarId ?? null,
+    rotationId: fields.rotationId ?? null,
+    editedAfterGenerate: false,
+    note: '',
+  };
+}

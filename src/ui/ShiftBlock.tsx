@@ -1,0 +1,135 @@
+import { StyleSheet, View } from 'react-native';
+import { getDaysBetween } from '../domain/time/localDate';
+import type { InstantRange } from '../domain/time/instant';
+import { MINUTES_PER_HOUR } from '../domain/time/units';
+import { toLocalDate, toLocalTime } from '../domain/time/zonedTime';
+import type { ShiftIdentity } from '../i18n/shiftIdentity';
+import { t } from '../i18n/translate';
+import { fitText } from './fitText';
+import { Icon, toIconName } from './Icon';
+import { Text } from './Text';
+import { RADIUS } from './theme/metrics';
+import { useTheme } from './theme/theme';
+import { useFormatter } from './useFormatter';
+
+export const SHIFT_BLOCK_HEIGHT = 34;
+const BORDER_WIDTH = 1.25;
+/** The borders and the least space between them and the text, in points. */
+const HORIZONTAL_INSET = 6;
+const NAME_FONT_SIZE = 12;
+const DETAIL_FONT_SIZE = 11;
+const NEXT_DAY_MARK = '+1';
+
+type ShiftBlockProps = {
+  identity: Pick<ShiftIdentity, 'name' | 'colour' | 'icon'>;
+  /** In points. The text shrinks, and then shortens, to fit it. */
+  width: number;
+} & ({ kind: 'planned'; range: InstantRange } | { kind: 'worked'; paidMin: number });
+
+/** From the longest form to the shortest: `7h 30`, `7h`. */
+function listDurationTexts(paidMin: number): string[] {
+  const hours = Math.floor(paidMin / MINUTES_PER_HOUR);
+  const minutes = paidMin % MINUTES_PER_HOUR;
+  const hoursText = t('templates.block.hours', { hours });
+  if (hours === 0) return [t('templates.block.minutes', { minutes })];
+  return minutes === 0
+    ? [hoursText]
+    : [`${hoursText} ${String(minutes).padStart(2, '0')}`, hoursText];
+}
+
+/**
+ * A shift or a session in a calendar cell: planned is outlined and worked is filled. It is hidden
+ * from screen readers, because the cell around it carries the label.
+ */
+export function ShiftBlock(props: ShiftBlockProps) {
+  const { identity, width } = props;
+  const { colors, getShiftColor } = useTheme();
+  const { formatCompactTime, timezone } = useFormatter();
+  const shiftColor = getShiftColor(identity.colour);
+  const color = props.kind === 'worked' ? colors.onAccent : shiftColor;
+  const textWidth = width - HORIZONTAL_INSET;
+
+  function listTimeTexts({ startAt, endAt }: InstantRange): string[] {
+    const startText = formatCompactTime(toLocalTime(startAt, timezone));
+    return [`${startText}–${formatCompactTime(toLocalTime(endAt, timezone))}`, startText];
+  }
+
+  const isOvernight =
+    props.kind === 'planned' &&
+    getDaysBetween(
+      toLocalDate(props.range.startAt, timezone),
+      toLocalDate(props.range.endAt, timezone),
+    ) > 0;
+  const name = fitText(
+    [identity.name, identity.name.replace(/\s.*/, '')],
+    textWidth,
+    NAME_FONT_SIZE,
+  );
+  const detail = fitText(
+    props.kind === 'planned' ? listTimeTexts(props.range) : listDurationTexts(props.paidMin),
+    textWidth,
+    DETAIL_FONT_SIZE,
+  );
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.block,
+        { width, borderColor: shiftColor },
+        props.kind === 'worked' && { backgroundColor: shiftColor },
+      ]}
+    >
+      {name ? (
+        <Text
+          variant="micro"
+          weight="semibold"
+          maxScale={1}
+          numberOfLines={1}
+          style={[styles.text, { color, fontSize: name.fontSize }]}
+        >
+          {name.text}
+        </Text>
+      ) : (
+        <Icon name={toIconName(identity.icon)} size={14} tint={color} />
+      )}
+      {detail && (
+        <Text
+          variant="micro"
+          maxScale={1}
+          numberOfLines={1}
+          style={[styles.text, { color, fontSize: detail.fontSize }]}
+        >
+          {detail.text}
+        </Text>
+      )}
+      {isOvernight && (
+        <View style={[styles.mark, { backgroundColor: shiftColor }]}>
+          <Text variant="micro" weight="bold" color="onAccent" maxScale={1} style={styles.markText}>
+            {NEXT_DAY_MARK}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {
+    height: SHIFT_BLOCK_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.small,
+    borderWidth: BORDER_WIDTH,
+  },
+  // Tabular digits are too wide for a seventh of a 320-point screen.
+  text: { fontVariant: ['proportional-nums'] },
+  mark: {
+    position: 'absolute',
+    right: -2,
+    bottom: -6,
+    paddingHorizontal: 3,
+    borderRadius: RADIUS.full,
+  },
+  markText: { fontSize: 8, lineHeight: 10, fontVariant: ['proportional-nums'] },
+});

@@ -14,12 +14,15 @@ import { createFakeWidgetService } from './fakeWidgetService';
 /** What differs between the preview, the tests and the command-line tools. */
 type HostServices = Pick<Services, 'openSqlDriver' | 'createId' | 'time' | 'locale'>;
 
+const SQLITE_FILE_HEADER = 'SQLite format 3\0';
+
 export function createFakeServices(host: HostServices) {
   const time = createFakeTime(host.time);
   const network: FakeNetwork = { isOnline: true };
-  const disk: FakeDisk = { isFull: false };
+  const disk: FakeDisk = { isFull: false, isCorrupt: false };
   const services = {
     openSqlDriver: async () => withFakeDisk(await host.openSqlDriver(), disk),
+    readDatabaseFile: () => Promise.resolve(new TextEncoder().encode(SQLITE_FILE_HEADER)),
     createId: host.createId,
     time,
     locale: host.locale,

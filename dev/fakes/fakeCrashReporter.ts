@@ -12,6 +12,7 @@ export function createFakeCrashReporter(): FakeCrashReporter {
     errors: [],
     setEnabled(isEnabled) {
       reporter.isEnabled = isEnabled;
+      return Promise.resolve();
     },
     reportError(error) {
       reporter.errors.push(error);

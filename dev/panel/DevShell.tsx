@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { useAppContext } from '../../src/state/useAppContext';
 import { TextScaleContext } from '../../src/ui/layout/useLayout';
 import { fakeServices, localeOverrides } from '../preview/devServices';
@@ -10,11 +11,13 @@ export function DevShell({ children }: { children: ReactNode }) {
   const { database } = useAppContext();
   const [textScale, setTextScale] = useState(1);
 
+  const { showBoundary } = useErrorBoundary();
+
   useEffect(() => {
     Object.assign(globalThis, {
-      devTools: { ...fakeServices, database, localeOverrides, setTextScale },
+      devTools: { ...fakeServices, database, localeOverrides, setTextScale, showBoundary },
     });
-  }, [database]);
+  }, [database, showBoundary]);
 
   return (
     <>

@@ -10,6 +10,7 @@ import { createEntitlementService } from './entitlements/createEntitlementServic
 import { openExpoSqlDriver } from './expoSqlDriver';
 import { createNotificationService } from './notifications/createNotificationService';
 import { deviceServerClient } from './server/deviceServerClient';
+import { readDatabaseFile } from './readDatabaseFile';
 import { createSyncService } from './sync/createSyncService';
 import { createWatchService } from './watch/createWatchService';
 import { createWidgetService } from './widgets/createWidgetService';
@@ -19,6 +20,7 @@ const DATABASE_NAME = 'shift-planner.db';
 export function createProductionServices(): Services {
   return {
     openSqlDriver: () => openExpoSqlDriver(DATABASE_NAME),
+    readDatabaseFile: () => readDatabaseFile(DATABASE_NAME),
     createId: randomUUID,
     time: deviceTime,
     locale: deviceLocale,
@@ -30,6 +32,6 @@ export function createProductionServices(): Services {
     sync: createSyncService(deviceServerClient),
     widgets: createWidgetService(),
     watch: createWatchService(),
-    crashReporter: createCrashReporter(),
+    crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
   };
 }

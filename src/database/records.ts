@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { DecodedRecord } from '../domain/records/envelope';
 import { RECORD_TYPES, type RecordType } from '../domain/records/recordTypes';
 import { splitIntoBatches } from './batches';
@@ -45,6 +45,15 @@ export async function loadRecords(
     }
   }
   return records;
+}
+
+export async function loadLiveRecords(reader: Reader): Promise<DecodedRecord[]> {
+  const versions = await reader.orm
+    .select()
+    .from(recordVersions)
+    .where(eq(recordVersions.isDeleted, false))
+    .orderBy(sql`rowid`);
+  return loadRecords(reader, versions);
 }
 
 /** Stores `records` as they are, `updatedAt` included. Each type and id must occur at most once. */

@@ -15,6 +15,8 @@ import type { WidgetService } from './widgetService';
 /** Everything outside the app. An entry point hands in device adapters or fakes. */
 export interface Services {
   openSqlDriver: () => Promise<SqlDriver>;
+  /** The database file as it is on disk, for when it cannot be opened. */
+  readDatabaseFile: () => Promise<Uint8Array>;
   /** Returns a random UUID. */
   createId: () => string;
   time: TimeProvider;

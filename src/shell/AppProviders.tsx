@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { DatabaseFailureScreen } from '../features/failures/DatabaseFailureScreen';
+import { RecoveryBoundary } from '../features/failures/RecoveryBoundary';
 import type { Services } from '../services/services';
 import { AppContextContext } from '../state/useAppContext';
 import { ThemeProvider } from '../ui/theme/ThemeProvider';
@@ -42,7 +43,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
         <AppContextContext value={startup.context}>
           <QueryClientProvider client={startup.queryClient}>
             <FormatterProvider>
-              <SharedDataProvider>{children}</SharedDataProvider>
+              <SharedDataProvider>
+                <RecoveryBoundary>{children}</RecoveryBoundary>
+              </SharedDataProvider>
             </FormatterProvider>
           </QueryClientProvider>
         </AppContextContext>

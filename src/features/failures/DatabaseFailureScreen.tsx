@@ -1,6 +1,10 @@
+import { useState } from 'react';
+import { NewerDatabaseError } from '../../database/migrateDatabase';
 import { t } from '../../i18n/translate';
 import type { Services } from '../../services/services';
 import { Button } from '../../ui/Button';
+import { FieldError } from '../../ui/fields/FieldError';
+import { FailureLayout } from './FailureLayout';
 
 interface DatabaseFailureScreenProps {
   services: Services;
@@ -8,6 +12,50 @@ interface DatabaseFailureScreenProps {
   onRetry: () => Promise<void>;
 }
 
-export function DatabaseFailureScreen({ error, onRetry }: DatabaseFailureScreenProps) {
-  return <Button label={`${t('common.retry')} ${String(error)}`} onPress={() => void onRetry()} />;
+export function DatabaseFailureScreen({ services, error, onRetry }: DatabaseFailureScreenProps) {
+  const [isRetrying, setIsRetrying] = useState(false);
+  const [copyError, setCopyError] = useState<string>();
+
+  async function retryOpening() {
+    setIsRetrying(true);
+    await onRetry();
+    setIsRetrying(false);
+  }
+
+  async function shareDatabaseFile() {
+    setCopyError(undefined);
+    try {
+      const content = await services.readDatabaseFile();
+      await services.files.shareFile({
+        name: 'shift-planner.db',
+        mimeType: 'application/vnd.sqlite3',
+        content,
+      });
+    } catch {
+      setCopyError(t('failures.database.copyFailed'));
+    }
+  }
+
+  return (
+    <FailureLayout
+      icon="database-alert-outline"
+      title={t('failures.database.title')}
+      message={t(
+        `failures.database.${error instanceof NewerDatabaseError ? 'newerMessage' : 'message'}`,
+      )}
+    >
+      <FieldError error={copyError} />
+      <Button
+        label={t('common.retry')}
+        isLoading={isRetrying}
+        onPress={() => void retryOpening()}
+      />
+      <Button
+        variant="tonal"
+        icon="tray-arrow-up"
+        label={t('failures.database.saveCopy')}
+        onPress={() => void shareDatabaseFile()}
+      />
+    </FailureLayout>
+  );
 }

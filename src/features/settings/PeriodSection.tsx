@@ -1,9 +1,11 @@
 import { updateSettings } from '../../commands/updateSettings';
 import { PAY_PERIOD_KINDS, type Settings } from '../../domain/records/settings';
+import { getPayPeriodRange } from '../../domain/time/payPeriod';
 import { t } from '../../i18n/translate';
 import { hasSavedSessions } from '../../queries/hasSavedSessions';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
+import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { DateField } from '../../ui/fields/DateField';
 import { FieldRow } from '../../ui/fields/FieldRow';
@@ -17,7 +19,9 @@ const WEEK_STARTS = [1, 7] as const;
 
 export function PeriodSection() {
   const { settings } = useReferenceData();
-  const { formatWeekday } = useFormatter();
+  const { formatWeekday, formatDateRange } = useFormatter();
+  const today = useToday();
+  const currentPeriod = getPayPeriodRange(today, settings);
   const confirm = useConfirm();
   const update = useCommand(updateSettings);
   const { data: hasSessions = true } = useAppQuery(['hasSavedSessions'], hasSavedSessions);
@@ -34,7 +38,12 @@ export function PeriodSection() {
   }
 
   return (
-    <Section title={t('settings.periods.title')}>
+    <Section
+      title={t('settings.periods.title')}
+      footnote={t('settings.periods.currentPeriod', {
+        range: formatDateRange(currentPeriod, today),
+      })}
+    >
       <ListCard>
         <SelectRow
           label={t('settings.periods.weekStart')}
@@ -55,7 +64,7 @@ export function PeriodSection() {
           <DateField
             hasYear
             label={t('settings.periods.anchor')}
-            value={settings.payPeriodAnchor}
+            value={currentPeriod.fromDate}
             onChange={(payPeriodAnchor) => update.run({ payPeriodAnchor })}
           />
         </FieldRow>

@@ -8,6 +8,7 @@ import { SyncSettingsSection } from '../sync/SyncSettingsSection';
 import { ProSettingsCard } from '../upgrade/ProSettingsCard';
 import { WearablesSettingsRow } from '../wearables/WearablesSettingsRow';
 import { AppearanceSection } from './AppearanceSection';
+import { DataSection } from './DataSection';
 import { PeriodSection } from './PeriodSection';
 import { WorkSection } from './WorkSection';
 
@@ -26,12 +27,13 @@ export function SettingsScreen() {
         secondary={
           <>
             <AppearanceSection />
-            <SyncSettingsSection />
-            <Section title={t('settings.more')}>
+            <Section title={t('settings.otherDevices')}>
               <ListCard>
                 <WearablesSettingsRow />
               </ListCard>
             </Section>
+            <SyncSettingsSection />
+            <DataSection />
           </>
         }
       />

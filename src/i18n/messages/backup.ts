@@ -1,1 +1,50 @@
-export const backup = {} as const;
+export const backup = {
+  title: 'Your data',
+  backUp: 'Back up to a file',
+  lastBackup: 'Last backup: {{date}}',
+  neverBackedUp: 'No backup yet',
+  backingUp: 'Making your backup',
+  restore: 'Restore from a file',
+  restoreHint: 'Adds what’s missing, deletes nothing',
+  reading: 'Checking the file',
+  restoring: 'Restoring',
+  preview: {
+    title: 'Restore this backup?',
+    message:
+      'Made on {{date}}. Anything missing here is added, and the newer version of each record is kept. Nothing is deleted.',
+    sessions: 'Sessions',
+    shifts: 'Shifts',
+    workplaces: 'Workplaces',
+    confirm: 'Restore',
+  },
+  restored_one: '{{count}} record restored',
+  restored_other: '{{count}} records restored',
+  nothingToRestore: 'Everything in that backup is already here',
+  refusedTitle: 'Can’t restore this file',
+  nothingChanged: 'Nothing on this device was changed.',
+  chooseAnother: 'Choose another',
+  problems: {
+    tooLarge: 'The file is larger than {{megabytes}} MB, the most a backup can be.',
+    notUtf8:
+      'The file isn’t a Shift Planner backup, or it was saved again in an encoding other than UTF-8.',
+    notBackup:
+      'The file isn’t a Shift Planner backup. A backup’s name starts with “shift-planner-backup”.',
+    truncated: 'The backup is cut short or damaged. Copy or download it again.',
+    newerVersion:
+      'The backup is from a newer version of Shift Planner. Update the app, then try again.',
+    invalidRecord: 'Record {{recordNumber}} of the backup is invalid ({{field}}: {{reason}}).',
+  },
+  deleteAll: {
+    label: 'Delete all data',
+    title: 'Delete all data?',
+    message:
+      'Every session, shift, workplace and reminder is removed. This can’t be undone, so back up first. A Pro purchase stays yours.',
+    backUpFirst: 'Back up first',
+    confirm: 'Delete everything',
+    thisDevice: 'Delete from this device',
+    everywhere: 'Delete everywhere',
+    syncHint:
+      'Either way, sync is turned off. “Everywhere” also erases the synced copy, and your other devices then ask what to keep.',
+    done: 'All data deleted',
+  },
+} as const;

@@ -21,6 +21,7 @@ export const common = {
   undo: 'Undo',
   retry: 'Try again',
   loading: 'Loading',
+  keepOpen: 'Keep the app open for a moment.',
   moreOptions: 'More options',
   labelWithValue: '{{label}}, {{value}}',
   decrease: 'Decrease {{label}}',

@@ -1,1 +1,17 @@
-export const failures = {} as const;
+export const failures = {
+  database: {
+    title: 'Your records can’t be opened',
+    message:
+      'Nothing has been deleted or replaced. Check that your device has free storage, then try again. Don’t uninstall the app before you have saved a copy of its data file.',
+    newerMessage:
+      'They were saved by a newer version of Shift Planner. Nothing has been changed. Update the app to open them.',
+    saveCopy: 'Save a copy of the file',
+    copyFailed: 'The file couldn’t be copied. Free some storage and try again.',
+  },
+  render: {
+    title: 'Something went wrong',
+    message:
+      'This screen couldn’t be shown. Everything you saved is safe, and a running clock keeps running.',
+    restart: 'Back to the app',
+  },
+} as const;

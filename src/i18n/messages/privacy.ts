@@ -1,1 +1,38 @@
-export const privacy = {} as const;
+export const privacy = {
+  title: 'Privacy',
+  hint: 'What is stored where',
+  headline: 'Your records are yours',
+  summary:
+    'No account, no adverts and no tracking. Nothing is sent to us unless you buy Pro, turn on sync or turn on crash reports.',
+  onDevice: 'On your devices',
+  offDevice: 'Only if you choose',
+  topics: {
+    records: {
+      title: 'Shifts, hours and pay',
+      text: 'Kept in a database on this device. Reminders are scheduled here too.',
+    },
+    wearables: {
+      title: 'Widgets and watch',
+      text: 'They get your next shifts, clock state and week totals straight from this device.',
+    },
+    deviceBackup: {
+      title: 'Your device’s own backup',
+      text: 'If iCloud or Google backup is on, the system may include this app’s database in it. You control that in system settings.',
+    },
+    files: {
+      title: 'Files you share',
+      text: 'Backups, CSV files and timesheets are not encrypted, and go only where you send them.',
+    },
+    purchase: {
+      title: 'Buying Pro',
+      text: 'Our server checks the store’s receipt and keeps the purchase’s ID. It never gets your name, email or card.',
+    },
+    sync: {
+      title: 'Sync',
+      text: 'Copies your records, rates and notes included, to our server over an encrypted connection. Turn it off to erase that copy.',
+    },
+  },
+  crashReports: 'Send crash reports',
+  crashReportsHint:
+    'A report goes to Sentry with the kind of error, where in the code it happened, and the app and system versions. It never holds your shifts, pay, names or notes.',
+} as const;

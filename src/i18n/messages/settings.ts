@@ -29,5 +29,5 @@ export const settings = {
     monthly: 'Monthly',
   },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
-  more: 'More',
+  otherDevices: 'At a glance',
 } as const;

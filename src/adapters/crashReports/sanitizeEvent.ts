@@ -1,0 +1,33 @@
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+
+const ERROR_TYPE_PATTERN = /^[A-Za-z]*Error$/;
+
+/** A line of a multi-line message can parse as a frame, so only frames of the app's bundle count. */
+const BUNDLE_NAME_PATTERN = /^app:\/\/\/(main\.jsbundle|index\.android\.bundle)$/;
+
+function sanitizeFrames(frames: StackFrame[]): StackFrame[] {
+  return frames
+    .filter(({ filename = '' }) => BUNDLE_NAME_PATTERN.test(filename))
+    .map(({ filename, lineno, colno }) => ({ filename, lineno, colno }));
+}
+
+function sanitizeException({ type = '', stacktrace }: Exception): Exception {
+  return {
+    type: ERROR_TYPE_PATTERN.test(type) ? type : 'Error',
+    stacktrace: { frames: sanitizeFrames(stacktrace?.frames ?? []) },
+  };
+}
+
+/** Rebuilds `event` from an allow-list. A message is never kept: it can hold query parameters. */
+export function sanitizeEvent(event: ErrorEvent): ErrorEvent {
+  const os = event.contexts?.os;
+  return {
+    type: undefined,
+    event_id: event.event_id,
+    timestamp: event.timestamp,
+    platform: event.platform,
+    release: event.release,
+    contexts: { os: { name: os?.name, version: os?.version } },
+    exception: { values: event.exception?.values?.map(sanitizeException) },
+  };
+}

@@ -1,0 +1,52 @@
+import { getRecordKey } from '@shift-planner/protocol';
+import type { Writer } from '../database/database';
+import { findRecordVersions, storeRecords, type RecordVersion } from '../database/records';
+import type { Backup } from '../domain/backup/backupFile';
+import { groupBy } from '../domain/collections';
+import { processInChunks, type ProgressListener } from '../domain/progress';
+import type { DecodedRecord } from '../domain/records/envelope';
+import type { AppContext } from '../services/services';
+
+async function selectRestoredRecords(
+  writer: Writer,
+  records: DecodedRecord[],
+): Promise<DecodedRecord[]> {
+  const localVersions = new Map<string, RecordVersion>();
+  for (const [type, typeRecords] of groupBy(records, (record) => record.type)) {
+    const versions = await findRecordVersions(
+      writer,
+      type,
+      typeRecords.map(({ id }) => id),
+    );
+    for (const version of versions) localVersions.set(getRecordKey(version), version);
+  }
+  return records.flatMap((record) => {
+    const local = localVersions.get(getRecordKey(record));
+    // A deleted record returns as a new edit, so that its tombstone on the server does not win.
+    if (local?.isDeleted)
+      return { ...record, updatedAt: Math.max(writer.now, local.updatedAt + 1) };
+    return !local || record.updatedAt > local.updatedAt ? record : [];
+  });
+}
+
+interface RestoreInput {
+  backup: Backup;
+  onProgress?: ProgressListener;
+}
+
+/** Adds what is missing or deleted here, and replaces what is older. It never deletes. */
+export function restoreBackup(
+  { database }: AppContext,
+  { backup, onProgress }: RestoreInput,
+): Promise<{ restoredCount: number }> {
+  return database.write(async (writer) => {
+    let restoredCount = 0;
+    async function restoreChunk(chunk: DecodedRecord[]) {
+      const records = await selectRestoredRecords(writer, chunk);
+      await storeRecords(writer, records, { isDirty: true });
+      restoredCount += records.length;
+    }
+    await processInChunks(backup.records, restoreChunk, onProgress);
+    return { restoredCount };
+  });
+}

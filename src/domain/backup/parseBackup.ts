@@ -1,0 +1,83 @@
+import { envelopeSchema, getRecordKey } from '@shift-planner/protocol';
+import { z } from 'zod';
+import { processInChunks, type ProgressListener } from '../progress';
+import { decodeRecord, type DecodedRecord } from '../records/envelope';
+import { SETTINGS_ID } from '../records/settings';
+import { BackupError } from './backupError';
+import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, type Backup } from './backupFile';
+
+const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const bodySchema = z.object({ exportedAt: z.iso.datetime(), records: z.array(z.unknown()) });
+
+function decodeText(bytes: Uint8Array): string {
+  try {
+    // With `stream`, a file that is cut inside a character still decodes, and fails as truncated.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
+    throw new BackupError({ code: 'notUtf8' });
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new BackupError({
+      code: text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'notBackup',
+    });
+  }
+}
+
+function parseRecord(value: unknown, index: number): DecodedRecord {
+  const createError = (field: string, reason: string) =>
+    new BackupError({ code: 'invalidRecord', recordNumber: index + 1, field, reason });
+
+  const envelope = envelopeSchema.safeParse(value);
+  if (!envelope.success) {
+    const [issue] = envelope.error.issues;
+    throw createError(['record', ...(issue?.path ?? [])].join('.'), issue?.message ?? '');
+  }
+  const { type, id } = envelope.data;
+  if (type === 'Settings' && id !== SETTINGS_ID)
+    throw createError('Settings.id', `must be "${SETTINGS_ID}"`);
+  const result = decodeRecord(envelope.data);
+  if (!result.isValid) throw createError(`${type}.${result.path}`, result.message);
+  return result.record;
+}
+
+interface BackupSource {
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+/** Validates the whole file. Throws a `BackupError` that names the first problem. */
+export async function parseBackup(
+  file: BackupSource,
+  onProgress?: ProgressListener,
+): Promise<Backup> {
+  if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError({ code: 'tooLarge' });
+  const json = parseJson(decodeText(await file.readBytes()));
+
+  // A newer version may have another body, so the header is checked first.
+  const header = headerSchema.safeParse(json);
+  if (!header.success) throw new BackupError({ code: 'notBackup' });
+  if (header.data.version > BACKUP_VERSION) throw new BackupError({ code: 'newerVersion' });
+  const body = bodySchema.safeParse(json);
+  if (!body.success) throw new BackupError({ code: 'truncated' });
+
+  const newestRecords = new Map<string, DecodedRecord>();
+  function addRecords(values: unknown[], startIndex: number) {
+    for (const [offset, value] of values.entries()) {
+      const record = parseRecord(value, startIndex + offset);
+      const previous = newestRecords.get(getRecordKey(record));
+      if (!previous || record.updatedAt >= previous.updatedAt)
+        newestRecords.set(getRecordKey(record), record);
+    }
+  }
+  await processInChunks(body.data.records, addRecords, onProgress);
+
+  return {
+    exportedAt: Date.parse(body.data.exportedAt),
+    records: [...newestRecords.values()].filter(({ entity }) => entity !== null),
+  };
+}

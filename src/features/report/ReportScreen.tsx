@@ -1,6 +1,97 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { countDays, isReportRangeTooLong } from '../../domain/time/reportRange';
 import { t } from '../../i18n/translate';
-import { TabScreen } from '../../ui/layout/TabScreen';
+import { getReportOverview } from '../../queries/getReportOverview';
+import { useAppQuery } from '../../state/useAppQuery';
+import { TabFrame, TabHeader, useTabPadding } from '../../ui/layout/TabScreen';
+import { useLayout } from '../../ui/layout/useLayout';
+import { QueryView } from '../../ui/QueryView';
+import { SPACING } from '../../ui/theme/metrics';
+import { CalculatingCard } from './CalculatingCard';
+import { ExportButtons } from './ExportButtons';
+import { NoSessionsCard } from './NoSessionsCard';
+import { RangeControls } from './RangeControls';
+import { ReportList } from './ReportList';
+import { PendingWork, ReportSummary } from './ReportSummary';
+import { useReportSelection } from './useReportSelection';
+
+/** A longer range can take a noticeable time on a phone, so the previous figures give way. */
+const MAX_INSTANT_DAYS = 366;
 
 export function ReportScreen() {
-  return <TabScreen title={t('common.tabs.report')}>{null}</TabScreen>;
+  const { isTablet } = useLayout();
+  const padding = useTabPadding();
+  const selection = useReportSelection();
+  const { range, workplaceId, today } = selection;
+  const query = useAppQuery(['report', range, workplaceId], async (context) =>
+    isReportRangeTooLong(range) ? null : getReportOverview(context, { range, workplaceId }),
+  );
+  const isCalculating = query.isPlaceholderData && countDays(range) > MAX_INSTANT_DAYS;
+  const overview = query.isSuccess && !isCalculating ? query.data : null;
+
+  const title = (
+    <TabHeader
+      title={t('common.tabs.report')}
+      actions={<ExportButtons range={range} workplaceId={workplaceId} />}
+    />
+  );
+  const summary = (
+    <>
+      <RangeControls selection={selection} />
+      {isCalculating && <CalculatingCard />}
+      <QueryView query={query}>
+        {() => overview && <ReportSummary overview={overview} selection={selection} />}
+      </QueryView>
+    </>
+  );
+  const listIntro = overview && (
+    <>
+      <PendingWork overview={overview} selection={selection} />
+      {overview.report.sessionRows.length === 0 && <NoSessionsCard range={range} today={today} />}
+    </>
+  );
+
+  if (!isTablet) {
+    const header = (
+      <View style={styles.header}>
+        {title}
+        {summary}
+        {listIntro}
+      </View>
+    );
+    return (
+      <TabFrame>
+        <ReportList report={overview?.report ?? null} header={header} padding={padding} />
+      </TabFrame>
+    );
+  }
+
+  const { paddingBottom, ...framePadding } = padding;
+  return (
+    <TabFrame>
+      <View style={[styles.tabletFrame, framePadding]}>
+        {title}
+        <View style={styles.panes}>
+          <ScrollView style={styles.pane} contentContainerStyle={[styles.cards, { paddingBottom }]}>
+            {summary}
+          </ScrollView>
+          <View style={styles.pane}>
+            <ReportList
+              report={overview?.report ?? null}
+              header={<View style={styles.header}>{listIntro}</View>}
+              padding={{ paddingBottom }}
+            />
+          </View>
+        </View>
+      </View>
+    </TabFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  cards: { gap: SPACING.md },
+  tabletFrame: { flex: 1, gap: SPACING.md },
+  panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
+  pane: { flex: 1 },
+});

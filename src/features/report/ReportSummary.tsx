@@ -1,0 +1,42 @@
+import { t } from '../../i18n/translate';
+import type { ReportOverview } from '../../queries/getReportOverview';
+import { ListCard } from '../../ui/ListCard';
+import { Section } from '../../ui/Section';
+import { ForecastCard } from './ForecastCard';
+import { GrossCard } from './GrossCard';
+import { TotalsCard } from './TotalsCard';
+import { UnsavedSessionRow } from './UnsavedSessionRow';
+import type { ReportSelection } from './useReportSelection';
+
+interface SummaryProps {
+  overview: ReportOverview;
+  selection: ReportSelection;
+}
+
+/** The figures of the range. */
+export function ReportSummary({ overview: { report, forecast }, selection }: SummaryProps) {
+  return (
+    <>
+      <GrossCard report={report} workplaceId={selection.workplaceId} />
+      <TotalsCard totals={report.totals} />
+      {forecast && <ForecastCard forecast={forecast} />}
+    </>
+  );
+}
+
+/** The work of the range that the figures leave out. */
+export function PendingWork({ overview: { unsavedSessions } }: SummaryProps) {
+  return (
+    <>
+      {unsavedSessions.length > 0 && (
+        <Section title={t('report.unsaved.title')}>
+          <ListCard>
+            {unsavedSessions.map((unsaved) => (
+              <UnsavedSessionRow key={unsaved.session.id} {...unsaved} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </>
+  );
+}

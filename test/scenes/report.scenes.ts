@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+import { CAFE_ID, createWorkplaces, HOSPITAL_ID } from '../../dev/scenarios/nurseSetup';
+import { press } from '../browser/preview';
+import {
+  buildBreak,
+  buildLeave,
+  buildPayPolicy,
+  buildSession,
+  buildWorkplace,
+  parseInstant,
+} from '../builders/entities';
+import { buildNightPremium, buildSessionAt, parseTimes } from '../builders/pay';
+import type { Scene } from './scene';
+
+const LONG_NAME = 'St Bartholomew’s Community Care Services';
+
+async function scrollToText(page: Page, text: string | RegExp) {
+  await page
+    .getByText(text)
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+async function openYear(page: Page) {
+  await press(page, 'Custom', 'radio');
+  await press(page, 'This year', 'radio');
+}
+
+const UNRATED_ENTITIES = {
+  Workplace: [buildWorkplace({ name: 'My workplace' })],
+  PayPolicy: [buildPayPolicy({ baseRate: null })],
+  Session: [buildSessionAt('2027-01-18 09:00-17:00')],
+};
+
+const NIGHT_SESSION = buildSessionAt('2027-01-17 19:56-07:04', {
+  breaks: [buildBreak(parseTimes('2027-01-18 01:00-01:30'))],
+});
+
+export const scenes: Scene[] = [
+  { name: 'report', path: '/report', steps: (page) => press(page, 'Previous week') },
+  {
+    name: 'report-running-forecast',
+    path: '/report',
+    now: '2027-01-19 11:26',
+    entities: {
+      Session: [
+        buildSession({
+          workplaceId: HOSPITAL_ID,
+          state: 'running',
+          startAt: parseInstant('2027-01-19 07:00'),
+          endAt: null,
+        }),
+      ],
+    },
+    steps: (page) => scrollToText(page, /^Estimated gross/),
+  },
+  {
+    name: 'report-sessions-and-leave',
+    path: '/report',
+    entities: {
+      Leave: [
+        buildLeave({ workplaceId: HOSPITAL_ID, date: '2027-01-15', paidMin: 450 }),
+        buildLeave({ workplaceId: CAFE_ID, date: '2027-01-17', kind: 'sick', paidMin: 0 }),
+      ],
+    },
+    async steps(page) {
+      await press(page, 'Previous week');
+      await scrollToText(page, '5 sessions');
+    },
+  },
+  {
+    name: 'report-pay-period',
+    path: '/report',
+    async steps(page) {
+      await press(page, 'Pay period', 'radio');
+      await press(page, /^Workplace, /);
+      await press(page, 'Riverside Hospital', 'radio');
+    },
+  },
+  {
+    name: 'report-workplace-filter',
+    path: '/report',
+    steps: (page) => press(page, /^Workplace, /),
+  },
+  {
+    name: 'report-custom',
+    path: '/report',
+    async steps(page) {
+      await openYear(page);
+      await press(page, 'Previous dates');
+    },
+  },
+  {
+    name: 'report-currencies',
+    path: '/report',
+    entities: {
+      Workplace: createWorkplaces('EUR').filter(({ id }) => id === CAFE_ID),
+    },
+    steps: (page) => press(page, 'Previous week'),
+  },
+  { name: 'report-empty', scenario: 'empty', path: '/report' },
+  { name: 'report-no-rate', scenario: 'empty', path: '/report', entities: UNRATED_ENTITIES },
+  {
+    name: 'report-one-rate-missing',
+    path: '/report',
+    entities: { ...UNRATED_ENTITIES, Workplace: [buildWorkplace({ name: LONG_NAME })] },
+  },
+];

@@ -44,3 +44,27 @@ export function createTemplateShift(template: Template, fields: NewShiftFields):
     note: '',
   };
 }
+
+export function hasSameFields(shift: Shift, fields: Partial<Shift>): boolean {
+  return Object.entries(fields).every(([name, value]) => shift[name as keyof Shift] === value);
+}
+
+/**
+ * `shifts` with the fields of `edited`, leaving out those that would not change. A shift outside a
+ * rotation counts as edited by the user when it differs from `stored`, and is left out too.
+ */
+export function applyTemplateEdit(
+  shifts: readonly Shift[],
+  stored: Template,
+  edited: Template,
+): Shift[] {
+  return shifts.flatMap((shift) => {
+    const storedFields = getTemplateFields(stored, shift.date, shift.timezone);
+    const editedFields = getTemplateFields(edited, shift.date, shift.timezone);
+    const isEditRelevant = !hasSameFields({ ...shift, ...storedFields }, editedFields);
+    const isUnedited = shift.rotationId !== null || hasSameFields(shift, storedFields);
+    return isEditRelevant && isUnedited && !hasSameFields(shift, editedFields)
+      ? { ...shift, ...editedFields }
+      : [];
+  });
+}

@@ -36,10 +36,9 @@ export const reminders = {
   notifications: {
     shiftTitle: '{{name}} starts in {{duration}}',
     shiftNowTitle: '{{name}} starts now',
-    shiftBody: '{{times}} · {{workplace}}',
+    shiftBody: '{{date}}, {{times}} · {{workplace}}',
     clockOutTitle: 'Still on the clock?',
     clockOutBody: '{{name}} was planned to end at {{time}}. Clock out if you’ve finished.',
-    renewTitle: 'Keep your reminders coming',
-    renewBody: 'Open Shift Planner to set the reminders for your next shifts.',
+    lastBody: '{{body}}\nOpen Shift Planner to keep your reminders coming.',
   },
 } as const;

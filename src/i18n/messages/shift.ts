@@ -1,1 +1,43 @@
-export const shift = {} as const;
+export const shift = {
+  newTitle: 'New shift',
+  editTitle: 'Shift',
+  template: 'Template',
+  date: 'Date',
+  start: 'Start',
+  end: 'End',
+  startTime: 'Start time',
+  endTime: 'End time',
+  endsNextDay: 'Ends on {{date}}',
+  unpaidBreak: 'Unpaid break',
+  breakHint: 'Type 30, 45 or 1:00. Use 0 for no break.',
+  calendar: 'Calendar',
+  scheduled: '{{hours}} scheduled',
+  notePlaceholder: 'Ward, swap, what to bring…',
+  rotationFootnote:
+    'From the rotation “{{name}}”. Once you change this shift, the rotation leaves it alone.',
+  save: 'Save shift',
+  convert: 'Record as worked',
+  openSession: 'Open the hours you worked',
+  skip: 'Didn’t work',
+  delete: 'Delete shift',
+  deleted: 'Shift deleted',
+  skipped: {
+    title: 'You didn’t work this shift',
+    message: 'It still counts as scheduled time, but not towards your forecast.',
+    restore: 'Put back as planned',
+  },
+  clash: {
+    title_one: 'Clashes with another shift',
+    title_other: 'Clashes with {{count}} other shifts',
+    line: '{{name}}, {{date}}, {{times}}',
+    footer: 'You can still save it.',
+  },
+  onLeave: {
+    title: 'You’re on leave that day',
+    message: 'The leave replaces this shift, so it has no reminder and isn’t scheduled time.',
+  },
+  errors: {
+    skippedByClockChange: 'The clocks go forward over this shift. Choose a later end.',
+    breakTooLong: 'Make the break shorter than the shift.',
+  },
+} as const;

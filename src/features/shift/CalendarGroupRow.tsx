@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { CalendarGroup } from '../../domain/records/calendarGroup';
+import { t } from '../../i18n/translate';
+import { useReferenceData } from '../../state/useSharedData';
+import { SelectRow } from '../../ui/fields/SelectRow';
+import { IconTile } from '../../ui/IconTile';
+import { ListRow } from '../../ui/ListRow';
+import type { Option } from '../../ui/overlays/OptionSheet';
+
+export function toCalendarGroupOption({ id, name, colour }: CalendarGroup): Option<string> {
+  return {
+    value: id,
+    label: name,
+    leading: <IconTile icon="calendar-blank-outline" storedColour={colour} />,
+  };
+}
+
+interface CalendarGroupRowProps {
+  value: string | null;
+  onChange: (calendarId: string | null) => void;
+}
+
+/** With no calendar yet, the row leads to the screen that creates one. */
+export function CalendarGroupRow({ value, onChange }: CalendarGroupRowProps) {
+  const { calendarGroups } = useReferenceData();
+  const label = t('shift.calendar');
+  if (calendarGroups.length === 0) {
+    return (
+      <ListRow
+        title={label}
+        value={t('common.none')}
+        onPress={() => router.navigate('/calendars')}
+      />
+    );
+  }
+  const options: Option<string | null>[] = [
+    {
+      value: null,
+      label: t('common.none'),
+      leading: <IconTile icon="calendar-remove-outline" color="textSecondary" />,
+    },
+    ...calendarGroups.map(toCalendarGroupOption),
+  ];
+  return <SelectRow label={label} options={options} value={value} onChange={onChange} />;
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import { deleteShift } from '../../commands/deleteShift';
+import { saveShift } from '../../commands/saveShift';
+import { resolveShiftTimes, validateShift, type ShiftDraft } from '../../domain/shifts/shiftDraft';
+import { t } from '../../i18n/translate';
+import type { ShiftDetails } from '../../queries/getShiftDetails';
+import { useCommand } from '../../state/useCommand';
+import { useDraftForm } from '../../state/useDraftForm';
+import { useUndoToast } from '../../state/useUndoToast';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FormTextField } from '../../ui/fields/FormTextField';
+import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { useToast } from '../../ui/overlays/ToastProvider';
+import { useFormatter } from '../../ui/useFormatter';
+import { ShiftActions } from './ShiftActions';
+import { ShiftConflictNotices, SkippedNotice } from './ShiftNotices';
+import { ShiftDetailFields, ShiftTimeFields } from './ShiftFields';
+import { ShiftSummary } from './ShiftSummary';
+import { TemplateChoice } from './TemplateChoice';
+
+interface ShiftEditorProps {
+  initialDraft: ShiftDraft;
+  /** Null for a new shift. */
+  details: ShiftDetails | null;
+}
+
+export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
+  const { timezone } = useFormatter();
+  const showToast = useToast();
+  const showUndoToast = useUndoToast();
+  const form = useDraftForm(initialDraft, initialDraft.note);
+  const { draft, updateDraft, leaveScreen } = form;
+  const id = details?.shift.id ?? null;
+  const times = resolveShiftTimes(draft, timezone, details?.shift ?? null);
+  const error = validateShift(times, draft.unpaidBreakMin);
+
+  const save = useCommand(
+    (context, input: { draft: ShiftDraft; nextPath?: string }) =>
+      saveShift(context, { id, draft: input.draft }),
+    {
+      onSuccess(result, { nextPath }) {
+        if (result.error) showToast({ isError: true, message: t(`shift.errors.${result.error}`) });
+        else leaveScreen(nextPath ? () => router.replace(nextPath) : undefined);
+      },
+    },
+  );
+  const remove = useCommand(deleteShift, {
+    onSuccess(deletedEntities) {
+      leaveScreen();
+      showUndoToast(t('shift.deleted'), deletedEntities);
+    },
+  });
+
+  function submitDraft(changes: Partial<ShiftDraft> = {}, nextPath?: string) {
+    form.submitForm((note) => save.run({ draft: { ...draft, ...changes, note }, nextPath }));
+  }
+
+  return (
+    <StackScreen
+      isWide
+      title={t(details ? 'shift.editTitle' : 'shift.newTitle')}
+      footer={<Button label={t('shift.save')} onPress={() => submitDraft()} />}
+    >
+      <TwoPane
+        primary={
+          <>
+            <ShiftSummary draft={draft} times={times} />
+            {draft.isSkipped && (
+              <SkippedNotice onRestore={() => submitDraft({ isSkipped: false })} />
+            )}
+            <ShiftConflictNotices {...times} id={id} workplaceId={draft.workplaceId} />
+            <TemplateChoice templateId={draft.templateId} onChange={updateDraft} />
+            <ShiftTimeFields draft={draft} error={error} onChange={updateDraft} />
+          </>
+        }
+        secondary={
+          <>
+            <ShiftDetailFields draft={draft} onChange={updateDraft} />
+            <Card>
+              <FormTextField
+                multiline
+                control={form.control}
+                name="note"
+                label={t('common.note')}
+                placeholder={t('shift.notePlaceholder')}
+              />
+            </Card>
+            {details && (
+              <ShiftActions
+                details={details}
+                onOpenSession={(path) => submitDraft({}, path)}
+                onSkip={() => submitDraft({ isSkipped: true })}
+                onDelete={() => remove.run(details.shift.id)}
+              />
+            )}
+          </>
+        }
+      />
+    </StackScreen>
+  );
+}

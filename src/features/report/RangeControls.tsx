@@ -37,6 +37,6 @@ export function RangeControls({ selection }: { selection: ReportSelection }) {
 const styles = StyleSheet.create({
   controls: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  // The chip takes the room that the dates leave, and its own row when that is below the basis.
-  filter: { flexGrow: 1, flexBasis: 146, maxWidth: '100%' },
+  // The chip takes its own row when the dates leave it less than its basis.
+  filter: { flexGrow: 1, flexBasis: 172, maxWidth: '100%' },
 });

@@ -3,34 +3,53 @@ import { LIMITS } from '../../domain/records/limits';
 import { countDays, getAdjacentRange } from '../../domain/time/reportRange';
 import { t } from '../../i18n/translate';
 import { IconButton } from '../../ui/IconButton';
+import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
 import type { ReportSelection } from './useReportSelection';
 
+/** Fits `Dec 28 – Jan 3`. The width is independent of the dates, so the arrows never move. */
+const DATES_WIDTH = 108;
+const MAX_TEXT_SCALE = 1.6;
+
+function getCaption({ mode, range, today, isCurrent }: ReportSelection): string {
+  if (mode === 'custom') return t('report.range.dayCount', { count: countDays(range) });
+  if (isCurrent) return t(`report.range.current.${mode}`);
+  const year = range.toDate.slice(0, 4);
+  const action = t('report.range.goToToday');
+  return today.startsWith(year) ? action : `${year} · ${action}`;
+}
+
 /** The dates between Previous and Next. Away from today, pressing them returns to it. */
 export function RangeNavigator({ selection }: { selection: ReportSelection }) {
-  const { mode, range, today, isCurrent, moveRange, showToday } = selection;
-  const dates = useFormatter().formatDateRange(range, today);
+  const { mode, range, isCurrent, moveRange, showToday } = selection;
+  const { formatDate, formatDateRange } = useFormatter();
+  const textScale = Math.min(useLayout().textScale, MAX_TEXT_SCALE);
+  // The year is in the caption, or in the fields of a custom range.
+  const dates = range.fromDate.startsWith(range.toDate.slice(0, 4))
+    ? formatDateRange(range, range.toDate)
+    : `${formatDate(range.fromDate, 'dayMonth')} – ${formatDate(range.toDate, 'dayMonth')}`;
+  const caption = getCaption(selection);
   const canReturn = mode !== 'custom' && !isCurrent;
-  const caption =
-    mode === 'custom'
-      ? t('report.range.dayCount', { count: countDays(range) })
-      : t(isCurrent ? `report.range.current.${mode}` : 'report.range.backToToday');
   const texts = (
     <>
-      <Text weight="semibold" align="center" aria-live="polite" maxScale={1.6}>
+      <Text weight="semibold" align="center" aria-live="polite" maxScale={MAX_TEXT_SCALE}>
         {dates}
       </Text>
-      <Text variant="micro" color={canReturn ? 'primary' : 'textSecondary'} maxScale={1.6}>
+      <Text
+        variant="micro"
+        color={canReturn ? 'primary' : 'textSecondary'}
+        maxScale={MAX_TEXT_SCALE}
+      >
         {caption}
       </Text>
     </>
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { flexBasis: DATES_WIDTH * textScale + 2 * MIN_TOUCH_SIZE }]}>
       <IconButton
         icon="chevron-left"
         label={t(`report.range.previous.${mode}`)}
@@ -55,10 +74,9 @@ export function RangeNavigator({ selection }: { selection: ReportSelection }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', marginHorizontal: -SPACING.sm },
   dates: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

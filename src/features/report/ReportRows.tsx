@@ -4,6 +4,7 @@ import { ROUNDING_INTERVALS_MIN } from '../../domain/records/payPolicy';
 import { getDurationMin } from '../../domain/time/instant';
 import type { LocalDate } from '../../domain/time/localDate';
 import { toLocalDate } from '../../domain/time/zonedTime';
+import { formatLeavePay, getLeaveIdentity } from '../../i18n/leaveIdentity';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
@@ -49,13 +50,13 @@ export function SessionListRow({ row, format }: { row: SessionRow; format: RowFo
 export function LeaveListRow({ row, format }: { row: LeaveRow; format: RowFormat }) {
   const { id, date, kind, paidMin, workplaceId } = row.leave;
   const identity = getShiftIdentity({ workplaceId, templateId: null }, useReferenceData());
-  const name = t(`report.leaveKinds.${kind}`);
+  const { name, icon, colour } = getLeaveIdentity(kind);
   return (
     <EarningRow
-      leading={<IconTile icon="beach" storedColour={identity.colour} />}
+      leading={<IconTile icon={icon} storedColour={colour} />}
       title={format.formatRowDate(date)}
       details={[
-        paidMin > 0 ? name : `${name} · ${t('report.unpaidLeave')}`,
+        paidMin > 0 ? name : `${name} · ${formatLeavePay(paidMin)}`,
         ...(format.hasWorkplaceName ? [identity.workplaceName] : []),
       ]}
       pay={row}

@@ -57,6 +57,10 @@ export function useReportSelection() {
       });
   }
 
+  function showToday() {
+    if (choice.mode !== 'custom') setChoice({ mode: choice.mode, date: null });
+  }
+
   return {
     mode: choice.mode,
     range,
@@ -70,12 +74,7 @@ export function useReportSelection() {
     moveRange,
     setWorkplaceId,
     setCustomRange: (customRange: DateRange) => setChoice({ mode: 'custom', range: customRange }),
-    showToday: () =>
-      setChoice(
-        choice.mode === 'custom'
-          ? { mode: 'custom', range: { fromDate: today, toDate: today } }
-          : { mode: choice.mode, date: null },
-      ),
+    showToday,
   };
 }
 

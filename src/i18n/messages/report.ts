@@ -8,7 +8,7 @@ export const report = {
     current: { week: 'This week', payPeriod: 'This pay period' },
     previous: { week: 'Previous week', payPeriod: 'Previous pay period', custom: 'Previous dates' },
     next: { week: 'Next week', payPeriod: 'Next pay period', custom: 'Next dates' },
-    backToToday: 'Back to today',
+    goToToday: 'Go to today',
     dayCount_one: '{{count}} day',
     dayCount_other: '{{count}} days',
     from: 'From',
@@ -47,8 +47,6 @@ export const report = {
   partOfSession: 'Part of a longer session',
   leaveCount_one: '{{count}} day of leave',
   leaveCount_other: '{{count}} days of leave',
-  leaveKinds: { vacation: 'Vacation', sick: 'Sick leave', other: 'Other leave' },
-  unpaidLeave: 'Unpaid',
   empty: {
     title: 'No sessions in these dates',
     message: 'Clock in on Home, or add hours that you have already worked.',

@@ -1,0 +1,132 @@
+import { screen } from '@testing-library/react-native';
+import type { EntitySet } from '../../src/domain/records/recordTypes';
+import {
+  buildLeave,
+  buildPayPolicy,
+  buildSession,
+  buildShift,
+  buildWorkplace,
+} from '../builders/entities';
+import { buildSessionAt } from '../builders/pay';
+import { press, renderApp, setNow } from '../support/renderApp';
+
+const CAFE = buildWorkplace({ id: 'cafe', name: 'Corner Café', currency: 'EUR' });
+
+const TWO_WORKPLACES: EntitySet = {
+  Workplace: [buildWorkplace(), { ...CAFE, payPeriod: 'monthly', payPeriodAnchor: '2027-01-05' }],
+  PayPolicy: [buildPayPolicy(), buildPayPolicy({ workplaceId: CAFE.id, baseRate: '15' })],
+  Session: [buildSession(), buildSessionAt('2027-01-18 09:00-11:00', { workplaceId: CAFE.id })],
+};
+
+function renderReport(entities: EntitySet = {}) {
+  return renderApp({
+    path: '/report',
+    now: '2027-01-19 18:00',
+    entities: { Workplace: [buildWorkplace()], PayPolicy: [buildPayPolicy()], ...entities },
+  });
+}
+
+function expectLabel(label: string | RegExp) {
+  expect(screen.getByLabelText(label)).toBeOnTheScreen();
+}
+
+async function chooseCafe() {
+  await press(/^Workplace, /);
+  await press('Corner Café', 'radio');
+}
+
+test('an empty range shows zeros and a prompt', async () => {
+  await renderReport();
+
+  expectLabel('Estimated gross before tax, $0.00');
+  expect(screen.getByRole('button', { name: 'Add hours' })).toBeOnTheScreen();
+});
+
+test('exporting an empty range shares no file', async () => {
+  const { files } = await renderReport();
+
+  await press('Export CSV');
+
+  expect(screen.getByText('No sessions to export')).toBeOnTheScreen();
+  expect(files.sharedFiles).toEqual([]);
+});
+
+test('Previous shows the week before, and the dates return to today', async () => {
+  await renderReport({ Session: [buildSessionAt('2027-01-12 09:00-12:00')] });
+
+  await press('Previous week');
+  expectLabel('Worked, 3:00');
+
+  await press('Jan 11 – 17, Go to today');
+  expectLabel('Worked, 0:00');
+});
+
+test('the Today shortcut leaves out the rest of the week', async () => {
+  await renderReport(TWO_WORKPLACES);
+
+  await press('Custom', 'radio');
+  await press('Today', 'radio');
+
+  expectLabel('Worked, 8:00');
+});
+
+test('each currency has its own gross', async () => {
+  await renderReport(TWO_WORKPLACES);
+
+  expectLabel('Estimated gross before tax, $160.00');
+  expectLabel('Estimated gross before tax, €30.00');
+});
+
+test('the export follows the workplace filter', async () => {
+  const { files } = await renderReport(TWO_WORKPLACES);
+
+  await chooseCafe();
+  await press('Export CSV');
+
+  expect(files.sharedFiles[0]?.content).toContain('Corner Café');
+  expect(files.sharedFiles[0]?.content).not.toContain('Riverside Hospital');
+});
+
+test('a chosen workplace brings its own pay period', async () => {
+  await renderReport(TWO_WORKPLACES);
+
+  await press('Pay period', 'radio');
+  await chooseCafe();
+
+  expect(screen.getByText('Jan 5 – Feb 4')).toBeOnTheScreen();
+});
+
+test('without a rate, the report invites the user to set one', async () => {
+  await renderReport({
+    PayPolicy: [buildPayPolicy({ baseRate: null })],
+    Session: [buildSession()],
+  });
+
+  expect(screen.getByRole('button', { name: 'Set hourly rate' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Estimated gross/)).toBeNull();
+});
+
+test('a running session follows the clock and stays out of the totals', async () => {
+  const context = await renderReport({
+    Session: [buildSession({ state: 'running', endAt: null })],
+  });
+
+  await setNow(context, '2027-01-19 19:00');
+
+  expectLabel('Running now, Since 09:00, 10:00 paid, $200.00');
+  expectLabel('Worked, 0:00');
+});
+
+test('the forecast is shown apart from the estimate', async () => {
+  await renderReport({ Session: [buildSession()], Shift: [buildShift({ date: '2027-01-22' })] });
+
+  expectLabel(/^Forecast, \$320.00, 16:00 paid/);
+  expectLabel('Estimated gross before tax, $160.00');
+});
+
+test('paid leave has a line and a row', async () => {
+  await renderReport({ Leave: [buildLeave()] });
+
+  expectLabel('Paid leave, 8:00 × $20.00, $160.00');
+  expectLabel('Tue, Jan 19, Vacation, 8:00 paid, $160.00');
+});

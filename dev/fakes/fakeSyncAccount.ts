@@ -1,5 +1,6 @@
 import {
   checkCursor,
+  createCursorBehindError,
   createEpochError,
   decodeCursor,
   encodeCursor,
@@ -9,6 +10,7 @@ import {
   type Cursor,
   type Envelope,
   type PullResponse,
+  type PushOptions,
   type PushResponse,
 } from '@shift-planner/protocol';
 
@@ -22,12 +24,13 @@ export function createFakeSyncAccount() {
   return {
     listRecords: () => [...entries.values()].map(({ record }) => record),
 
-    push(records: readonly Envelope[], cursorText: string): PushResponse {
+    push(records: readonly Envelope[], cursorText: string, options?: PushOptions): PushResponse {
       const cursor = decodeCursor(cursorText);
       const documents = serializePushedRecords(records);
       if (cursor.epoch !== head.epoch) throw createEpochError();
 
       const wasCurrent = cursor.version === head.version;
+      if (options?.requiresCurrentCursor && !wasCurrent) throw createCursorBehindError();
       const retainedRecords: Envelope[] = [];
       for (const record of documents.map((document) => JSON.parse(document) as Envelope)) {
         const key = getRecordKey(record);

@@ -24,8 +24,8 @@ export function createFakeSyncService(network: FakeNetwork): FakeSyncService {
     account: createFakeSyncAccount(),
     refusalCode: null,
     remainingResponseCount: Infinity,
-    push: (records, cursor) =>
-      sendRequest(service.refusalCode, () => service.account.push(records, cursor)),
+    push: (records, cursor, options) =>
+      sendRequest(service.refusalCode, () => service.account.push(records, cursor, options)),
     pull: (since) => sendRequest(service.refusalCode, () => service.account.pull(since)),
     erase: () => sendRequest(null, () => service.account.erase()),
   };

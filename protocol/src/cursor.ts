@@ -26,6 +26,10 @@ export function createEpochError(): ApiError {
   return new ApiError('epochChanged', 'the account was erased or restored after this cursor');
 }
 
+export function createCursorBehindError(): ApiError {
+  return new ApiError('cursorBehind', 'requiresCurrentCursor is set, and changes follow the cursor');
+}
+
 /** Throws unless a pull from `cursor` delivers every change that `account` has had since. */
 export function checkCursor(cursor: Cursor, account: Cursor): void {
   // A cursor ahead of the counter means that the database was restored without a new epoch.

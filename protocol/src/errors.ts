@@ -8,6 +8,7 @@ const ERROR_STATUS_CODES = {
   entitlementRevoked: 403,
   notFound: 404,
   epochChanged: 409,
+  cursorBehind: 409,
   cursorExpired: 410,
   requestTooLarge: 413,
   tooManyRecords: 413,

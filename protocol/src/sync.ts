@@ -6,7 +6,11 @@ const cursorField = z.string().min(1).max(128);
 export const pushRequestSchema = z.object({
   cursor: cursorField,
   records: z.array(envelopeSchema),
+  /** If true, the push is refused with `cursorBehind` unless the device has pulled every change. */
+  requiresCurrentCursor: z.boolean().optional(),
 });
+export type PushRequest = z.output<typeof pushRequestSchema>;
+export type PushOptions = Pick<PushRequest, 'requiresCurrentCursor'>;
 
 export const pushResponseSchema = z.object({
   /** Follows the pushed records if the request's cursor was current, and is otherwise unchanged. */

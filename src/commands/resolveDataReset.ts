@@ -1,4 +1,4 @@
-import { deleteAllRecords } from '../database/deleteAllRecords';
+import { clearAllTables } from '../database/clearAllTables';
 import { readSyncState, resetCursor, writeSyncState } from '../database/syncState';
 import type { AppContext } from '../services/services';
 
@@ -9,7 +9,7 @@ export function resolveDataReset(
 ): Promise<void> {
   return database.write(async (writer) => {
     if ((await readSyncState(writer)).failure !== 'dataReset') return;
-    if (choice === 'remove') await deleteAllRecords(writer);
+    if (choice === 'remove') await clearAllTables(writer);
     await resetCursor(writer);
     await writeSyncState(writer, { nextRunAt: writer.now });
   });

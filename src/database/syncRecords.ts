@@ -6,13 +6,13 @@ import type { Instant } from '../domain/time/instant';
 import { splitIntoBatches } from './batches';
 import type { Reader, Writer } from './database';
 import { deleteEntityRows } from './entityRows';
-import { loadRecords, type RecordVersion } from './records';
+import type { RecordVersion } from './records';
 import { recordVersions } from './schema/recordVersions';
 import { quarantinedRecords, unseenRecords } from './schema/sync';
 
 // A function that takes records or keys takes at most one page of them, 500.
 
-export type RecordKey = Pick<DecodedRecord, 'type' | 'id'>;
+type RecordKey = Pick<DecodedRecord, 'type' | 'id'>;
 
 const KEY_COLUMNS = { type: recordVersions.type, id: recordVersions.id };
 
@@ -33,12 +33,8 @@ function matchKeys(
 }
 
 /** Keys that have neither a live record nor a tombstone are left out. */
-export async function findRecords(reader: Reader, keys: readonly RecordKey[]) {
-  const versions = await reader.orm
-    .select()
-    .from(recordVersions)
-    .where(matchKeys(recordVersions, keys));
-  return loadRecords(reader, versions);
+export function findVersionsByKey(reader: Reader, keys: readonly RecordKey[]): Promise<RecordVersion[]> {
+  return reader.orm.select().from(recordVersions).where(matchKeys(recordVersions, keys));
 }
 
 export function countDirtyRecords(reader: Reader): Promise<number> {

@@ -1,7 +1,7 @@
 import { getRecordKey, type Envelope } from '@shift-planner/protocol';
 import type { Writer } from '../database/database';
-import { storeRecords } from '../database/records';
-import { addToQuarantine, findRecords, removeFromQuarantine } from '../database/syncRecords';
+import { loadRecords, storeRecords } from '../database/records';
+import { addToQuarantine, findVersionsByKey, removeFromQuarantine } from '../database/syncRecords';
 import { decodeRecord, type DecodedRecord } from '../domain/records/envelope';
 import { resolveConflict } from '../domain/sync/resolveConflict';
 
@@ -24,13 +24,16 @@ export async function mergeRecords(writer: Writer, envelopes: readonly Envelope[
   await removeFromQuarantine(writer, envelopes);
   await addToQuarantine(writer, invalidEnvelopes);
 
-  const localRecords = await findRecords(writer, remoteRecords);
+  const localVersions = await findVersionsByKey(writer, remoteRecords);
+  const dirtyKeys = new Set(localVersions.filter(({ isDirty }) => isDirty).map(getRecordKey));
+  const localRecords = await loadRecords(writer, localVersions);
   const localRecordsByKey = new Map(localRecords.map((record) => [getRecordKey(record), record]));
   const remoteWinners: DecodedRecord[] = [];
   const localWinners: DecodedRecord[] = [];
   for (const remote of remoteRecords) {
-    const local = localRecordsByKey.get(getRecordKey(remote));
-    const winner = local ? resolveConflict(local, remote) : remote;
+    const key = getRecordKey(remote);
+    const local = localRecordsByKey.get(key);
+    const winner = local ? resolveConflict(local, remote, dirtyKeys.has(key)) : remote;
     (winner === remote ? remoteWinners : localWinners).push(winner);
   }
   await storeRecords(writer, remoteWinners, { isDirty: false });

@@ -1,6 +1,7 @@
 import { countBytes, PROTOCOL_LIMITS, type Envelope } from '@shift-planner/protocol';
+import { loadRecords } from '../database/records';
 import {
-  findRecords,
+  findVersionsByKey,
   listDirtyKeys,
   markRecordsPushed,
   removeFromQuarantine,
@@ -40,7 +41,12 @@ async function pushBatch(
   cursor: string,
   progress: SyncProgress | null,
 ): Promise<string> {
-  const response = await run.service.push(batch, cursor);
+  // The server compares only `updatedAt`, so an unsaved session could replace a Save that another
+  // device pushed after this one's pull.
+  const requiresCurrentCursor = batch.some(
+    ({ type, data }) => type === 'Session' && data.state !== 'saved',
+  );
+  const response = await run.service.push(batch, cursor, { requiresCurrentCursor });
   await run.write(async (writer) => {
     await markRecordsPushed(writer, batch);
     await removeFromQuarantine(writer, batch);
@@ -65,8 +71,8 @@ export async function pushChanges(run: SyncRun, initialCursor: string): Promise<
     const completedCount = startIndex + pushRecordCount;
     const progress: SyncProgress | null =
       completedCount < totalCount ? { phase: 'push', completedCount, totalCount } : null;
-    const records = await run.read((reader) =>
-      findRecords(reader, keys.slice(startIndex, completedCount)),
+    const records = await run.read(async (reader) =>
+      loadRecords(reader, await findVersionsByKey(reader, keys.slice(startIndex, completedCount))),
     );
     for (const batch of splitBySize(records.map(encodeRecord))) {
       cursor = await pushBatch(run, batch, cursor, progress);

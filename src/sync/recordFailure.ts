@@ -19,6 +19,10 @@ export async function recordFailure(writer: Writer, error: unknown): Promise<voi
     await writeSyncState(writer, IDLE_SYNC_FIELDS);
     return;
   }
+  if (code === 'cursorBehind') {
+    await writeSyncState(writer, { ...IDLE_SYNC_FIELDS, nextRunAt: writer.now });
+    return;
+  }
   const failure = FAILURES_BY_CODE[code] ?? 'unavailable';
   const failureCount = (await readSyncState(writer)).failureCount + 1;
   const nextRunAt = failure === 'unavailable' ? writer.now + getRetryDelayMs(failureCount) : null;

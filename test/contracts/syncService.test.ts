@@ -93,6 +93,14 @@ describe.each([
     expect((await service.pull(cursor)).records).toContainEqual(otherRecord);
   });
 
+  test('a push that requires a current cursor is refused after another push', async () => {
+    const otherRecord = buildEnvelope();
+    await pushToServer(service, [otherRecord]);
+    const push = service.push([buildEnvelope()], initialCursor, { requiresCurrentCursor: true });
+    await expect(push).rejects.toMatchObject({ code: 'cursorBehind' });
+    expect(await readServerRecords(service)).toEqual([otherRecord]);
+  });
+
   test('a pull returns pages of 500 records', async () => {
     await pushToServer(service, buildEnvelopes(501));
     const firstPage = await service.pull(null);

@@ -45,6 +45,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     url,
     databaseUrl: temporaryDatabase.url,
     logLines,
+    getNow,
     /** Returns the app's HTTP client, with no access token. */
     createClient,
     /** Returns the app's HTTP client, with a new access token of the fake store's `buyer`. */

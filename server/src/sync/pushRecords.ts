@@ -1,5 +1,6 @@
 import {
   ApiError,
+  createCursorBehindError,
   createEpochError,
   decodeCursor,
   encodeCursor,
@@ -7,6 +8,7 @@ import {
   serializePushedRecords,
   type Cursor,
   type Envelope,
+  type PushRequest,
 } from '@shift-planner/protocol';
 import { sql } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
@@ -45,6 +47,7 @@ const bindPushStatement = prepareStatement(
         unnest(${sql.placeholder('deletedFlags')}::boolean[]),
         string_to_table(${sql.placeholder('documentLines')}, chr(10))
       ) with ordinality as pushed (type, id, updated_at, deleted, document, index)
+      where account.version = ${sql.placeholder('version')} or not ${sql.placeholder('requiresCurrentCursor')}
       on conflict (account_id, type, id) do update
         set version = excluded.version, updated_at = excluded.updated_at,
           deleted_at = excluded.deleted_at, document = excluded.document
@@ -77,7 +80,7 @@ function getKeyColumns(records: readonly Envelope[]) {
 export function buildPushQuery(
   accountId: string,
   cursor: Cursor,
-  records: readonly Envelope[],
+  { records, requiresCurrentCursor = false }: Omit<PushRequest, 'cursor'>,
   now: Date,
 ) {
   return bindPushStatement({
@@ -85,6 +88,7 @@ export function buildPushQuery(
     ...getKeyColumns(records),
     accountId,
     now,
+    requiresCurrentCursor,
     updatedAts: records.map(({ updatedAt }) => Date.parse(updatedAt)),
     deletedFlags: records.map(({ deleted }) => deleted),
     // JSON text holds no raw line feed, and an array parameter would escape every quote in it.
@@ -104,15 +108,16 @@ function throwPushError(error: unknown): never {
 export async function pushRecords(
   { database, getNow }: ServerContext,
   accountId: string,
-  request: { cursor: string; records: readonly Envelope[] },
+  request: PushRequest,
 ) {
   const cursor = decodeCursor(request.cursor);
-  const query = buildPushQuery(accountId, cursor, request.records, getNow());
+  const query = buildPushQuery(accountId, cursor, request, getNow());
   const [row] = (await database.$client.query<PushRow>(query).catch(throwPushError)).rows;
   if (!row) throw createEpochError();
 
-  // A device that was up to date has no need to pull its own records back.
   const wasCurrent = Number(row.previousVersion) === cursor.version;
+  if (request.requiresCurrentCursor && !wasCurrent) throw createCursorBehindError();
+  // A device that was up to date has no need to pull its own records back.
   const nextCursor = encodeCursor(
     wasCurrent ? { ...cursor, version: Number(row.version) } : cursor,
   );

@@ -7,9 +7,9 @@ const eraseResponseSchema = z.object({});
 
 export function createSyncService(client: ServerClient): SyncService {
   return {
-    push: (records, cursor) =>
+    push: (records, cursor, options) =>
       client.sendRequest(
-        { method: 'POST', path: ROUTES.push, body: { cursor, records } },
+        { method: 'POST', path: ROUTES.push, body: { cursor, records, ...options } },
         pushResponseSchema,
       ),
 

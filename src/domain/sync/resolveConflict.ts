@@ -16,10 +16,12 @@ function hasSavePrecedence(first: DecodedRecord, second: DecodedRecord): boolean
  * Chooses between the device's and the server's version of one record. The result is `remote`
  * itself, or else `local` with an `updatedAt` that the server will accept.
  */
-export function resolveConflict(local: DecodedRecord, remote: DecodedRecord): DecodedRecord {
+export function resolveConflict(local: DecodedRecord, remote: DecodedRecord, isLocalDirty: boolean): DecodedRecord {
   if (hasSavePrecedence(remote, local)) return remote;
   if (hasSavePrecedence(local, remote)) {
     return { ...local, updatedAt: Math.max(local.updatedAt, remote.updatedAt + 1) };
   }
+  // The server can hold an older version than a synced one only after it purged a later deletion.
+  if (!isLocalDirty && remote.entity === null) return remote;
   return remote.updatedAt >= local.updatedAt ? remote : local;
 }

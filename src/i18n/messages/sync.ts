@@ -1,4 +1,66 @@
 export const sync = {
-  eraseFailed:
-    'Couldn’t reach the server, so its copy wasn’t erased. Try again when you’re online.',
+  title: 'Sync',
+  toggle: 'Cloud sync',
+  explanation:
+    'With sync on, your shifts, hours, pay rates and notes are copied to the Shift Planner server, so your other devices on the same store account get them too.',
+  status: {
+    locked: 'Part of Pro',
+    off: 'Off',
+    syncing: 'Syncing…',
+    synced: 'Last synced {{time}}',
+    syncedOnDate: 'Last synced {{date}}, {{time}}',
+    waiting_one: '{{count}} change waiting',
+    waiting_other: '{{count}} changes waiting',
+    unavailable: 'Sync unavailable',
+    dataReset: 'Paused',
+    unauthorized: 'Paused',
+    accountFull: 'Paused',
+  },
+  progress: {
+    pull: 'Downloading your records',
+    push: 'Uploading your records',
+    percent: '{{percent}}%',
+    hint: 'You can keep using the app.',
+  },
+  syncNow: 'Sync now',
+  unavailable: {
+    title: 'Can’t reach the server',
+    message: 'Everything is saved on this device, and sync keeps trying by itself.',
+  },
+  unauthorized: {
+    title: 'Confirm your purchase',
+    message: 'This device needs to restore Pro before it can sync. You won’t be charged again.',
+    action: 'Restore purchase',
+  },
+  accountFull: {
+    title: 'The server’s copy is full',
+    message:
+      'It holds up to 200,000 records. New ones stay on this device. Records you delete free their space after 30 days.',
+  },
+  dataReset: {
+    title: 'Synced data was reset elsewhere',
+    message: 'Nothing on this device has been deleted. What should happen to the data here?',
+    upload: 'Keep it and upload it',
+    remove: 'Remove it from this device',
+    confirmTitle: 'Remove the data on this device?',
+    confirmMessage:
+      'Every shift, session and workplace here is deleted, and replaced by whatever the server holds now. This can’t be undone.',
+    confirm: 'Remove',
+  },
+  turnOff: {
+    title: 'Turn off sync?',
+    message:
+      'Everything stays on this device. You can keep the server’s copy for your other devices, or erase it.',
+    keep: 'Turn off and keep the copy',
+    erase: 'Turn off and erase the copy',
+  },
+  erase: {
+    action: 'Erase the server’s copy',
+    pending: 'Erasing the server’s copy…',
+    title: 'Erase the server’s copy?',
+    message: 'Everything stays on this device. Your other devices stop syncing and ask what to do.',
+    confirm: 'Erase',
+    done: 'The server’s copy was erased.',
+  },
+  eraseFailed: 'Couldn’t reach the server, so its copy wasn’t erased. Try again when you’re online.',
 } as const;

@@ -1,5 +1,5 @@
 import { ApiError } from '@shift-planner/protocol';
-import { resetSync } from '../database/syncState';
+import { resetCursor } from '../database/syncState';
 import type { AppContext } from '../services/services';
 import { setSyncEnabled } from './setSyncEnabled';
 
@@ -15,6 +15,6 @@ export async function eraseServerCopy(context: AppContext): Promise<'erased' | '
     if (error instanceof ApiError) return 'unavailable';
     throw error;
   }
-  await context.database.write(resetSync);
+  await context.database.write(resetCursor);
   return 'erased';
 }

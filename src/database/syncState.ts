@@ -1,6 +1,5 @@
 import { INITIAL_SYNC_STATE, type SyncState } from '../domain/sync/syncState';
 import type { Reader, Writer } from './database';
-import { writeDeviceState } from './deviceState';
 import { recordVersions } from './schema/recordVersions';
 import { quarantinedRecords, syncStates, unseenRecords } from './schema/sync';
 
@@ -30,10 +29,4 @@ export async function resetCursor(writer: Writer): Promise<void> {
   }
   await writer.orm.update(recordVersions).set({ isDirty: true });
   writer.changedTopics.add('localTables');
-}
-
-/** `resetCursor`, with sync turned off. */
-export async function resetSync(writer: Writer): Promise<void> {
-  await resetCursor(writer);
-  await writeDeviceState(writer, { syncEnabled: false });
 }

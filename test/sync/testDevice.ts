@@ -1,5 +1,4 @@
 import { ApiError, type Envelope } from '@shift-planner/protocol';
-import { randomUUID } from 'node:crypto';
 import { createSyncService } from '../../src/adapters/sync/createSyncService';
 import { deleteEntities, saveEntities } from '../../src/database/entities';
 import { loadRecords } from '../../src/database/records';
@@ -9,22 +8,17 @@ import type { EntityOf, RecordType } from '../../src/domain/records/recordTypes'
 import type { AppContext } from '../../src/services/services';
 import type { SyncService } from '../../src/services/syncService';
 import { synchronizeRecords } from '../../src/sync/synchronizeRecords';
-import { createTestContext, type TestContextOptions } from '../support/createTestContext';
+import { createTestContext, readEntities } from '../support/createTestContext';
 import type { TestServer } from '../support/startTestServer';
 
 export const SYNC_ON = { proUnlocked: true, syncEnabled: true };
 
 /** An app database with sync on, connected to `buyer`'s account through the HTTP adapter. */
-export async function createDevice(server: TestServer, buyer: string, options?: TestContextOptions) {
-  const context = await createTestContext({ deviceState: SYNC_ON, ...options });
+export async function createDevice(server: TestServer, buyer: string) {
+  const context = await createTestContext({ deviceState: SYNC_ON });
   return { ...context, sync: createSyncService(await server.createBuyerClient(buyer)) };
 }
 export type Device = Awaited<ReturnType<typeof createDevice>>;
-
-export async function createDevicePair(server: TestServer) {
-  const buyer = randomUUID();
-  return { buyer, phone: await createDevice(server, buyer), tablet: await createDevice(server, buyer) };
-}
 
 /** Syncs each of `devices` in turn. */
 export async function syncDevices(...devices: AppContext[]) {
@@ -75,4 +69,24 @@ export function runAfterResponse(device: AppContext, method: 'pull' | 'push', ca
 
 export function throwNetworkError(): never {
   throw new ApiError('serverUnavailable', 'the test dropped the connection');
+}
+
+/** Saves `entity` on the first of `devices`, and syncs it to the others. */
+export async function shareEntity<Type extends RecordType>(devices: [AppContext, ...AppContext[]], type: Type, entity: EntityOf<Type>) {
+  await saveEntity(devices[0], type, entity);
+  await syncDevices(...devices);
+  return entity;
+}
+
+export async function readIds(device: AppContext, type: RecordType): Promise<string[]> {
+  return (await readEntities(device, type)).map(({ id }) => id);
+}
+
+/** `device` with the response lost for the second page that it pulls. */
+export function withFailingSecondPull(device: AppContext): AppContext {
+  let pageCount = 0;
+  return runAfterResponse(device, 'pull', () => {
+    pageCount += 1;
+    if (pageCount === 2) throwNetworkError();
+  });
 }

@@ -1,4 +1,5 @@
 import { ApiError } from '@shift-planner/protocol';
+import { removeStoppedRotationShifts } from '../commands/removeStoppedRotationShifts';
 import { writeSyncState } from '../database/syncState';
 import { IDLE_SYNC_FIELDS } from '../domain/sync/syncState';
 import type { AppContext } from '../services/services';
@@ -13,6 +14,7 @@ async function runPhases(context: AppContext, run: SyncRun): Promise<void> {
   try {
     await releaseQuarantine(run);
     const cursor = await pullChanges(run);
+    await run.write(removeStoppedRotationShifts);
     await pushChanges(run, cursor);
     await run.write((writer) =>
       writeSyncState(writer, { ...IDLE_SYNC_FIELDS, lastSyncedAt: run.startedAt }),

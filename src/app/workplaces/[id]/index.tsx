@@ -1,0 +1,1 @@
+export { WorkplaceScreen as default } from '../../../features/workplaces/WorkplaceScreen';

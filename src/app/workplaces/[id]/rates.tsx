@@ -1,0 +1,1 @@
+export { RateHistoryScreen as default } from '../../../features/workplaces/rates/RateHistoryScreen';

@@ -1,0 +1,1 @@
+export { MoreRulesScreen as default } from '../../../features/workplaces/rules/MoreRulesScreen';

@@ -1,0 +1,1 @@
+export { WorkplaceListScreen as default } from '../../features/workplaces/WorkplaceListScreen';

@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import type { Workplace } from '../../domain/records/workplace';
+import { DAYS_PER_WEEK } from '../../domain/time/units';
+import type { PayRules } from '../../domain/workplaces/payRules';
+import { getPolicyHistory, getPolicyOnDate } from '../../domain/workplaces/policyHistory';
+import { formatHours } from '../../i18n/durations';
+import { t } from '../../i18n/translate';
+import { useToday } from '../../state/useNow';
+import { useReferenceData } from '../../state/useSharedData';
+import { Icon } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useFormatter } from '../../ui/useFormatter';
+import { formatBaseRate } from './payTexts';
+import { formatPremiumPay } from './premiums/premiumTexts';
+import { Tag } from './Tag';
+
+function listOvertimeTexts(rules: PayRules, days: number): string[] {
+  const periodKey = days === DAYS_PER_WEEK ? 'weekly' : 'period';
+  const thresholds = [
+    { key: 'daily', thresholdMin: rules.dailyOTThresholdMin },
+    { key: periodKey, thresholdMin: rules.weeklyOTThresholdMin },
+  ] as const;
+  return thresholds.flatMap(({ key, thresholdMin }) =>
+    thresholdMin === null
+      ? []
+      : t(`workplaces.list.${key}`, { hours: formatHours(thresholdMin), days }),
+  );
+}
+
+export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { id, name, colour, currency, archived, otPeriodDays } = workplace;
+  const policy = getPolicyOnDate(getPolicyHistory(useReferenceData().payPolicies, id), useToday());
+  const rate = formatBaseRate(policy.baseRate, currency, formatter);
+  const hasRate = policy.baseRate !== null;
+  const overtimeTexts = listOvertimeTexts(policy, otPeriodDays);
+
+  return (
+    <Touchable
+      label={t('common.labelWithValue', { label: name, value: rate })}
+      onPress={() => router.navigate(`/workplaces/${id}`)}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <IconTile
+          icon={archived ? 'archive-outline' : 'briefcase-outline'}
+          storedColour={colour}
+          size={48}
+        />
+        <View style={styles.titles}>
+          <Text weight="semibold">{name}</Text>
+          <Text variant={hasRate ? 'figure' : 'body'} color={hasRate ? 'text' : 'statusBreak'}>
+            {rate}
+            {hasRate && <Text color="textSecondary"> {t('workplaces.perHour')}</Text>}
+          </Text>
+        </View>
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      </View>
+      {!archived && overtimeTexts.length + policy.premiums.length > 0 && (
+        <View style={styles.tags}>
+          {overtimeTexts.map((text) => (
+            <Tag key={text} label={text} />
+          ))}
+          {policy.premiums.map((premium) => (
+            <Tag
+              key={premium.id}
+              label={`${premium.name} ${formatPremiumPay(premium, currency, formatter)}`}
+            />
+          ))}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titles: { flex: 1 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+}));

@@ -1,0 +1,64 @@
+import { useFormState } from 'react-hook-form';
+import { isEqual, listChangedRules } from '../../domain/workplaces/payRules';
+import { t } from '../../i18n/translate';
+import { Button } from '../../ui/Button';
+import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
+import { DetailsSection } from './DetailsSection';
+import { ExampleSection } from './example/ExampleSection';
+import { ExampleSummary } from './example/ExampleSummary';
+import { PremiumsSection } from './premiums/PremiumsSection';
+import { RateSection } from './rates/RateSection';
+import { MoreRulesRow } from './rules/MoreRulesRow';
+import { OvertimeSection } from './rules/OvertimeSection';
+import { useSaveWorkplace } from './useSaveWorkplace';
+import { useWorkplaceEditor } from './useWorkplaceEditor';
+import { ArchivedNotice, WorkplaceMenu } from './WorkplaceMenu';
+
+export function WorkplaceScreen() {
+  const { initial, workplace, storedRules, rules, form } = useWorkplaceEditor();
+  const { isDirty } = useFormState({ control: form.control });
+  const leave = useDiscardGuard(
+    isDirty ||
+      !isEqual(initial.workplace, workplace) ||
+      listChangedRules(storedRules, rules).length > 0,
+  );
+  const { submit, scopeDialog } = useSaveWorkplace(() => leave());
+  const needsName = initial.workplace.name === '';
+
+  return (
+    <StackScreen
+      isWide
+      title={initial.isNew ? t('workplaces.newTitle') : workplace.name}
+      action={!initial.isNew && <WorkplaceMenu onDeleted={leave} />}
+      footer={
+        <>
+          <ExampleSummary />
+          <Button label={t('common.save')} onPress={submit} />
+        </>
+      }
+    >
+      <ArchivedNotice />
+      <TwoPane
+        primary={
+          <>
+            {needsName && <DetailsSection hasAutoFocus />}
+            <RateSection hasAutoFocus={!needsName} />
+            <OvertimeSection>
+              <MoreRulesRow />
+            </OvertimeSection>
+            <PremiumsSection />
+          </>
+        }
+        secondary={
+          <>
+            {!needsName && <DetailsSection />}
+            <ExampleSection />
+          </>
+        }
+      />
+      {scopeDialog}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Decimal } from '../../../domain/records/fields';
+import { getPolicyOnDate, listRateChanges } from '../../../domain/workplaces/policyHistory';
+import { t } from '../../../i18n/translate';
+import { Button } from '../../../ui/Button';
+import { TextEntryDialog } from '../../../ui/fields/TextEntryDialog';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
+import { useFormatter } from '../../../ui/useFormatter';
+import { createRateInput } from '../payInputs';
+import { formatBaseRate } from '../payTexts';
+import { useWorkplaceEditor } from '../useWorkplaceEditor';
+
+export function CurrentRate() {
+  const { workplace, rules, storedRules, updateRules, history, today } = useWorkplaceEditor();
+  const formatter = useFormatter();
+  const [isEditing, setIsEditing] = useState(false);
+  const formatRate = (rate: Decimal | null) => formatBaseRate(rate, workplace.currency, formatter);
+
+  function getCaption(): string {
+    if (rules.baseRate !== storedRules.baseRate) {
+      return t('workplaces.rate.unsaved', { rate: formatRate(storedRules.baseRate) });
+    }
+    const rateChanges = listRateChanges(history);
+    const current = getPolicyOnDate(rateChanges, today);
+    if (!current.effectiveFrom) return t('workplaces.rate.base');
+    const date = formatter.formatDate(current.effectiveFrom, 'dayMonthYear');
+    const previousRate = rateChanges[rateChanges.indexOf(current) - 1]?.baseRate;
+    return previousRate
+      ? t('workplaces.rate.sinceWas', { date, rate: formatRate(previousRate) })
+      : t('workplaces.rate.since', { date });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="title">{formatRate(rules.baseRate)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {getCaption()}
+        </Text>
+      </View>
+      <Button
+        variant="tonal"
+        size="small"
+        label={t('workplaces.rate.change')}
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && (
+        <TextEntryDialog
+          title={t('workplaces.rate.title')}
+          hint={t('workplaces.rate.hint')}
+          suffix={t('workplaces.perHour')}
+          keyboardType="decimal-pad"
+          initialText={formatter.formatDecimal(rules.baseRate ?? '')}
+          schema={createRateInput(formatter.decimalSign)}
+          onSubmit={(baseRate) => updateRules({ baseRate })}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    rowGap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  texts: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,59 @@
+import type { PayPolicy } from '../../../domain/records/payPolicy';
+import { listChangedRules, type PayRules } from '../../../domain/workplaces/payRules';
+import { getPolicyOnDate } from '../../../domain/workplaces/policyHistory';
+import { t } from '../../../i18n/translate';
+import type { IconName } from '../../../ui/Icon';
+import { IconTile } from '../../../ui/IconTile';
+import { ListRow } from '../../../ui/ListRow';
+import { useFormatter } from '../../../ui/useFormatter';
+import { formatBaseRate } from '../payTexts';
+import { Tag } from '../Tag';
+import { useWorkplaceEditor } from '../useWorkplaceEditor';
+
+function describeRuleChange(name: keyof PayRules): string | null {
+  if (name === 'baseRate') return null;
+  if (name === 'premiums') return t('workplaces.history.premiumsChanged');
+  if (name === 'roundingIntervalMin') return t('workplaces.history.roundingChanged');
+  return t('workplaces.history.overtimeChanged');
+}
+
+function getIcon(policy: PayPolicy, previous: PayPolicy | undefined): IconName {
+  if (!previous) return 'flag-outline';
+  if (policy.baseRate === previous.baseRate) return 'tune-variant';
+  return Number(policy.baseRate) > Number(previous.baseRate) ? 'trending-up' : 'trending-down';
+}
+
+export function RateHistoryRow({ policy, onPress }: { policy: PayPolicy; onPress: () => void }) {
+  const { workplace, history, today } = useWorkplaceEditor();
+  const formatter = useFormatter();
+  const { effectiveFrom, baseRate } = policy;
+  const previous = history[history.indexOf(policy) - 1];
+  const isCurrent = policy === getPolicyOnDate(history, today);
+  const isUpcoming = (effectiveFrom ?? '') > today;
+  const dateText = effectiveFrom
+    ? t('workplaces.history.from', { date: formatter.formatDate(effectiveFrom, 'dayMonthYear') })
+    : t('workplaces.history.first');
+  const changeTexts = previous ? listChangedRules(previous, policy).map(describeRuleChange) : [];
+
+  return (
+    <ListRow
+      title={formatBaseRate(baseRate, workplace.currency, formatter)}
+      subtitle={[dateText, ...new Set(changeTexts)].filter(Boolean).join(' · ')}
+      leading={
+        <IconTile
+          icon={getIcon(policy, previous)}
+          color={isCurrent ? 'primary' : 'textSecondary'}
+        />
+      }
+      trailing={
+        (isCurrent || isUpcoming) && (
+          <Tag
+            isAccent={isCurrent}
+            label={t(isCurrent ? 'workplaces.history.current' : 'workplaces.history.upcoming')}
+          />
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

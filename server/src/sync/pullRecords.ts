@@ -20,11 +20,14 @@ const bindPullStatement = prepareStatement(
   'pull_records',
   sql`
     with candidates as (
-      select version, document, sum(octet_length(document)) over (order by version rows unbounded preceding) as page_bytes
+      select version, document,
+        sum(octet_length(document)) over (order by version rows unbounded preceding) as page_bytes
       from records
       where account_id = ${sql.placeholder('accountId')} and version > ${sql.placeholder('version')}
       order by version
-      limit ${sql.raw(String(PROTOCOL_LIMITS.pullRecordCount))}
+      -- The subquery hides the count from the planner. With a constant, and an account larger than
+      -- its estimate, it sorts all of the remaining records for each page instead of using the index.
+      limit (select ${sql.raw(String(PROTOCOL_LIMITS.pullRecordCount))})
     ), page as (
       select max(version) as last_version, string_agg(document, ',' order by version) as documents
       from candidates

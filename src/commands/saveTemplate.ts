@@ -1,7 +1,7 @@
 import { findEntity, saveEntities } from '../database/entities';
 import { listUneditedFutureShifts } from '../database/rosterShifts';
 import type { Template } from '../domain/records/template';
-import { applyTemplateEdit, getTemplateLengthMin } from '../domain/roster/templateShift';
+import { applyTemplateEdit, isBreakTooLong } from '../domain/roster/templateShift';
 import type { AppContext } from '../services/services';
 import { ensureWorkplace } from './ensureWorkplace';
 
@@ -21,8 +21,7 @@ export function saveTemplate(
   { template, futureShifts }: SaveTemplateInput,
 ): Promise<SaveTemplateResult> {
   return context.database.write(async (writer) => {
-    if (template.unpaidBreakMin >= getTemplateLengthMin(template))
-      return { status: 'breakTooLong' };
+    if (isBreakTooLong(template)) return { status: 'breakTooLong' };
 
     const workplaceId = template.workplaceId ?? (await ensureWorkplace(context, writer));
     const edited = { ...template, workplaceId };

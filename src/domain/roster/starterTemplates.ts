@@ -32,6 +32,8 @@ export const STARTER_TEMPLATES = {
 
 export type StarterKind = keyof typeof STARTER_TEMPLATES;
 
+export const STARTER_KINDS = Object.keys(STARTER_TEMPLATES) as StarterKind[];
+
 /** Offered while there is no template. Only a rotation pattern creates `fullDay`. */
 export const OFFERED_STARTER_KINDS = ['day', 'evening', 'night'] as const;
 

@@ -17,6 +17,12 @@ export function getTemplateLengthMin(times: TemplateTimes): number {
   return differenceMin + (isOvernight(times) ? MINUTES_PER_DAY : 0);
 }
 
+export function isBreakTooLong(
+  template: TemplateTimes & Pick<Template, 'unpaidBreakMin'>,
+): boolean {
+  return template.unpaidBreakMin >= getTemplateLengthMin(template);
+}
+
 /** What a shift copies from its template, so that editing the template changes no past figure. */
 export function getTemplateFields(template: Template, date: LocalDate, timezone: string) {
   const { startAt, endAt } = toShiftRange(date, template.startTime, template.endTime, timezone);

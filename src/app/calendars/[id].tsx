@@ -1,0 +1,1 @@
+export { CalendarGroupEditorScreen as default } from '../../features/calendarGroups/CalendarGroupEditorScreen';

@@ -1,0 +1,1 @@
+export { CalendarGroupsScreen as default } from '../../features/calendarGroups/CalendarGroupsScreen';

@@ -1,0 +1,1 @@
+export { RotationEditorScreen as default } from '../../features/rotations/RotationEditorScreen';

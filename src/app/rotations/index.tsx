@@ -1,0 +1,1 @@
+export { RotationsScreen as default } from '../../features/rotations/RotationsScreen';

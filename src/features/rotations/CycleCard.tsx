@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LIMITS } from '../../domain/records/limits';
+import type { Template } from '../../domain/records/template';
+import { findById } from '../../domain/referenceData';
+import { getCycleIndex } from '../../domain/roster/rotationCycle';
+import type { LocalDate } from '../../domain/time/localDate';
+import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
+import { t } from '../../i18n/translate';
+import { useAppContext } from '../../state/useAppContext';
+import { Card } from '../../ui/Card';
+import { Chip } from '../../ui/Chip';
+import { FieldError } from '../../ui/fields/FieldError';
+import { Stepper } from '../../ui/fields/Stepper';
+import { Icon, toIconName } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { Touchable } from '../../ui/Touchable';
+import { CycleGrid } from './CycleGrid';
+import { resizeCycle, type DraftProps } from './rotationDraft';
+import { WholeNumberDialog } from './WholeNumberDialog';
+
+interface CycleCardProps extends DraftProps {
+  templates: readonly Template[];
+  today: LocalDate;
+  hasError: boolean;
+}
+
+/** Tapping a day gives it the chosen template, or makes it a day off when it already has that one. */
+export function CycleCard({ draft, onChange, templates, today, hasError }: CycleCardProps) {
+  const { haptics } = useAppContext();
+  const [chosenId, setChosenId] = useState<string>();
+  const [isTypingLength, setIsTypingLength] = useState(false);
+  const { days } = draft;
+  const selectedId = (findById(templates, chosenId) ?? templates[0])?.id ?? null;
+  const title = t('rotations.cycle.title', { count: days.length });
+
+  function setLength(length: number) {
+    onChange({ days: resizeCycle(days, length), patternName: null });
+  }
+
+  function toggleDay(dayIndex: number) {
+    haptics.play('selection');
+    const templateId = days[dayIndex] === selectedId ? null : selectedId;
+    onChange({
+      days: days.map((id, index) => (index === dayIndex ? templateId : id)),
+      patternName: null,
+    });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Touchable label={title} onPress={() => setIsTypingLength(true)} style={styles.title}>
+          <Text variant="heading">{title}</Text>
+          <Icon name="pencil-outline" size={16} color="textSecondary" />
+        </Touchable>
+        <Stepper
+          label={t('rotations.cycle.length')}
+          value={days.length}
+          minimum={1}
+          maximum={LIMITS.rotationDayCount}
+          onChange={setLength}
+        />
+      </View>
+      <CycleGrid
+        days={days}
+        templates={templates}
+        todayIndex={getCycleIndex(draft, today)}
+        onPressDay={toggleDay}
+      />
+      {hasError ? (
+        <FieldError error={t('rotations.errors.noShifts')} />
+      ) : (
+        <Text variant="caption" color="textSecondary">
+          {t('rotations.cycle.hint')}
+        </Text>
+      )}
+      <View role="radiogroup" aria-label={t('rotations.cycle.palette')} style={styles.palette}>
+        {templates.map(({ id, name, icon, colour }) => (
+          <Chip
+            key={id}
+            isOnSurface
+            label={name}
+            icon={toIconName(icon ?? DEFAULT_SHIFT_ICON)}
+            iconColour={colour}
+            isSelected={id === selectedId}
+            onPress={() => setChosenId(id)}
+          />
+        ))}
+        <IconButton
+          icon="plus"
+          color="primary"
+          size={22}
+          label={t('rotations.cycle.newTemplate')}
+          onPress={() => router.navigate('/templates/new')}
+        />
+      </View>
+      {isTypingLength && (
+        <WholeNumberDialog
+          title={t('rotations.cycle.lengthTitle')}
+          value={days.length}
+          maximum={LIMITS.rotationDayCount}
+          onSubmit={setLength}
+          onClose={() => setIsTypingLength(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.small,
+  },
+  palette: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: -SPACING.xs },
+});

@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import type { Rotation } from '../../domain/records/rotation';
+import type { Template } from '../../domain/records/template';
+import { findById } from '../../domain/referenceData';
+import { t } from '../../i18n/translate';
+import { useLayout } from '../../ui/layout/useLayout';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/Touchable';
+import { CycleTile } from './CycleTile';
+
+/** Just under a seventh, so that rounding never wraps the last day of a row. */
+export const WEEK_COLUMN_WIDTH = '14.28%';
+
+interface CycleGridProps {
+  days: Rotation['days'];
+  templates: readonly Template[];
+  todayIndex: number | null;
+  onPressDay: (index: number) => void;
+}
+
+/** The days of a cycle, seven to a row, inside a `Card`. */
+export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGridProps) {
+  const styles = useStyles();
+  const { isNarrow } = useLayout();
+  return (
+    <View style={styles.grid}>
+      {days.map((templateId, index) => {
+        const template = findById(templates, templateId);
+        const isToday = index === todayIndex;
+        return (
+          <Touchable
+            key={index}
+            label={t(`rotations.cycle.${isToday ? 'todayLabel' : 'dayLabel'}`, {
+              day: index + 1,
+              name: template?.name ?? t('common.dayOff'),
+            })}
+            onPress={() => onPressDay(index)}
+            style={styles.day}
+          >
+            <CycleTile template={template} size={isNarrow ? 34 : 42} />
+            <View style={[styles.number, isToday && styles.todayNumber]}>
+              <Text
+                variant="micro"
+                weight={isToday ? 'bold' : 'medium'}
+                color={isToday ? 'onPrimary' : 'textSecondary'}
+              >
+                {index + 1}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.xs,
+    marginVertical: -SPACING.xs,
+  },
+  day: {
+    width: WEEK_COLUMN_WIDTH,
+    alignItems: 'center',
+    gap: 3,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  number: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADIUS.full },
+  todayNumber: { backgroundColor: colors.primary },
+}));

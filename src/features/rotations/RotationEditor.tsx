@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import type { Rotation } from '../../domain/records/rotation';
+import type { PatternName } from '../../domain/roster/rotationPatterns';
+import { t } from '../../i18n/translate';
+import { useToday } from '../../state/useNow';
+import { useReferenceData } from '../../state/useSharedData';
+import { Button } from '../../ui/Button';
+import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { CycleCard } from './CycleCard';
+import { CycleTemplatesSection } from './CycleTemplatesSection';
+import { PatternChips } from './PatternChips';
+import { RotationDetailsSection } from './RotationDetailsSection';
+import { getPatternChanges, listTemplateChoices } from './rotationDraft';
+import { RotationMenu } from './RotationMenu';
+import { RotationPreview } from './RotationPreview';
+import { ScheduleCard } from './ScheduleCard';
+import { TodaySheet } from './TodaySheet';
+import { useRotationForm } from './useRotationForm';
+
+export function RotationEditor({ stored }: { stored?: Rotation }) {
+  const today = useToday();
+  const { templates } = useReferenceData();
+  const form = useRotationForm(stored);
+  const [isAskingToday, setIsAskingToday] = useState(false);
+  const { draft, changeDraft, errorCode } = form;
+  const choices = listTemplateChoices(draft, templates);
+  const draftProps = { draft, onChange: changeDraft };
+
+  function selectPattern(patternName: PatternName | null) {
+    changeDraft(patternName ? getPatternChanges(draft, patternName, templates) : { patternName });
+    setIsAskingToday(patternName !== null);
+  }
+
+  return (
+    <StackScreen
+      isWide
+      title={t('rotations.editorTitle')}
+      action={stored && <RotationMenu rotation={stored} onRemoved={() => form.leave()} />}
+      footer={<Button label={form.submitLabel} onPress={form.submit} />}
+    >
+      <PatternChips value={draft.patternName} onChange={selectPattern} />
+      <TwoPane
+        primary={
+          <>
+            <CycleCard
+              {...draftProps}
+              templates={choices}
+              today={today}
+              hasError={form.isSubmitted && errorCode === 'noShifts'}
+            />
+            <ScheduleCard
+              {...draftProps}
+              today={today}
+              hasEndError={errorCode === 'endsBeforeStart'}
+              onAskToday={() => setIsAskingToday(true)}
+            />
+          </>
+        }
+        secondary={
+          <RotationPreview
+            draft={draft}
+            templates={choices}
+            today={today}
+            skippedCount={form.skippedCount}
+          />
+        }
+      />
+      <TwoPane
+        primary={<CycleTemplatesSection {...draftProps} templates={choices} />}
+        secondary={<RotationDetailsSection form={form} today={today} />}
+      />
+      {isAskingToday && (
+        <TodaySheet
+          {...draftProps}
+          templates={choices}
+          today={today}
+          onClose={() => setIsAskingToday(false)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,107 @@
+import type { Rotation } from '../../domain/records/rotation';
+import type { Template } from '../../domain/records/template';
+import { findById, type ReferenceData } from '../../domain/referenceData';
+import {
+  applyPattern,
+  type PatternName,
+  type StarterSet,
+} from '../../domain/roster/rotationPatterns';
+import { createStarterTemplate, type StarterKind } from '../../domain/roster/starterTemplates';
+import { getWeekRange } from '../../domain/time/localDate';
+import { DAYS_PER_WEEK } from '../../domain/time/units';
+import { toLocalDate } from '../../domain/time/zonedTime';
+import { t } from '../../i18n/translate';
+import type { GenerationRequest } from '../../queries/getGenerationPlan';
+import type { AppContext } from '../../services/services';
+
+/** The editor's values, apart from the name. */
+export type RotationDraft = GenerationRequest['rotation'] & {
+  starters: StarterSet;
+  /** Null for a custom cycle. */
+  patternName: PatternName | null;
+  includesPast: boolean;
+};
+
+export interface DraftProps {
+  draft: RotationDraft;
+  onChange: (changes: Partial<RotationDraft>) => void;
+}
+
+function createStarterSet({ createId }: AppContext): StarterSet {
+  // `generateRotation` assigns the workplace, which may not exist yet.
+  const createStarter = (kind: StarterKind) =>
+    createStarterTemplate(kind, {
+      id: createId(),
+      name: t(`templates.starters.${kind}`),
+      workplaceId: '',
+    });
+  return {
+    day: createStarter('day'),
+    evening: createStarter('evening'),
+    night: createStarter('night'),
+    fullDay: createStarter('fullDay'),
+  };
+}
+
+/** Without `stored`, an empty week that starts with the current one. */
+export function createDraft(
+  context: AppContext,
+  { settings, templates }: ReferenceData,
+  stored: Rotation | undefined,
+): RotationDraft {
+  const editorFields = {
+    starters: createStarterSet(context),
+    patternName: null,
+    includesPast: false,
+  };
+  if (stored) {
+    const { name, lastGeneratedDate, ...rotation } = stored;
+    const days = stored.days.map((id) => findById(templates, id)?.id ?? null);
+    return { ...rotation, ...editorFields, days };
+  }
+  const timezone = context.time.getTimezone();
+  const today = toLocalDate(context.time.getNow(), timezone);
+  return {
+    ...editorFields,
+    id: context.createId(),
+    anchorDate: getWeekRange(today, settings.weekStart).fromDate,
+    days: resizeCycle([], DAYS_PER_WEEK),
+    endDate: null,
+    count: null,
+    timezone,
+    calendarId: null,
+  };
+}
+
+export function resizeCycle(days: Rotation['days'], length: number): Rotation['days'] {
+  return Array.from({ length }, (_, index) => days[index] ?? null);
+}
+
+export function getPatternChanges(
+  draft: RotationDraft,
+  patternName: PatternName,
+  templates: readonly Template[],
+): Partial<RotationDraft> {
+  const activeTemplates = templates.filter(({ archived }) => !archived);
+  return { patternName, ...applyPattern(patternName, activeTemplates, draft.starters) };
+}
+
+/** The templates that a day can be given. Without a stored one, the starters stand in. */
+export function listTemplateChoices(
+  { days, starters }: RotationDraft,
+  templates: readonly Template[],
+): Template[] {
+  const stored = templates.filter(({ id, archived }) => !archived || days.includes(id));
+  const offered = Object.values(starters).filter(
+    (starter) =>
+      !findById(templates, starter.id) &&
+      (days.includes(starter.id) || (stored.length === 0 && starter !== starters.fullDay)),
+  );
+  return [...stored, ...offered];
+}
+
+export function toGenerationRequest(draft: RotationDraft): GenerationRequest {
+  const { starters, patternName, includesPast, ...rotation } = draft;
+  const newTemplates = Object.values(starters).filter(({ id }) => draft.days.includes(id));
+  return { rotation, newTemplates, includesPast };
+}

@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { generateRotation } from '../../commands/generateRotation';
+import { allowBlank, nameInput } from '../../domain/input/inputSchemas';
+import type { Rotation } from '../../domain/records/rotation';
+import { validateCycle } from '../../domain/roster/rotationCycle';
+import { t } from '../../i18n/translate';
+import { getGenerationPlan } from '../../queries/getGenerationPlan';
+import { useAppContext } from '../../state/useAppContext';
+import { useAppQuery } from '../../state/useAppQuery';
+import { useCommand } from '../../state/useCommand';
+import { useReferenceData } from '../../state/useSharedData';
+import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
+import { useToast } from '../../ui/overlays/ToastProvider';
+import { createDraft, toGenerationRequest, type RotationDraft } from './rotationDraft';
+
+const formSchema = z.object({ name: allowBlank(nameInput), draft: z.custom<RotationDraft>() });
+
+export function useRotationForm(stored: Rotation | undefined) {
+  const context = useAppContext();
+  const referenceData = useReferenceData();
+  const showToast = useToast();
+  const [defaultValues] = useState(() => ({
+    name: stored?.name ?? '',
+    draft: createDraft(context, referenceData, stored),
+  }));
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues,
+    resolver: zodResolver(formSchema),
+  });
+  const { value: draft, onChange: setDraft } = useController({ control, name: 'draft' }).field;
+  const leave = useDiscardGuard(formState.isDirty);
+
+  const isGenerated = Boolean(stored?.lastGeneratedDate);
+  const defaultName = t(
+    draft.patternName ? `rotations.patterns.${draft.patternName}` : 'rotations.defaultName',
+  );
+  const request = toGenerationRequest(draft);
+  const { data: plan } = useAppQuery(['generationPlan', request], (queryContext) =>
+    getGenerationPlan(queryContext, request),
+  );
+
+  const generate = useCommand(generateRotation, {
+    onSuccess(result) {
+      if (!result.isValid) {
+        showToast({ isError: true, message: t(`rotations.errors.${result.code}`) });
+        return;
+      }
+      const count = result.savedCount + result.deletedCount;
+      const countMessage = t(isGenerated ? 'rotations.updated' : 'rotations.generated', { count });
+      context.haptics.play('success');
+      showToast({ message: count === 0 ? t('rotations.saved') : countMessage });
+      leave(stored ? undefined : () => router.dismissTo('/calendar'));
+    },
+  });
+  const submit = handleSubmit(({ name }) =>
+    generate.run({ ...request, name: name ?? defaultName }),
+  );
+
+  const count = plan ? plan.shiftsToSave.length + plan.shiftIdsToDelete.length : 0;
+  const countLabel = t(isGenerated ? 'rotations.update' : 'rotations.generate', { count });
+  return {
+    control,
+    draft,
+    changeDraft: (changes: Partial<RotationDraft>) => setDraft({ ...draft, ...changes }),
+    defaultName,
+    isGenerated,
+    isSubmitted: formState.isSubmitted,
+    errorCode: validateCycle(draft),
+    skippedCount: plan?.skippedCount ?? 0,
+    submitLabel: count === 0 ? t('common.save') : countLabel,
+    submit: () => void submit(),
+    leave,
+  };
+}
+
+export type RotationForm = ReturnType<typeof useRotationForm>;

@@ -1,6 +1,7 @@
-import { createPremiumMatcher, getWindowEdges } from '../pay/premiums';
+import { createPremiumMatcher } from '../pay/premiums';
 import type { Premium } from '../records/premium';
 import { getEpochDayWeekday, type Weekday } from '../time/localDate';
+import { toMinuteOfDay } from '../time/localTime';
 import { MINUTES_PER_DAY } from '../time/units';
 
 /** Minutes of the day. Includes `startMin` and excludes `endMin`. */
@@ -13,7 +14,8 @@ interface DayInterval {
 export function listCoveredIntervals(premium: Premium, weekday: Weekday): DayInterval[] {
   const matchesMinute = createPremiumMatcher(premium);
   const epochDay = weekday - getEpochDayWeekday(0);
-  const edges = [...new Set([0, ...getWindowEdges(premium)])].sort((a, b) => a - b);
+  const edgeTimes = ['00:00', premium.windowStart ?? '00:00', premium.windowEnd ?? '00:00'];
+  const edges = [...new Set(edgeTimes)].sort().map(toMinuteOfDay);
   return edges
     .map((startMin, index) => ({ startMin, endMin: edges[index + 1] ?? MINUTES_PER_DAY }))
     .filter(({ startMin }) => matchesMinute(epochDay, startMin));

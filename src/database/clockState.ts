@@ -1,15 +1,19 @@
 import { excludeShiftsOnLeave } from '../domain/pay/scheduledTime';
+import type { Session } from '../domain/records/session';
 import type { Shift } from '../domain/records/shift';
 import { getClockState, type ClockState } from '../domain/session/clockState';
 import { selectClockInShift } from '../domain/session/shiftLink';
 import type { Instant } from '../domain/time/instant';
 import { addDays } from '../domain/time/localDate';
+import { MS_PER_HOUR } from '../domain/time/units';
 import { toLocalDate } from '../domain/time/zonedTime';
 import type { Reader, Writer } from './database';
 import { saveEntities } from './entities';
 import { listLeaves } from './leaves';
-import { listLinkedSessions, listUnsavedSessions } from './sessions';
+import { listLinkedSessions, listSavedSessions, listUnsavedSessions } from './sessions';
 import { listShiftsByDate } from './shifts';
+
+const RESUME_TIMEOUT_MS = 12 * MS_PER_HOUR;
 
 export async function readClockState(reader: Reader): Promise<ClockState> {
   return getClockState(await listUnsavedSessions(reader));
@@ -46,4 +50,17 @@ export async function findClockInShift(
   );
   const linkedShiftIds = new Set(linkedSessions.map(({ shiftId }) => shiftId));
   return selectClockInShift({ shifts, linkedShiftIds }, punchAt, timezone);
+}
+
+/** A session in review can run again while it ended recently and no other has followed it. */
+export async function canResumeSession(
+  reader: Reader,
+  session: Session,
+  now: Instant,
+): Promise<boolean> {
+  const { id, endAt } = session;
+  if (endAt === null || session.source !== 'clock' || now - endAt > RESUME_TIMEOUT_MS) return false;
+  const { activeSession, reviewSessions } = await readClockState(reader);
+  const laterSessions = await listSavedSessions(reader, { startAt: endAt, endAt: now });
+  return !activeSession && reviewSessions[0]?.id === id && laterSessions.length === 0;
 }

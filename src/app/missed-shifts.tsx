@@ -1,0 +1,1 @@
+export { MissedShiftsScreen as default } from '../features/missedPunches/MissedShiftsScreen';

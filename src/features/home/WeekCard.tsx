@@ -1,0 +1,134 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { computeReport } from '../../domain/pay/computeReport';
+import type { ReferenceData } from '../../domain/referenceData';
+import { getWeekDays, type WeekDay } from '../../domain/session/weekDays';
+import { formatHours } from '../../i18n/durations';
+import { getLeaveIdentity } from '../../i18n/leaveIdentity';
+import { getShiftIdentity } from '../../i18n/shiftIdentity';
+import { t } from '../../i18n/translate';
+import type { HomeData } from '../../queries/getHomeData';
+import { useReferenceData } from '../../state/useSharedData';
+import { toIconName } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { useLayout } from '../../ui/layout/useLayout';
+import { ShiftBadge } from '../../ui/ShiftBadge';
+import { Text } from '../../ui/Text';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useFormatter } from '../../ui/useFormatter';
+
+/** A pane of a tablet in portrait is as narrow as a small phone. */
+const MIN_WIDE_PANE_WINDOW = 940;
+
+function describeDay(day: WeekDay, weekday: string, referenceData: ReferenceData): string {
+  if (day.kind === 'off') return t('home.week.other', { weekday, name: t('common.dayOff') });
+  if (day.kind === 'leave')
+    return t('home.week.other', { weekday, name: getLeaveIdentity(day.leaveKind).name });
+  return t(`home.week.${day.kind}`, { weekday, name: getShiftIdentity(day, referenceData).name });
+}
+
+function DayBadge({ day }: { day: WeekDay }) {
+  const styles = useStyles();
+  const referenceData = useReferenceData();
+  const { width, isNarrow, isTablet } = useLayout();
+  const size = isNarrow || (isTablet && width < MIN_WIDE_PANE_WINDOW) ? 33 : 40;
+  if (day.kind === 'off') {
+    return (
+      <View style={[styles.dayOff, { width: size, height: size }]}>
+        <Text variant="micro" color="textSecondary">
+          {t('common.dayOff')}
+        </Text>
+      </View>
+    );
+  }
+  if (day.kind === 'leave') {
+    const { icon, colour } = getLeaveIdentity(day.leaveKind);
+    return <IconTile icon={toIconName(icon)} storedColour={colour} size={size} />;
+  }
+  return <ShiftBadge identity={getShiftIdentity(day, referenceData)} kind={day.kind} size={size} />;
+}
+
+/** Its hours are the Report's, of saved sessions only. A day with any session shows as worked. */
+export function WeekCard({ data }: { data: HomeData }) {
+  const { today, week, payInput, activeSession, reviewSessions } = data;
+  const styles = useStyles();
+  const referenceData = useReferenceData();
+  const { formatDate, timezone } = useFormatter();
+
+  const { paidMin, scheduledMin } = computeReport(payInput, { range: week }).totals;
+  const sessions = [
+    ...payInput.sessions,
+    ...reviewSessions,
+    ...(activeSession ? [activeSession] : []),
+  ];
+  const days = getWeekDays({ ...payInput, sessions }, week, timezone);
+  const paidHours = formatHours(paidMin);
+  const suffix =
+    scheduledMin > 0
+      ? t('home.week.paidOf', { hours: formatHours(scheduledMin) })
+      : t('home.week.paid');
+  const label = [
+    t('home.week.title'),
+    `${paidHours} ${suffix}`,
+    ...days.map((day) => describeDay(day, formatDate(day.date, 'weekday'), referenceData)),
+  ].join('. ');
+
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={t('home.week.hint')}
+      onPress={() => router.navigate('/calendar')}
+      style={styles.card}
+    >
+      <View style={styles.header}>
+        <Text variant="heading">{t('home.week.title')}</Text>
+        <Text variant="caption" color="textSecondary">
+          <Text variant="caption" weight="bold">
+            {paidHours}
+          </Text>{' '}
+          {suffix}
+        </Text>
+      </View>
+      <View style={styles.days}>
+        {days.map((day) => (
+          <View key={day.date} style={styles.day}>
+            <Text
+              variant="micro"
+              weight={day.date === today ? 'bold' : 'medium'}
+              color={day.date === today ? 'primary' : 'textSecondary'}
+            >
+              {formatDate(day.date, 'weekdayShort')}
+            </Text>
+            <DayBadge day={day} />
+          </View>
+        ))}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    gap: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  days: { flexDirection: 'row', justifyContent: 'space-between' },
+  day: { alignItems: 'center', gap: 6 },
+  dayOff: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.background,
+  },
+}));

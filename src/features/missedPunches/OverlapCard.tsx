@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { t } from '../../i18n/translate';
+import type { RecordProblems } from '../../queries/getRecordProblems';
+import { AttentionCard } from '../session/AttentionCard';
+import { DatedRow } from '../session/DatedRow';
+
+/** Shows the latest of `pairs`. The others follow as the user resolves them. */
+export function OverlapCard({ pairs }: { pairs: RecordProblems['overlappingPairs'] }) {
+  const pair = pairs.at(-1);
+  if (!pair) return null;
+  return (
+    <AttentionCard
+      icon="set-center"
+      color="statusBreak"
+      title={t('home.overlaps.title', { count: pairs.length })}
+      message={t('home.overlaps.message')}
+    >
+      {[pair.earlier, pair.later].map((session) => (
+        <DatedRow
+          key={session.id}
+          hasChevron
+          item={{ ...session, templateId: null }}
+          kind="worked"
+          onPress={() => router.navigate(`/session/${session.id}`)}
+        />
+      ))}
+    </AttentionCard>
+  );
+}

@@ -1,0 +1,113 @@
+import { StyleSheet, View } from 'react-native';
+import { validateBreaks, validateRange } from '../../domain/session/validateSession';
+import { t } from '../../i18n/translate';
+import type { SessionEditorData } from '../../queries/getSessionEditorData';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { FieldError } from '../../ui/fields/FieldError';
+import { FormTextField } from '../../ui/fields/FormTextField';
+import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { Notice } from '../../ui/Notice';
+import { Section } from '../../ui/Section';
+import { SPACING } from '../../ui/theme/metrics';
+import { PayExplanation } from '../payExplanation/PayExplanation';
+import { BreaksSection } from './BreaksSection';
+import { RateCard } from './RateCard';
+import { SessionSummary } from './SessionSummary';
+import { TimesCard } from './TimesCard';
+import { useDescribeSession } from './useDescribeSession';
+import { useSessionActions } from './useSessionActions';
+import { useSessionForm } from './useSessionForm';
+
+/** Session Review and the Manual Session Editor. */
+export function SessionForm({ data }: { data: SessionEditorData }) {
+  const { mode, canResume } = data;
+  const form = useSessionForm(data);
+  const actions = useSessionActions(form, mode);
+  const describeSession = useDescribeSession();
+  const hasError = Boolean(
+    validateRange(form.draft) ?? validateBreaks(form.draft) ?? form.conflictingSession,
+  );
+
+  const resumeButton = (
+    <Button
+      variant="text"
+      size="small"
+      label={t('session.resume')}
+      accessibilityLabel={t('session.resumeLabel')}
+      onPress={actions.resume}
+      style={styles.resume}
+    />
+  );
+  const footer = (
+    <>
+      {actions.wasRefused && hasError && <FieldError error={t('session.notSaved')} />}
+      <View style={styles.buttons}>
+        {mode !== 'new' && (
+          <Button
+            variant="dangerText"
+            label={t(mode === 'review' ? 'session.discard' : 'common.delete')}
+            onPress={actions.remove}
+          />
+        )}
+        <Button label={t('common.save')} onPress={actions.save} style={styles.save} />
+      </View>
+    </>
+  );
+
+  return (
+    <StackScreen
+      isWide
+      title={t(`session.titles.${mode}`)}
+      exit="close"
+      action={canResume && resumeButton}
+      footer={footer}
+    >
+      <TwoPane
+        primary={
+          <>
+            <SessionSummary form={form} />
+            <TimesCard form={form} onSplit={actions.split} />
+            {form.otherWorkplaceSession && (
+              <Notice
+                tone="warning"
+                title={t('session.otherWorkplace.title')}
+                message={t(
+                  'session.otherWorkplace.message',
+                  describeSession(form.otherWorkplaceSession),
+                )}
+              />
+            )}
+            <BreaksSection form={form} />
+          </>
+        }
+        secondary={
+          <>
+            <Section title={t('common.note')}>
+              <Card style={styles.noteCard}>
+                <FormTextField
+                  multiline
+                  isLabelHidden
+                  control={form.control}
+                  name="note"
+                  label={t('common.note')}
+                  placeholder={t('session.notePlaceholder')}
+                />
+              </Card>
+            </Section>
+            <RateCard form={form} />
+            {mode === 'edit' && !form.isDirty && <PayExplanation sessionId={form.draft.id} />}
+          </>
+        }
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  resume: { paddingHorizontal: 10 },
+  noteCard: { padding: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  save: { flex: 1 },
+});

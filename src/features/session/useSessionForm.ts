@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { noteInput } from '../../domain/input/inputSchemas';
+import { estimateSession } from '../../domain/pay/estimateSession';
+import { excludeShiftsOnLeave } from '../../domain/pay/scheduledTime';
+import { findById } from '../../domain/referenceData';
+import type { SessionDraft } from '../../domain/session/sessionDraft';
+import { canLinkShift } from '../../domain/session/shiftLink';
+import { getPartCount, MAX_PART_COUNT } from '../../domain/session/splitLongSession';
+import { listOverlappingSessions } from '../../domain/session/validateSession';
+import { doRangesOverlap } from '../../domain/time/instant';
+import { toLocalDate } from '../../domain/time/zonedTime';
+import { getNearbyRecords, type SessionEditorData } from '../../queries/getSessionEditorData';
+import { useAppQuery } from '../../state/useAppQuery';
+import { useFormatter } from '../../ui/useFormatter';
+
+const formSchema = z.object({ draft: z.custom<SessionDraft>(), note: noteInput });
+
+export type SessionFormState = ReturnType<typeof useSessionForm>;
+
+/** The values of the form, and everything that follows from them and the nearby records. */
+export function useSessionForm(data: SessionEditorData) {
+  const { timezone } = useFormatter();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { draft: data.draft, note: data.draft.note },
+  });
+  const { field } = useController({ control, name: 'draft' });
+  const values = field.value;
+  // A new session follows the shift that it overlaps, until the user chooses a link.
+  const [isLinkAutomatic, setIsLinkAutomatic] = useState(
+    data.mode === 'new' && values.shiftId === null,
+  );
+
+  const startDate = toLocalDate(values.startAt, timezone);
+  const nearbyQuery = useAppQuery(['nearbyRecords', startDate], (context) =>
+    getNearbyRecords(context, startDate),
+  );
+  const { payInput, linkedShiftIds } = nearbyQuery.data ?? data.nearbyRecords;
+
+  const linkableShifts = payInput.shifts.filter((shift) => canLinkShift(values, shift));
+  const automaticShift = excludeShiftsOnLeave(linkableShifts, payInput.leaves).find(
+    (shift) => !linkedShiftIds.includes(shift.id) && doRangesOverlap(shift, values),
+  );
+  const draft = isLinkAutomatic ? { ...values, shiftId: automaticShift?.id ?? null } : values;
+  const shift = findById(linkableShifts, draft.shiftId) ?? null;
+
+  const partCount = getPartCount(draft);
+  const hasTotals = partCount >= 1 && partCount <= MAX_PART_COUNT;
+  const pricedSession = {
+    ...draft,
+    shiftId: shift?.id ?? null,
+    workplaceId: draft.workplaceId ?? '',
+  };
+  const overlaps = hasTotals ? listOverlappingSessions(draft, payInput.sessions) : [];
+  // Minutes shared with a conflicting session would count as 0, and hide the length being edited.
+  const sessions = payInput.sessions.filter((session) => !overlaps.includes(session));
+
+  function changeDraft(changes: Partial<SessionDraft>) {
+    if ('shiftId' in changes) setIsLinkAutomatic(false);
+    field.onChange({ ...values, ...changes });
+  }
+
+  return {
+    control,
+    isDirty: formState.isDirty,
+    draft,
+    shift,
+    linkableShifts,
+    estimate: hasTotals
+      ? estimateSession({ ...payInput, sessions }, pricedSession, draft.endAt)
+      : null,
+    conflictingSession: overlaps.find(({ workplaceId }) => workplaceId === draft.workplaceId),
+    otherWorkplaceSession: overlaps.find(({ workplaceId }) => workplaceId !== draft.workplaceId),
+    changeDraft,
+    /** Calls `onValid` unless the note is invalid. */
+    submitDraft: (onValid: (draft: SessionDraft) => void) =>
+      void handleSubmit(({ note }) => onValid({ ...draft, note }))(),
+  };
+}

@@ -1,0 +1,202 @@
+import { CAFE_ID, DAY_TEMPLATE, HOSPITAL_ID } from '../../dev/scenarios/nurseSetup';
+import { NURSE_ROTATION_ID } from '../../dev/scenarios/nurse';
+import {
+  deriveGeneratedShiftId,
+  derivePlannedSessionId,
+} from '../../src/domain/records/derivedIds';
+import type { Session } from '../../src/domain/records/session';
+import { enterTime, press } from '../browser/preview';
+import {
+  buildBreak,
+  buildSession,
+  buildShift,
+  buildTemplate,
+  buildWorkplace,
+  parseInstant,
+} from '../builders/entities';
+import type { Scene } from './scene';
+
+const parseTuesdayTime = (time: string) => parseInstant(`2027-01-19 ${time}`);
+
+const TUESDAY_SHIFT_ID = deriveGeneratedShiftId(NURSE_ROTATION_ID, '2027-01-19');
+/** The id that the nurse scenario gives this shift's session, so that a scene's replaces it. */
+const SESSION_ID = derivePlannedSessionId(TUESDAY_SHIFT_ID);
+const SESSION_PATH = `/session/${SESSION_ID}`;
+
+const LUNCH = buildBreak({ startAt: parseTuesdayTime('11:30'), endAt: parseTuesdayTime('12:00') });
+
+function buildRunningSession(overrides: Partial<Session> = {}): Session {
+  return buildSession({
+    id: SESSION_ID,
+    shiftId: TUESDAY_SHIFT_ID,
+    workplaceId: HOSPITAL_ID,
+    startAt: parseTuesdayTime('06:58') - 8000,
+    clockInAt: parseTuesdayTime('06:58') - 8000,
+    endAt: null,
+    state: 'running',
+    source: 'clock',
+    ...overrides,
+  });
+}
+
+function buildReviewSession(overrides: Partial<Session> = {}): Session {
+  const startAt = parseTuesdayTime('06:58');
+  const endAt = overrides.endAt ?? parseTuesdayTime('16:28');
+  return buildRunningSession({
+    state: 'review',
+    startAt,
+    clockInAt: startAt,
+    endAt,
+    clockOutAt: endAt,
+    breaks: [LUNCH],
+    ...overrides,
+  });
+}
+
+const LONG_NAME_TEMPLATE = buildTemplate({
+  name: 'Twilight cover, intensive care & triage',
+  icon: 'weather-sunset',
+  colour: '#8A36CF',
+});
+const LONG_NAME_WORKPLACE = buildWorkplace({ name: 'St Bartholomew’s University Hospital NHS' });
+const NIGHT_SHIFT = buildShift({
+  templateId: LONG_NAME_TEMPLATE.id,
+  startAt: parseTuesdayTime('22:30'),
+  endAt: parseInstant('2027-01-20 10:30'),
+  unpaidBreakMin: 45,
+});
+const LONG_NAME_ENTITIES = {
+  Workplace: [LONG_NAME_WORKPLACE],
+  Template: [LONG_NAME_TEMPLATE],
+  Shift: [NIGHT_SHIFT],
+};
+
+const MISSED_ENTITIES = {
+  Shift: ['2027-01-10', '2027-01-15', '2027-01-17'].map((date) =>
+    buildShift({ date, workplaceId: HOSPITAL_ID, templateId: DAY_TEMPLATE.id }),
+  ),
+};
+
+export const scenes: Scene[] = [
+  { name: 'onboarding', scenario: 'onboarding' },
+  { name: 'home-empty', scenario: 'empty' },
+  { name: 'home-next-shift' },
+  {
+    name: 'home-late-long-names',
+    scenario: 'empty',
+    now: '2027-01-19 22:42',
+    entities: LONG_NAME_ENTITIES,
+  },
+  { name: 'home-running', now: '2027-01-19 11:24', entities: { Session: [buildRunningSession()] } },
+  {
+    name: 'home-on-break',
+    now: '2027-01-19 11:42',
+    entities: {
+      Session: [buildRunningSession({ state: 'onBreak', breaks: [{ ...LUNCH, endAt: null }] })],
+    },
+  },
+  {
+    name: 'home-correct-start',
+    scenario: 'empty',
+    async steps(page) {
+      await press(page, 'Clock In');
+      await enterTime(page, 'Clocked in at', '7:30');
+    },
+  },
+  {
+    name: 'home-forgotten-clock-out',
+    now: '2027-01-19 18:20',
+    entities: { Session: [buildRunningSession()] },
+  },
+  {
+    name: 'home-awaiting-review',
+    now: '2027-01-19 16:30',
+    entities: { Session: [buildReviewSession()] },
+  },
+  { name: 'home-missed-punches', entities: MISSED_ENTITIES },
+  {
+    name: 'home-overlap',
+    entities: {
+      Session: [
+        buildSession({
+          workplaceId: HOSPITAL_ID,
+          startAt: parseInstant('2027-01-18 07:05'),
+          endAt: parseInstant('2027-01-18 15:20'),
+        }),
+      ],
+    },
+  },
+  {
+    name: 'missed-shifts',
+    path: '/missed-shifts?fromDate=2027-01-05&toDate=2027-01-19',
+    entities: MISSED_ENTITIES,
+  },
+  { name: 'missed-shifts-done', path: '/missed-shifts?fromDate=2027-01-05&toDate=2027-01-19' },
+  {
+    name: 'session-review',
+    now: '2027-01-19 16:28',
+    path: SESSION_PATH,
+    entities: {
+      Session: [buildReviewSession({ note: 'Stayed for handover, ward short one nurse.' })],
+    },
+  },
+  {
+    name: 'session-errors',
+    now: '2027-01-19 16:28',
+    path: SESSION_PATH,
+    entities: {
+      Session: [
+        buildReviewSession(),
+        buildSession({
+          workplaceId: HOSPITAL_ID,
+          startAt: parseTuesdayTime('03:00'),
+          endAt: parseTuesdayTime('07:30'),
+        }),
+      ],
+    },
+    async steps(page) {
+      await enterTime(page, 'Break 1 end', '17:00');
+      await press(page, 'Save');
+    },
+  },
+  {
+    name: 'session-over-24-hours',
+    now: '2027-01-20 08:10',
+    path: SESSION_PATH,
+    entities: {
+      Session: [buildReviewSession({ endAt: parseInstant('2027-01-20 08:10'), breaks: [] })],
+    },
+  },
+  {
+    name: 'session-saved-corrected',
+    now: '2027-01-19 20:00',
+    path: SESSION_PATH,
+    entities: {
+      Session: [buildReviewSession({ state: 'saved', clockInAt: parseTuesdayTime('07:12') })],
+    },
+  },
+  {
+    name: 'session-from-night-shift',
+    scenario: 'empty',
+    path: `/session/new?shiftId=${NIGHT_SHIFT.id}`,
+    entities: LONG_NAME_ENTITIES,
+  },
+  { name: 'session-other-workplace', path: `/session/new?date=2027-01-18&workplaceId=${CAFE_ID}` },
+  {
+    name: 'session-shift-link',
+    path: '/session/new?date=2027-01-19',
+    steps: (page) => press(page, /^Shift, /),
+  },
+  {
+    name: 'session-rate',
+    scenario: 'empty',
+    path: '/session/new',
+    steps: (page) => press(page, /^Rate for this session/),
+  },
+  {
+    name: 'session-still-running',
+    now: '2027-01-19 11:24',
+    path: SESSION_PATH,
+    entities: { Session: [buildRunningSession()] },
+  },
+];

@@ -5,7 +5,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@sentry/react-native',
+  '@sentry',
   '@shopify/flash-list',
   '@gorhom',
   '@wuba',

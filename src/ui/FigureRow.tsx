@@ -36,5 +36,5 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, minWidth: '27%', maxWidth: '100%' },
+  figure: { minWidth: '29%', maxWidth: '100%' },
 });

@@ -1,0 +1,111 @@
+import { act, screen } from '@testing-library/react-native';
+import { getBackupText } from '../../src/queries/getBackupText';
+import { buildSession, buildShift, buildWorkplace } from '../builders/entities';
+import { createTestContext, readEntities } from '../support/createTestContext';
+import { launchApp, press, renderApp } from '../support/renderApp';
+
+const ENTITIES = { Workplace: [buildWorkplace()], Session: [buildSession()] };
+
+test('backing up shares a file, and Settings shows its date', async () => {
+  const { files } = await renderApp({ path: '/settings', entities: ENTITIES });
+
+  await press(/^Back up to a file/);
+
+  expect(files.sharedFiles).toMatchObject([{ name: 'shift-planner-backup-2027-01-19.json' }]);
+  expect(screen.getByText('Last backup: Jan 19, 2027')).toBeOnTheScreen();
+});
+
+test('a restore shows what the file holds before it stores anything', async () => {
+  const context = await renderApp({ path: '/settings' });
+  context.files.pickedBytes = Buffer.from(await getBackupText(await createTestContext({ entities: ENTITIES })));
+
+  await press(/^Restore from a file/);
+
+  expect(screen.getByLabelText('Sessions, 1')).toBeOnTheScreen();
+  expect(await readEntities(context, 'Session')).toEqual([]);
+});
+
+test('a confirmed restore stores the records', async () => {
+  const context = await renderApp({ path: '/settings' });
+  context.files.pickedBytes = Buffer.from(await getBackupText(await createTestContext({ entities: ENTITIES })));
+
+  await press(/^Restore from a file/);
+  await press('Restore');
+
+  expect(await readEntities(context, 'Session')).toEqual(ENTITIES.Session);
+});
+
+test('a file that is no backup gets a message that says so', async () => {
+  const { files } = await renderApp({ path: '/settings' });
+  files.pickedBytes = Buffer.from('date,workplace');
+
+  await press(/^Restore from a file/);
+
+  expect(screen.getByText(/isn’t a Shift Planner backup/)).toBeOnTheScreen();
+});
+
+test('Delete all data removes the records after a confirmation', async () => {
+  const context = await renderApp({ path: '/settings', entities: { ...ENTITIES, Shift: [buildShift()] } });
+
+  await press('Delete all data');
+  await press('Delete everything');
+
+  expect(JSON.parse(await getBackupText(context)).records).toEqual([]);
+});
+
+test('Delete everywhere keeps the records while the server is unreachable', async () => {
+  const context = await renderApp({ path: '/settings', entities: ENTITIES, deviceState: { proUnlocked: true, syncEnabled: true } });
+  context.network.isOnline = false;
+
+  await press('Delete all data');
+  await press('Delete everywhere');
+
+  expect(await readEntities(context, 'Session')).toEqual(ENTITIES.Session);
+});
+
+test('crash reports are off until the user turns them on', async () => {
+  const { crashReporter } = await renderApp({ path: '/privacy' });
+  expect(crashReporter.isEnabled).toBe(false);
+
+  await press('Send crash reports', 'switch');
+
+  expect(crashReporter.isEnabled).toBe(true);
+});
+
+describe('when the database cannot be opened', () => {
+  async function launchOnCorruptDisk() {
+    const context = await createTestContext({ entities: ENTITIES });
+    context.disk.isCorrupt = true;
+    await launchApp(context, '/report');
+    return context;
+  }
+
+  test('the app offers a copy of the file', async () => {
+    const { files } = await launchOnCorruptDisk();
+
+    await press('Save a copy of the file');
+
+    expect(files.sharedFiles).toMatchObject([{ name: 'shift-planner.db' }]);
+  });
+
+  test('a retry opens the same records', async () => {
+    const { disk } = await launchOnCorruptDisk();
+    disk.isCorrupt = false;
+
+    await press('Try again');
+
+    expect(await screen.findByLabelText('Worked, 8:00')).toBeOnTheScreen();
+  });
+});
+
+test('a rendering error shows a recovery screen that leads back to the app', async () => {
+  const { time, lifecycle } = await renderApp({ path: '/settings' });
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const getNow = jest.spyOn(time, 'getNow').mockReturnValue(NaN);
+  await act(() => lifecycle.enterForeground());
+  getNow.mockRestore();
+
+  await press('Back to the app');
+
+  expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});

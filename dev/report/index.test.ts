@@ -4,7 +4,11 @@ const BACKUP_PATH = 'test/fixtures/version1/backup.json';
 const RANGE_ARGUMENTS = ['--from', '2027-01-19', '--to', '2027-01-19'];
 
 function runReport(...args: string[]) {
-  const { status, stdout, stderr } = spawnSync('npm', ['run', '--silent', 'report', '--', ...args], { encoding: 'utf8' });
+  const { status, stdout, stderr } = spawnSync(
+    'npm',
+    ['run', '--silent', 'report', '--', ...args],
+    { encoding: 'utf8' },
+  );
   return { status, stdout, stderr };
 }
 
@@ -30,5 +34,9 @@ test.each([
   [['package.json', ...RANGE_ARGUMENTS], 'isn’t a Shift Planner backup'],
   [[BACKUP_PATH, '--from', '2027-02-30', '--to', '2027-03-01'], '--from must be a YYYY-MM-DD date'],
 ])('the report command refuses %j with its cause and exit status 1', (args, cause) => {
-  expect(runReport(...args)).toEqual({ status: 1, stdout: '', stderr: expect.stringContaining(cause) });
+  expect(runReport(...args)).toEqual({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining(cause),
+  });
 });

@@ -13,7 +13,11 @@ async function generateFormatFixtures(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   rmSync(databasePath, { force: true });
   const driver = openNodeSqlDriver(databasePath);
-  const context = await createNodeContext({ now: Date.parse('2027-01-25T08:00Z'), timezone: 'UTC', driver });
+  const context = await createNodeContext({
+    now: Date.parse('2027-01-25T08:00Z'),
+    timezone: 'UTC',
+    driver,
+  });
   await context.database.write((writer) => saveEntitySet(writer, VERSION_1_ENTITIES));
   writeFileSync(`${OUTPUT_DIRECTORY}/backup.json`, await getBackupText(context));
   rmSync(`${databasePath}-journal`);

@@ -17,7 +17,9 @@ test('backing up shares a file, and Settings shows its date', async () => {
 
 test('a restore shows what the file holds before it stores anything', async () => {
   const context = await renderApp({ path: '/settings' });
-  context.files.pickedBytes = Buffer.from(await getBackupText(await createTestContext({ entities: ENTITIES })));
+  context.files.pickedBytes = Buffer.from(
+    await getBackupText(await createTestContext({ entities: ENTITIES })),
+  );
 
   await press(/^Restore from a file/);
 
@@ -27,7 +29,9 @@ test('a restore shows what the file holds before it stores anything', async () =
 
 test('a confirmed restore stores the records', async () => {
   const context = await renderApp({ path: '/settings' });
-  context.files.pickedBytes = Buffer.from(await getBackupText(await createTestContext({ entities: ENTITIES })));
+  context.files.pickedBytes = Buffer.from(
+    await getBackupText(await createTestContext({ entities: ENTITIES })),
+  );
 
   await press(/^Restore from a file/);
   await press('Restore');
@@ -45,7 +49,10 @@ test('a file that is no backup gets a message that says so', async () => {
 });
 
 test('Delete all data removes the records after a confirmation', async () => {
-  const context = await renderApp({ path: '/settings', entities: { ...ENTITIES, Shift: [buildShift()] } });
+  const context = await renderApp({
+    path: '/settings',
+    entities: { ...ENTITIES, Shift: [buildShift()] },
+  });
 
   await press('Delete all data');
   await press('Delete everything');
@@ -54,7 +61,11 @@ test('Delete all data removes the records after a confirmation', async () => {
 });
 
 test('Delete everywhere keeps the records while the server is unreachable', async () => {
-  const context = await renderApp({ path: '/settings', entities: ENTITIES, deviceState: { proUnlocked: true, syncEnabled: true } });
+  const context = await renderApp({
+    path: '/settings',
+    entities: ENTITIES,
+    deviceState: { proUnlocked: true, syncEnabled: true },
+  });
   context.network.isOnline = false;
 
   await press('Delete all data');

@@ -49,7 +49,11 @@ test('a crash event holds the error type and the position in the bundle', async 
   expect(event.exception.values).toMatchObject([
     {
       type: 'TypeError',
-      stacktrace: { frames: expect.arrayContaining([{ filename: 'app:///main.jsbundle', lineno: 1, colno: 4096 }]) },
+      stacktrace: {
+        frames: expect.arrayContaining([
+          { filename: 'app:///main.jsbundle', lineno: 1, colno: 4096 },
+        ]),
+      },
     },
   ]);
 });

@@ -4,11 +4,23 @@ import { parseBackup } from './parseBackup';
 
 function buildEnvelope(overrides = {}) {
   const { id, ...data } = buildWorkplace({ name: 'Café 東京' });
-  return { type: 'Workplace', id, updatedAt: '2027-01-01T00:00:00Z', deleted: false, data, ...overrides };
+  return {
+    type: 'Workplace',
+    id,
+    updatedAt: '2027-01-01T00:00:00Z',
+    deleted: false,
+    data,
+    ...overrides,
+  };
 }
 
 function buildBackupText(overrides = {}, indent = 0) {
-  const file = { format: 'shift-planner-backup', version: 1, exportedAt: '2027-01-19T08:00:00Z', records: [buildEnvelope()] };
+  const file = {
+    format: 'shift-planner-backup',
+    version: 1,
+    exportedAt: '2027-01-19T08:00:00Z',
+    records: [buildEnvelope()],
+  };
   return JSON.stringify({ ...file, ...overrides }, null, indent);
 }
 
@@ -30,7 +42,11 @@ test.each([
   ['a CSV file', 'date,workplace\n2027-01-19,Ward', 'notBackup'],
   ['JSON of another format', '{"format": "other", "version": 1}', 'notBackup'],
   ['a file that is cut short', buildBackupText().slice(0, -20), 'truncated'],
-  ['a file that is cut inside a character', Buffer.from(buildBackupText().replace(/京.*/, '')).subarray(0, -1), 'truncated'],
+  [
+    'a file that is cut inside a character',
+    Buffer.from(buildBackupText().replace(/京.*/, '')).subarray(0, -1),
+    'truncated',
+  ],
   ['a Latin-1 file', Buffer.from(buildBackupText(), 'latin1'), 'notUtf8'],
   ['a newer version', buildBackupText({ version: 2, records: undefined }), 'newerVersion'],
 ])('%s is refused', async (_variant, content, code) => {
@@ -40,7 +56,9 @@ test.each([
 test('an invalid record is named by its number and field', async () => {
   const invalidEnvelope = buildEnvelope({ data: { ...buildEnvelope().data, currency: 'dollars' } });
 
-  await expect(parseContent(buildBackupText({ records: [buildEnvelope(), invalidEnvelope] }))).rejects.toMatchObject({
+  await expect(
+    parseContent(buildBackupText({ records: [buildEnvelope(), invalidEnvelope] })),
+  ).rejects.toMatchObject({
     problem: { code: 'invalidRecord', recordNumber: 2, field: 'Workplace.currency' },
   });
 });
@@ -48,13 +66,17 @@ test('an invalid record is named by its number and field', async () => {
 test('a file over the limit is refused without being read', async () => {
   const readBytes = () => Promise.reject(new Error('readBytes was called'));
 
-  await expect(parseBackup({ byteCount: MAX_BACKUP_BYTES + 1, readBytes })).rejects.toMatchObject({ problem: { code: 'tooLarge' } });
+  await expect(parseBackup({ byteCount: MAX_BACKUP_BYTES + 1, readBytes })).rejects.toMatchObject({
+    problem: { code: 'tooLarge' },
+  });
 });
 
 test('of two versions of one record the newer is kept', async () => {
   const records = [buildEnvelope({ updatedAt: '2027-01-02T00:00:00Z' }), buildEnvelope()];
 
-  expect((await parseContent(buildBackupText({ records }))).records).toMatchObject([{ updatedAt: Date.parse('2027-01-02') }]);
+  expect((await parseContent(buildBackupText({ records }))).records).toMatchObject([
+    { updatedAt: Date.parse('2027-01-02') },
+  ]);
 });
 
 test('tombstones are left out', async () => {

@@ -18,11 +18,14 @@ export interface ClassifiedSpan {
  */
 function findTier(tiers: readonly OvertimeTier[], countMin: number, limitMin: number) {
   let lengthMin = limitMin;
-  const tier = tiers.find(({ thresholdMin }) => {
-    if (countMin < thresholdMin) lengthMin = Math.min(lengthMin, thresholdMin - countMin);
-    return countMin >= thresholdMin;
-  });
-  return { tier: tier ?? null, lengthMin };
+  // Indexed, because without a JIT `for...of` allocates an iterator and a result for each step.
+  for (let index = 0; index < tiers.length; index++) {
+    const tier = tiers[index];
+    if (!tier) break;
+    if (countMin >= tier.thresholdMin) return { tier, lengthMin };
+    lengthMin = Math.min(lengthMin, tier.thresholdMin - countMin);
+  }
+  return { tier: null, lengthMin };
 }
 
 /** The last workday of each 7-day period in which all seven workdays have paid minutes. */

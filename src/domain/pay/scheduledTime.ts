@@ -34,8 +34,11 @@ function getOverlapMin(first: InstantRange, second: InstantRange): number {
 export function sumScheduledMin(shifts: readonly Shift[], range: DateRange): number {
   const boundsByZone = new Map<string, InstantRange>();
   return sumBy(shifts, (shift) => {
-    const { timezone } = shift;
+    const { timezone, startAt, endAt, unpaidBreakMin } = shift;
     const bounds = getOrInsert(boundsByZone, timezone, () => toInstantRange(range, timezone));
+    if (bounds.startAt <= startAt && endAt <= bounds.endAt) {
+      return Math.max(0, getDurationMin(shift) - unpaidBreakMin);
+    }
     const plannedBreak = getPlannedBreak(shift);
     return getOverlapMin(shift, bounds) - (plannedBreak ? getOverlapMin(plannedBreak, bounds) : 0);
   });

@@ -15,6 +15,7 @@ export function useDraftForm<Draft extends object>(initialDraft: Draft, initialN
   });
   return {
     control,
+    isDirty: formState.isDirty,
     draft: useWatch({ control, name: 'draft' }) as Draft,
     leaveScreen: useDiscardGuard(formState.isDirty),
     updateDraft(changes: Partial<Draft>) {

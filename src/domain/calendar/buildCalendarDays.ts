@@ -5,6 +5,7 @@ import { excludeShiftsOnLeave } from '../pay/scheduledTime';
 import type { Leave } from '../records/leave';
 import type { Session } from '../records/session';
 import type { Shift } from '../records/shift';
+import { isClockedIn } from '../session/clockState';
 import type { Instant } from '../time/instant';
 import { getDaysBetween, listDates, type DateRange, type LocalDate } from '../time/localDate';
 import { toMinuteOfDay } from '../time/localTime';
@@ -75,6 +76,7 @@ function listWorkedEntries(source: CalendarSource, filter: CalendarFilter): Work
       workplaceId,
       templateId: shift?.templateId ?? null,
       state,
+      isClockedIn: isClockedIn(session),
       shiftId,
       minutes: source.minutesBySessionId.get(id) ?? null,
     };

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { MinuteTotals } from '../pay/minuteTotals';
 import type { Leave } from '../records/leave';
 import type { Session } from '../records/session';
@@ -21,6 +22,7 @@ export interface PlannedEntry extends EntryFields {
 export interface WorkedEntry extends EntryFields {
   kind: 'worked';
   state: Session['state'];
+  isClockedIn: boolean;
   shiftId: string | null;
   /** Of the whole session, also past midnight. Null until the session is saved. */
   minutes: MinuteTotals | null;
@@ -58,4 +60,10 @@ export function listContinuedEntries(day: CalendarDay): CalendarEntry[] {
     .filter(
       (entry) => entry.date < day.date && (entry.kind === 'worked' || entry.status === 'open'),
     );
+}
+
+export function sumOvertimeMin({ entries }: CalendarDay): number {
+  return sumBy(entries, (entry) =>
+    entry.kind === 'worked' ? (entry.minutes?.overtimeMin ?? 0) : 0,
+  );
 }

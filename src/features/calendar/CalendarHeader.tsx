@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getPageIndex, getYear } from '../../domain/calendar/calendarPages';
+import { t } from '../../i18n/translate';
+import { useReferenceData } from '../../state/useSharedData';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { useLayout } from '../../ui/layout/useLayout';
+import { Text } from '../../ui/Text';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { TEXT_VARIANTS } from '../../ui/theme/typography';
+import { Touchable } from '../../ui/Touchable';
+import { useFormatter } from '../../ui/useFormatter';
+import { MonthSheet } from './MonthSheet';
+import type { CalendarPosition } from './useCalendarPosition';
+
+/** The margins, the three buttons and the title's arrow, in points. */
+const RESERVED_WIDTH = 184;
+/** The mean width of a character of the title, in points. */
+const CHARACTER_WIDTH = 14.5;
+
+/** A title that is too long for the row takes the month's short name, or smaller type. */
+function PageTitle({ position, onPress }: { position: CalendarPosition; onPress: () => void }) {
+  const { view, page, today } = position;
+  const { formatDate, formatDateRange } = useFormatter();
+  const { width, textScale } = useLayout();
+  const maxLength =
+    (width - RESERVED_WIDTH) /
+    (CHARACTER_WIDTH * Math.min(textScale, TEXT_VARIANTS.title.maxScale));
+  const { fromDate } = page.range;
+  const fullTitle =
+    view === 'month' ? formatDate(fromDate, 'monthYear') : formatDateRange(page.range, today);
+  const isShort = fullTitle.length <= maxLength;
+
+  return (
+    <Touchable
+      label={t('calendar.jump.label', { title: fullTitle })}
+      onPress={onPress}
+      style={styles.title}
+    >
+      {view === 'month' ? (
+        <Text variant="title" style={styles.titleText}>
+          {formatDate(fromDate, isShort ? 'month' : 'monthShort')}{' '}
+          <Text variant="title" weight="medium" color="textSecondary">
+            {getYear(fromDate)}
+          </Text>
+        </Text>
+      ) : (
+        <Text
+          variant={isShort ? 'title' : 'figure'}
+          weight="bold"
+          maxScale={1.2}
+          style={styles.titleText}
+        >
+          {fullTitle}
+        </Text>
+      )}
+      <Icon name="chevron-down" size={20} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+interface CalendarHeaderProps {
+  position: CalendarPosition;
+  hasRotations: boolean;
+}
+
+export function CalendarHeader({ position, hasRotations }: CalendarHeaderProps) {
+  const { weekStart } = useReferenceData().settings;
+  const [isJumping, setIsJumping] = useState(false);
+  const { fromDate, toDate } = position.page.range;
+  return (
+    <View style={styles.header}>
+      <PageTitle position={position} onPress={() => setIsJumping(true)} />
+      <View style={styles.actions}>
+        <IconButton
+          icon="calendar-today"
+          label={t('calendar.goToToday')}
+          onPress={position.goToToday}
+        />
+        <IconButton
+          icon="repeat"
+          label={t('calendar.rotations')}
+          onPress={() => router.navigate(hasRotations ? '/rotations' : '/rotations/new')}
+        />
+        <IconButton
+          icon="export-variant"
+          label={t('calendar.share')}
+          onPress={() => router.navigate({ pathname: '/share', params: { fromDate, toDate } })}
+        />
+      </View>
+      {isJumping && (
+        <MonthSheet
+          value={position.focusDate}
+          today={position.today}
+          onChange={(date) => position.goToPage(getPageIndex('month', date, weekStart), 'month')}
+          onClose={() => setIsJumping(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+  titleText: { flexShrink: 1, fontVariant: ['proportional-nums'] },
+  actions: { flexDirection: 'row', marginRight: -SPACING.sm },
+});

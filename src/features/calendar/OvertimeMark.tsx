@@ -1,0 +1,15 @@
+import { formatHours } from '../../i18n/durations';
+import { useTheme } from '../../ui/theme/theme';
+import { FittedText } from './FittedText';
+
+export function OvertimeMark({ overtimeMin, width }: { overtimeMin: number; width: number }) {
+  const { colors } = useTheme();
+  return (
+    <FittedText
+      candidates={[`+${formatHours(overtimeMin)}`, '+']}
+      width={width}
+      weight="semibold"
+      color={colors.statusOvertime}
+    />
+  );
+}

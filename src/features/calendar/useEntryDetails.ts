@@ -1,0 +1,36 @@
+import type { CalendarEntry } from '../../domain/calendar/calendarDay';
+import type { Instant } from '../../domain/time/instant';
+import { toLocalTime } from '../../domain/time/zonedTime';
+import { formatHours } from '../../i18n/durations';
+import { t } from '../../i18n/translate';
+import { useFormatter } from '../../ui/useFormatter';
+
+/** Lines for a grid cell. Each is a list of forms, from the longest to the shortest. */
+export function useEntryDetails() {
+  const { formatLocalTime, formatCompactTime, timezone } = useFormatter();
+
+  function listTimeForms(instant: Instant): string[] {
+    const time = toLocalTime(instant, timezone);
+    return [formatLocalTime(time), formatCompactTime(time)];
+  }
+
+  function listDetailLines(entry: CalendarEntry): string[][] {
+    if (entry.kind === 'worked') {
+      if (entry.minutes) return [[formatHours(entry.minutes.paidMin)]];
+      return [
+        [t(entry.state === 'review' ? 'calendar.cell.reviewMark' : 'calendar.cell.runningMark')],
+      ];
+    }
+    if (entry.status === 'skipped') {
+      return [[t('calendar.statuses.skipped'), t('calendar.cell.skippedMark')]];
+    }
+    return [listTimeForms(entry.startAt), listTimeForms(entry.endAt)];
+  }
+
+  return { listTimeForms, listDetailLines };
+}
+
+/** A name, and its first word for a narrower cell. */
+export function listNameForms(name: string): string[] {
+  return [name, name.replace(/\s.*/, '')];
+}

@@ -25,6 +25,8 @@ export async function recordFailure(writer: Writer, error: unknown): Promise<voi
   }
   const failure = FAILURES_BY_CODE[code] ?? 'unavailable';
   const failureCount = (await readSyncState(writer)).failureCount + 1;
-  const nextRunAt = failure === 'unavailable' ? writer.now + getRetryDelayMs(failureCount) : null;
+  // The entitlement task replaces an unknown token by itself, so that failure is retried too.
+  const isTransient = failure === 'unavailable' || failure === 'unauthorized';
+  const nextRunAt = isTransient ? writer.now + getRetryDelayMs(failureCount) : null;
   await writeSyncState(writer, { ...IDLE_SYNC_FIELDS, failure, failureCount, nextRunAt });
 }

@@ -2,7 +2,13 @@ import { buildSession, buildShift } from '../../test/builders/entities';
 import { buildEnvelope, buildEnvelopes } from '../../test/builders/envelopes';
 import { createTestContext, type TestContextOptions } from '../../test/support/createTestContext';
 import { pushToServer } from '../../test/support/syncRequests';
-import { deleteEntity, readEnvelopes, readIds, saveEntity, SYNC_ON } from '../../test/sync/testDevice';
+import {
+  deleteEntity,
+  readEnvelopes,
+  readIds,
+  saveEntity,
+  SYNC_ON,
+} from '../../test/sync/testDevice';
 import { requestSync } from '../commands/requestSync';
 import { setSyncEnabled } from '../commands/setSyncEnabled';
 import { MS_PER_DAY } from '../domain/time/units';
@@ -84,6 +90,16 @@ test('retries come after 5, 10 and 20 seconds', async () => {
   context.lifecycle.enterForeground();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(attemptTimes.map((time) => time - attemptTimes[0])).toEqual([0, 5000, 15_000, 35_000]);
+});
+
+test('sync resumes by itself once an unknown token is replaced', async () => {
+  const context = await startSyncTask();
+  context.sync.refusalCode = 'unauthorized';
+  await saveEntity(context, 'Shift', buildShift());
+  await flushTask();
+  context.sync.refusalCode = null;
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(context.sync.account.listRecords()).toHaveLength(1);
 });
 
 test('a requested sync does not wait for the retry delay', async () => {

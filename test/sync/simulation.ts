@@ -22,7 +22,15 @@ import {
 import { createWriteHistory } from './writeHistory';
 
 const STEP_COUNT = 120;
-const CLOCK_SKEWS_MS = [0, 1, -1, 5 * MS_PER_MINUTE, -5 * MS_PER_MINUTE, 3 * MS_PER_DAY, -3 * MS_PER_DAY];
+const CLOCK_SKEWS_MS = [
+  0,
+  1,
+  -1,
+  5 * MS_PER_MINUTE,
+  -5 * MS_PER_MINUTE,
+  3 * MS_PER_DAY,
+  -3 * MS_PER_DAY,
+];
 
 function chooseByWeight<Name extends string>(weights: Record<Name, number>) {
   const entries = Object.entries(weights) as [Name, number][];
@@ -41,7 +49,14 @@ const stepArbitrary = fc.record({
     restartServer: 3,
     createTwoPages: 1,
   }),
-  fault: chooseByWeight({ none: 8, lostRequest: 1, lostResponse: 2, kill: 1, stepBefore: 3, stepAfter: 3 }),
+  fault: chooseByWeight({
+    none: 8,
+    lostRequest: 1,
+    lostResponse: 2,
+    kill: 1,
+    stepBefore: 3,
+    stepAfter: 3,
+  }),
   faultyMethod: fc.constantFrom('pull', 'push'),
   type: fc.constantFrom('Shift', 'Session'),
   deviceIndex: fc.nat(2),
@@ -79,7 +94,7 @@ export async function runSimulation(server: TestServer, seed: number) {
   }
 
   async function syncWithFault(device: Device, { fault, faultyMethod }: Step) {
-    const killEvent = Promise.withResolvers<void>();
+    const killEvent = Promise.withResolvers<null>();
     const faultyDevice = interceptRequests(device, faultyMethod, async (sendRequest) => {
       if (fault === 'lostRequest') throwNetworkError();
       if (fault === 'stepBefore') await runNextStep();
@@ -87,11 +102,12 @@ export async function runSimulation(server: TestServer, seed: number) {
       if (fault === 'lostResponse') throwNetworkError();
       if (fault === 'stepAfter') await runNextStep();
       if (fault !== 'kill') return response;
-      killEvent.resolve();
+      killEvent.resolve(null);
       return new Promise<never>(() => undefined);
     });
     await Promise.race([synchronizeRecords(faultyDevice), killEvent.promise]);
-    if (fault === 'kill') device.database = await openDatabase(await device.openSqlDriver(), device.time);
+    if (fault === 'kill')
+      device.database = await openDatabase(await device.openSqlDriver(), device.time);
   }
 
   const actions: Record<Step['action'], (device: Device, step: Step) => unknown> = {
@@ -107,7 +123,11 @@ export async function runSimulation(server: TestServer, seed: number) {
       const nextState = 'state' in entity && {
         state: entity.state === 'saved' || step.choice < 5000 ? 'saved' : 'review',
       };
-      await saveEntity(device, step.type, { ...entity, ...nextState, note: `step ${steps.length}` });
+      await saveEntity(device, step.type, {
+        ...entity,
+        ...nextState,
+        note: `step ${steps.length}`,
+      });
     },
     async remove(device, step) {
       const entity = await chooseEntity(device, step);
@@ -123,7 +143,9 @@ export async function runSimulation(server: TestServer, seed: number) {
       device.network.isOnline = !device.network.isOnline;
     },
     skewClock(device, { choice }) {
-      device.time.setNow(server.getNow().getTime() + (CLOCK_SKEWS_MS[choice % CLOCK_SKEWS_MS.length] ?? 0));
+      device.time.setNow(
+        server.getNow().getTime() + (CLOCK_SKEWS_MS[choice % CLOCK_SKEWS_MS.length] ?? 0),
+      );
     },
     async advanceDays(_, { choice }) {
       const dayCount = 1 + (choice % 40);
@@ -131,7 +153,9 @@ export async function runSimulation(server: TestServer, seed: number) {
       await server.advanceDays(dayCount);
       for (const { time } of devices) time.advanceBy(dayCount * MS_PER_DAY);
       const remainingIds = new Set((await readServerRecords(observer)).map(({ id }) => id));
-      const dirtyRecords = await Promise.all(devices.map((device) => readEnvelopes(device, { isDirtyOnly: true })));
+      const dirtyRecords = await Promise.all(
+        devices.map((device) => readEnvelopes(device, { isDirtyOnly: true })),
+      );
       for (const { id, deleted } of previousRecords) {
         if (!deleted || remainingIds.has(id)) continue;
         history.addPurge(id, dirtyRecords.flat());

@@ -37,6 +37,7 @@ export function createApp(
     trustProxy: config.TRUSTED_PROXIES,
     bodyLimit: PROTOCOL_LIMITS.requestBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(handleError);

@@ -1,7 +1,7 @@
 import type { Instant } from '../time/instant';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../time/units';
 
-/** Only `unavailable` is retried on a timer. `dataReset` pauses sync until the user decides. */
+/** `dataReset` pauses sync until the user decides. */
 export type SyncFailure = 'unavailable' | 'dataReset' | 'unauthorized' | 'accountFull';
 
 export interface SyncProgress {

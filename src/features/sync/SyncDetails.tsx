@@ -35,6 +35,7 @@ function ProgressPanel({ phase, completedCount, totalCount }: SyncProgress) {
 
 interface FailurePanelProps {
   kind: SyncFailure;
+  /** Above 0, the count is the panel's title. */
   pendingCount?: number;
   children: ReactNode;
 }
@@ -73,8 +74,17 @@ function DataResetPanel() {
 
   return (
     <FailurePanel kind="dataReset">
-      <Button size="small" label={t('sync.dataReset.upload')} onPress={() => resolve.run('upload')} />
-      <Button size="small" variant="dangerText" label={t('sync.dataReset.remove')} onPress={confirmRemoval} />
+      <Button
+        size="small"
+        label={t('sync.dataReset.upload')}
+        onPress={() => resolve.run('upload')}
+      />
+      <Button
+        size="small"
+        variant="dangerText"
+        label={t('sync.dataReset.remove')}
+        onPress={confirmRemoval}
+      />
     </FailurePanel>
   );
 }
@@ -82,20 +92,36 @@ function DataResetPanel() {
 /** What stands under the toggle while sync is on. */
 export function SyncDetails({ status }: { status: SyncStatus }) {
   const request = useCommand(requestSync);
+  const renderRetryButton = (variant: 'tonal' | 'text') => (
+    <Button
+      size="small"
+      variant={variant}
+      label={t('common.retry')}
+      onPress={() => request.run()}
+    />
+  );
+
   switch (status.kind) {
     case 'dataReset':
       return <DataResetPanel />;
-    case 'unauthorized':
+    case 'unavailable':
       return (
-        <FailurePanel kind={status.kind}>
-          <Button size="small" variant="tonal" label={t('sync.unauthorized.action')} onPress={() => router.navigate('/upgrade')} />
+        <FailurePanel kind="unavailable" pendingCount={status.pendingCount}>
+          {renderRetryButton('tonal')}
         </FailurePanel>
       );
-    case 'unavailable':
     case 'accountFull':
+      return <FailurePanel kind="accountFull">{renderRetryButton('tonal')}</FailurePanel>;
+    case 'unauthorized':
       return (
-        <FailurePanel kind={status.kind} pendingCount={status.kind === 'unavailable' ? status.pendingCount : 0}>
-          <Button size="small" variant="tonal" label={t('common.retry')} onPress={() => request.run()} />
+        <FailurePanel kind="unauthorized">
+          <Button
+            size="small"
+            variant="tonal"
+            label={t('sync.unauthorized.action')}
+            onPress={() => router.navigate('/upgrade')}
+          />
+          {renderRetryButton('text')}
         </FailurePanel>
       );
     default:

@@ -34,8 +34,7 @@ export const sync = {
   },
   accountFull: {
     title: 'The server’s copy is full',
-    message:
-      'It holds up to 200,000 records. New ones stay on this device. Records you delete free their space after 30 days.',
+    message: 'It holds up to 200,000 records, so your latest changes stay on this device.',
   },
   dataReset: {
     title: 'Synced data was reset elsewhere',
@@ -62,5 +61,6 @@ export const sync = {
     confirm: 'Erase',
     done: 'The server’s copy was erased.',
   },
-  eraseFailed: 'Couldn’t reach the server, so its copy wasn’t erased. Try again when you’re online.',
+  eraseFailed:
+    'Couldn’t reach the server, so its copy wasn’t erased. Try again when you’re online.',
 } as const;

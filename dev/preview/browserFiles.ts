@@ -1,8 +1,11 @@
 import { captureRef } from 'react-native-view-shot';
+import { readFontAssets } from '../../src/adapters/readFontAssets';
 import type { FileService } from '../../src/services/fileService';
 
 /** A download stands in for the share sheet, and a file input for the picker. */
 export const browserFiles: FileService = {
+  readFonts: () => readFontAssets(async (uri) => (await fetch(uri)).bytes()),
+
   shareFile({ name, mimeType, content }) {
     const link = document.createElement('a');
     link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 import type { FileService } from '../services/fileService';
+import { readFontAssets } from './readFontAssets';
 
 /**
  * The receiving app may read a file after the share sheet has closed, so a file is deleted at the
@@ -15,6 +16,8 @@ function recreateExportDirectory(): Directory {
 }
 
 export const deviceFiles: FileService = {
+  readFonts: () => readFontAssets((uri) => new File(uri).bytes()),
+
   async shareFile({ name, mimeType, content }) {
     const file = new File(recreateExportDirectory(), name);
     file.create();

@@ -14,7 +14,14 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
+/** The TrueType files of the app's font. */
+export interface FontFiles {
+  regular: Uint8Array;
+  semibold: Uint8Array;
+}
+
 export interface FileService {
+  readFonts(): Promise<FontFiles>;
   /** Opens the system share sheet. It resolves when the sheet closes, whatever the user chose. */
   shareFile(file: SharedFile): Promise<void>;
   /** Opens the system file picker. Null means that the user cancelled. */

@@ -178,3 +178,27 @@ test('a failed save keeps the typed rate', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
   expect(screen.getByLabelText('Hourly rate')).toHaveDisplayValue('18.5');
 });
+
+describe('the payslip check', () => {
+  const path = `/payslip?workplaceId=${WORKPLACE_ID}&date=2027-01-19`;
+
+  test('shows the difference while the gross is typed', async () => {
+    await renderWorkplace({ Session: [buildSession()] }, path);
+
+    await typeText('Gross pay, before tax', '147,50');
+
+    expect(screen.getByText('−$12.50')).toBeOnTheScreen();
+  });
+
+  test('keeps the payslip with its pay period', async () => {
+    const context = await renderWorkplace({ Session: [buildSession()] }, path);
+
+    await typeText('Gross pay, before tax', '$150');
+    await typeText('Paid hours', '7.5');
+    await press('Save');
+
+    expect(await readEntities(context, 'Payslip')).toMatchObject([
+      { fromDate: '2027-01-11', toDate: '2027-01-24', grossAmount: '150', paidMin: 450 },
+    ]);
+  });
+});

@@ -1,1 +1,42 @@
-export const timesheet = {} as const;
+export const timesheet = {
+  title: 'Timesheet',
+  creating: 'Creating your timesheet',
+  created: 'Created {{date}}',
+  pay: 'Estimated pay before tax',
+  gross: 'Estimated gross ({{currency}})',
+  sessions: 'Sessions',
+  leave: 'Leave',
+  total: 'Total',
+  continued: '{{title}} (continued)',
+  columns: {
+    date: 'Date',
+    times: 'Start – end',
+    breaks: 'Unpaid',
+    item: 'Pay',
+    hours: 'Hours',
+    rate: 'Hourly rate',
+    amount: 'Amount',
+    kind: 'Kind',
+  },
+  unpaidBreak: 'Unpaid break {{times}}',
+  paidBreak: 'Paid break {{times}}',
+  originalPunches: 'Corrected. Original punches: {{punches}}',
+  clockIn: 'in {{time}}',
+  clockOut: 'out {{time}}',
+  manual: 'Entered by hand',
+  recorded: 'Recorded as {{times}}',
+  ownRate: 'Own base rate {{rate}}',
+  noRate: 'No hourly rate set',
+  timezone: 'Times in {{timezone}}',
+  note: 'Note: {{note}}',
+  footnotes: {
+    units:
+      'Hours are hours:minutes. Times are local to {{timezone}} unless a session says otherwise, and +1 is the next day. Premium and overtime lines show only the extra on top of the base rate.',
+    recorded:
+      'Where a session says “Recorded as”, its row shows the time that counts: rounded, inside these dates, and not already in an earlier session.',
+    estimate: 'Pay is an estimate before tax, from the worker’s own records and rates.',
+    missingGlyphs:
+      '□ stands for a character that this document’s font cannot draw. The CSV export has the full text.',
+  },
+  page: 'Page {{page}} of {{pageCount}}',
+} as const;

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { t } from '../../../i18n/translate';
 import { HeroCard } from '../../../ui/Card';
 import { FieldRow } from '../../../ui/fields/FieldRow';
@@ -7,9 +7,10 @@ import { TimeField } from '../../../ui/fields/TimeField';
 import { ListCard } from '../../../ui/ListCard';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
+import { HERO_THEME } from '../../../ui/theme/theme';
 import { useFormatter } from '../../../ui/useFormatter';
-import { formatHoursAtRate, getPayLineLabel } from '../../../i18n/payLines';
+import { getPayColor } from '../../payExplanation/payColors';
+import { PayLineRow } from '../../payExplanation/PayLineRow';
 import { useWeekdays } from '../useWeekdays';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 import { useExamplePay } from './useExamplePay';
@@ -35,15 +36,12 @@ export function ExampleSection() {
           <Text variant="title">{formatter.formatMoney(pay.gross, pay.currency)}</Text>
         </View>
         {pay.lines.map((line, index) => (
-          <View key={index} style={styles.line}>
-            <Text style={styles.label}>
-              {getPayLineLabel(line)}{' '}
-              <Text variant="caption" color="textSecondary">
-                {formatHoursAtRate(line, pay.currency, formatter)}
-              </Text>
-            </Text>
-            <Text weight="semibold">{formatter.formatMoney(line.amount, pay.currency)}</Text>
-          </View>
+          <PayLineRow
+            key={index}
+            line={line}
+            currency={pay.currency}
+            color={getPayColor(line, pay.lines, HERO_THEME)}
+          />
         ))}
       </HeroCard>
       <ListCard>
@@ -73,8 +71,3 @@ export function ExampleSection() {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: SPACING.sm },
-  label: { flex: 1 },
-});

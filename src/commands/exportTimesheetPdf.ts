@@ -1,0 +1,53 @@
+import { computeReport } from '../domain/pay/computeReport';
+import type { ReportParams } from '../domain/pay/report';
+import type { ProgressListener } from '../domain/progress';
+import { toLocalDate } from '../domain/time/zonedTime';
+import { createFormatter } from '../i18n/formatter';
+import { getPayInput } from '../queries/getPayInput';
+import type { AppContext } from '../services/services';
+import { createTimesheet } from '../timesheet/createTimesheet';
+
+/** The share of the time that formatting the text takes. The rest draws it. */
+const TEXT_SHARE = 0.1;
+
+/** The PDF timesheet of the saved sessions in `params.range`. Null when it has none. */
+async function createTimesheetPdf(
+  context: AppContext,
+  onProgress: ProgressListener,
+  params: ReportParams,
+): Promise<Uint8Array | null> {
+  const { time, locale, files } = context;
+  const input = await getPayInput(context, params);
+  const report = computeReport(input, params);
+  if (report.sessionRows.length === 0) return null;
+
+  onProgress(0);
+  const formatter = createFormatter(locale.getLocale(), time.getTimezone());
+  const today = toLocalDate(time.getNow(), formatter.timezone);
+  const timesheet = await createTimesheet(
+    { report, workplaces: input.workplaces, formatter, today },
+    (fraction) => onProgress(fraction * TEXT_SHARE),
+  );
+  const fonts = await files.readFonts();
+  const { renderTimesheetPdf } = await import('../timesheet/renderTimesheetPdf');
+  return renderTimesheetPdf(timesheet, fonts, (fraction) =>
+    onProgress(TEXT_SHARE + fraction * (1 - TEXT_SHARE)),
+  );
+}
+
+/** Opens the share sheet with the timesheet, if `params.range` has a saved session. */
+export async function exportTimesheetPdf(
+  context: AppContext,
+  onProgress: ProgressListener,
+  params: ReportParams,
+): Promise<'shared' | 'noSessions'> {
+  const content = await createTimesheetPdf(context, onProgress, params);
+  if (!content) return 'noSessions';
+  onProgress(1);
+  await context.files.shareFile({
+    name: `timesheet-${params.range.fromDate}-to-${params.range.toDate}.pdf`,
+    mimeType: 'application/pdf',
+    content,
+  });
+  return 'shared';
+}

@@ -1,0 +1,149 @@
+import type { Page } from '@playwright/test';
+import { CAFE_ID, HOSPITAL_ID } from '../../dev/scenarios/nurseSetup';
+import {
+  buildPayPolicy,
+  buildPayslip,
+  buildPremium,
+  buildShift,
+  buildWorkplace,
+  WORKPLACE_ID,
+} from '../builders/entities';
+import { buildJanuarySessions, buildNightPremium } from '../builders/pay';
+import { press } from '../browser/preview';
+import type { Scene } from './scene';
+
+const HOSPITAL_PATH = `/workplaces/${HOSPITAL_ID}`;
+const LONG_NAME = 'St Bartholomew’s University Hospital ICU';
+
+function fillText(page: Page, name: string, text: string) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** A workplace with every additional rule and a future rise. */
+const DETAILED_WORKPLACE = {
+  scenario: 'empty',
+  entities: {
+    Workplace: [
+      buildWorkplace({
+        name: LONG_NAME,
+        workdayStartTime: '06:00',
+        otPeriodDays: 14,
+        otPeriodAnchor: '2027-01-11',
+        payPeriod: 'monthly',
+      }),
+    ],
+    PayPolicy: [
+      buildPayPolicy({ baseRate: '29.75' }),
+      buildPayPolicy({
+        baseRate: '31.25',
+        effectiveFrom: '2026-07-01',
+        dailyOTThresholdMin: 480,
+        weeklyOTThresholdMin: 4800,
+        otTiers: [{ scope: 'day', thresholdMin: 720, multiplier: '2' }],
+        otCalculationMethod: 'averageRate',
+        roundingIntervalMin: 15,
+        premiums: [
+          buildPremium({
+            name: 'Public holiday',
+            kind: 'dates',
+            dates: ['2026-12-25', '2027-01-01'],
+            value: '2',
+            replacesOvertime: true,
+          }),
+        ],
+      }),
+      buildPayPolicy({ baseRate: '33', effectiveFrom: '2027-04-01' }),
+    ],
+  },
+  deviceState: { hasCompletedOnboarding: true },
+} satisfies Partial<Scene>;
+
+const EMPTY = { scenario: 'empty', deviceState: { hasCompletedOnboarding: true } };
+
+/** Three nights that come to 1,056.00, a shift with no session, and a payslip of `grossAmount`. */
+function createPayslipScene(name: string, grossAmount?: string): Scene {
+  const period = { fromDate: '2027-01-11', toDate: '2027-01-24' };
+  return {
+    ...EMPTY,
+    name,
+    path: `/payslip?workplaceId=${WORKPLACE_ID}&date=2027-01-19`,
+    entities: {
+      Workplace: [buildWorkplace()],
+      PayPolicy: [buildPayPolicy({ baseRate: '40', premiums: [buildNightPremium()] })],
+      Session: buildJanuarySessions([11, 12, 13], '22:00-06:00'),
+      Shift: [buildShift({ date: '2027-01-16' })],
+      Payslip: grossAmount ? [buildPayslip({ ...period, grossAmount, paidMin: 1440 })] : [],
+    },
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'workplaces',
+    path: '/workplaces',
+    entities: { Workplace: [buildWorkplace({ name: LONG_NAME, archived: true })] },
+  },
+  { ...EMPTY, name: 'workplaces-empty', path: '/workplaces' },
+  { name: 'workplace', path: HOSPITAL_PATH },
+  { ...EMPTY, name: 'workplace-first-rate', path: '/workplaces/new' },
+  {
+    name: 'workplace-errors',
+    path: '/workplaces/new',
+    async steps(page) {
+      await fillText(page, 'Hourly rate', '18.5.0');
+      await press(page, 'Save');
+    },
+  },
+  {
+    name: 'workplace-archived',
+    path: `/workplaces/${CAFE_ID}`,
+    async steps(page) {
+      await press(page, 'More options');
+      await press(page, 'Archive workplace');
+    },
+  },
+  { name: 'workplace-currency', path: HOSPITAL_PATH, steps: (page) => press(page, /^Currency/) },
+  { name: 'workplace-threshold', path: HOSPITAL_PATH, steps: (page) => press(page, /^Daily/) },
+  {
+    name: 'workplace-rise',
+    path: HOSPITAL_PATH,
+    async steps(page) {
+      await press(page, 'Change rate');
+      await fillText(page, 'Hourly rate', '42');
+      await press(page, 'Done');
+      await press(page, 'Save');
+    },
+  },
+  { ...DETAILED_WORKPLACE, name: 'workplace-rates', path: `/workplaces/${WORKPLACE_ID}/rates` },
+  {
+    name: 'workplace-rates-correction',
+    path: `${HOSPITAL_PATH}/rates`,
+    steps: (page) => press(page, /40\.00, From/),
+  },
+  { ...DETAILED_WORKPLACE, name: 'workplace-rules', path: `/workplaces/${WORKPLACE_ID}/rules` },
+  {
+    name: 'workplace-rules-presets',
+    path: `${HOSPITAL_PATH}/rules`,
+    steps: (page) => press(page, /^Overtime preset/),
+  },
+  {
+    name: 'workplace-rules-tier',
+    path: `${HOSPITAL_PATH}/rules`,
+    steps: (page) => press(page, 'Add a higher rate'),
+  },
+  { name: 'premium-window', path: HOSPITAL_PATH, steps: (page) => press(page, /^Night, /) },
+  {
+    name: 'premium-errors',
+    path: `${HOSPITAL_PATH}/premium`,
+    steps: (page) => press(page, 'Done'),
+  },
+  {
+    ...DETAILED_WORKPLACE,
+    name: 'premium-holidays',
+    path: `/workplaces/${WORKPLACE_ID}`,
+    steps: (page) => press(page, /^Public holiday, /),
+  },
+  createPayslipScene('payslip-new'),
+  createPayslipScene('payslip-lower', '960'),
+  createPayslipScene('payslip-equal', '1056'),
+];

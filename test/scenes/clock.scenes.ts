@@ -30,8 +30,8 @@ function buildRunningSession(overrides: Partial<Session> = {}): Session {
     id: SESSION_ID,
     shiftId: TUESDAY_SHIFT_ID,
     workplaceId: HOSPITAL_ID,
-    startAt: parseTuesdayTime('06:58') - 8000,
-    clockInAt: parseTuesdayTime('06:58') - 8000,
+    startAt: parseTuesdayTime('06:58'),
+    clockInAt: parseTuesdayTime('06:58'),
     endAt: null,
     state: 'running',
     source: 'clock',
@@ -40,12 +40,10 @@ function buildRunningSession(overrides: Partial<Session> = {}): Session {
 }
 
 function buildReviewSession(overrides: Partial<Session> = {}): Session {
-  const startAt = parseTuesdayTime('06:58');
   const endAt = overrides.endAt ?? parseTuesdayTime('16:28');
   return buildRunningSession({
     state: 'review',
-    startAt,
-    clockInAt: startAt,
+
     endAt,
     clockOutAt: endAt,
     breaks: [LUNCH],

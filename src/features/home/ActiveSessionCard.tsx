@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../domain/records/session';
 import type { Shift } from '../../domain/records/shift';
@@ -10,6 +11,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import { SessionDial } from './SessionDial';
 import { ShiftTitle } from './ShiftTitle';
 import { StartTimeButton } from './StartTimeButton';
+import { StartTimeDialog } from './StartTimeDialog';
 import type { ClockActions } from './useClockActions';
 
 export interface ActiveSessionProps {
@@ -20,32 +22,38 @@ export interface ActiveSessionProps {
 
 export function ActiveSessionCard({ session, shift, actions }: ActiveSessionProps) {
   const { isNarrow, isLargeText } = useLayout();
+  const [isEditingStart, setIsEditingStart] = useState(false);
   const isOnBreak = session.state === 'onBreak';
   const button = { size: 'large', style: styles.button } as const;
   return (
-    <HeroCard style={styles.card}>
-      <View style={isLargeText ? styles.stackedHeader : styles.header}>
-        <ShiftTitle workplaceId={session.workplaceId} templateId={shift?.templateId ?? null} />
-        <StartTimeButton startAt={session.startAt} />
-      </View>
-      <SessionDial session={session} shift={shift} />
-      <ButtonRow>
-        <Button
-          {...button}
-          variant={isOnBreak ? 'break' : 'neutral'}
-          icon={isNarrow ? undefined : isOnBreak ? 'play' : 'coffee-outline'}
-          label={t(isOnBreak ? 'home.endBreak' : 'home.startBreak')}
-          onPress={isOnBreak ? actions.endBreak : actions.startBreak}
-        />
-        <Button
-          {...button}
-          variant={isOnBreak ? 'neutral' : 'contrast'}
-          icon={isNarrow ? undefined : 'stop'}
-          label={t('home.clockOut')}
-          onPress={actions.clockOut}
-        />
-      </ButtonRow>
-    </HeroCard>
+    <>
+      <HeroCard style={styles.card}>
+        <View style={isLargeText ? styles.stackedHeader : styles.header}>
+          <ShiftTitle workplaceId={session.workplaceId} templateId={shift?.templateId ?? null} />
+          <StartTimeButton startAt={session.startAt} onPress={() => setIsEditingStart(true)} />
+        </View>
+        <SessionDial session={session} shift={shift} />
+        <ButtonRow>
+          <Button
+            {...button}
+            variant={isOnBreak ? 'break' : 'neutral'}
+            icon={isNarrow ? undefined : isOnBreak ? 'play' : 'coffee-outline'}
+            label={t(isOnBreak ? 'home.endBreak' : 'home.startBreak')}
+            onPress={isOnBreak ? actions.endBreak : actions.startBreak}
+          />
+          <Button
+            {...button}
+            variant={isOnBreak ? 'neutral' : 'contrast'}
+            icon={isNarrow ? undefined : 'stop'}
+            label={t('home.clockOut')}
+            onPress={actions.clockOut}
+          />
+        </ButtonRow>
+      </HeroCard>
+      {isEditingStart && (
+        <StartTimeDialog startAt={session.startAt} onClose={() => setIsEditingStart(false)} />
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SHIFT_COLOURS } from '../../domain/shiftColours';
 import { getDurationMin, toEpochMinute } from '../../domain/time/instant';
 import { formatHours } from '../../i18n/durations';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
@@ -46,7 +47,11 @@ export function SessionSummary({ form: { draft, shift, estimate } }: { form: Ses
         ]}
       />
       <View style={styles.chart}>
-        <SessionTimeline worked={estimate} planned={shift} colour={colour} />
+        <SessionTimeline
+          worked={estimate}
+          planned={shift}
+          colour={draft.workplaceId === null ? SHIFT_COLOURS.indigo.light : colour}
+        />
         <View style={styles.legend}>
           <Text variant="caption" color="textSecondary">
             {shift ? t('session.planned', { times: formatTimeRange(shift) }) : t('session.noShift')}

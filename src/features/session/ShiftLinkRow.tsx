@@ -18,7 +18,7 @@ export function ShiftLinkRow({ form }: { form: SessionFormState }) {
     const date = formatDate(shift.date);
     return {
       value: shift.id,
-      label: shift.templateId === null ? date : `${identity.name} · ${date}`,
+      label: shift.templateId === null ? date : `${date} · ${identity.name}`,
       description: formatTimeRange(shift),
       leading: <ShiftBadge identity={identity} kind="planned" />,
     };

@@ -8,7 +8,6 @@ import type { SessionEditorData } from '../../queries/getSessionEditorData';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
 import { useUndoToast } from '../../state/useUndoToast';
-import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
 import { useConfirm } from '../../ui/overlays/ConfirmProvider';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import type { SessionFormState } from './useSessionForm';
@@ -18,14 +17,13 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
   const confirm = useConfirm();
   const showToast = useToast();
   const showUndoToast = useUndoToast();
-  const leaveScreen = useDiscardGuard(form.isDirty);
   const [wasRefused, setWasRefused] = useState(false);
   // The screen stays mounted while it slides away, and a second tap must not go back twice.
   const [isFinished, setIsFinished] = useState(false);
 
   function finish(navigate?: () => void) {
     setIsFinished(true);
-    leaveScreen(navigate);
+    form.leaveScreen(navigate);
   }
 
   const save = useCommand(saveSession, {

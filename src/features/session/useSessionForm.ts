@@ -1,8 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { noteInput } from '../../domain/input/inputSchemas';
 import { estimateSession } from '../../domain/pay/estimateSession';
 import { excludeShiftsOnLeave } from '../../domain/pay/scheduledTime';
 import { findById } from '../../domain/referenceData';
@@ -14,21 +10,20 @@ import { doRangesOverlap } from '../../domain/time/instant';
 import { toLocalDate } from '../../domain/time/zonedTime';
 import { getNearbyRecords, type SessionEditorData } from '../../queries/getSessionEditorData';
 import { useAppQuery } from '../../state/useAppQuery';
+import { useDraftForm } from '../../state/useDraftForm';
 import { useFormatter } from '../../ui/useFormatter';
-
-const formSchema = z.object({ draft: z.custom<SessionDraft>(), note: noteInput });
 
 export type SessionFormState = ReturnType<typeof useSessionForm>;
 
 /** The values of the form, and everything that follows from them and the nearby records. */
 export function useSessionForm(data: SessionEditorData) {
   const { timezone } = useFormatter();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { draft: data.draft, note: data.draft.note },
-  });
-  const { field } = useController({ control, name: 'draft' });
-  const values = field.value;
+  const {
+    draft: values,
+    updateDraft,
+    submitForm,
+    ...form
+  } = useDraftForm(data.draft, data.draft.note);
   // A new session follows the shift that it overlaps, until the user chooses a link.
   const [isLinkAutomatic, setIsLinkAutomatic] = useState(
     data.mode === 'new' && values.shiftId === null,
@@ -60,12 +55,11 @@ export function useSessionForm(data: SessionEditorData) {
 
   function changeDraft(changes: Partial<SessionDraft>) {
     if ('shiftId' in changes) setIsLinkAutomatic(false);
-    field.onChange({ ...values, ...changes });
+    updateDraft(changes);
   }
 
   return {
-    control,
-    isDirty: formState.isDirty,
+    ...form,
     draft,
     shift,
     linkableShifts,
@@ -77,6 +71,6 @@ export function useSessionForm(data: SessionEditorData) {
     changeDraft,
     /** Calls `onValid` unless the note is invalid. */
     submitDraft: (onValid: (draft: SessionDraft) => void) =>
-      void handleSubmit(({ note }) => onValid({ ...draft, note }))(),
+      submitForm((note) => onValid({ ...draft, note })),
   };
 }

@@ -52,7 +52,7 @@ export const session = {
     endNotAfterStart: 'The end must be after the start.',
     tooLong: 'A session can last at most 24 hours.',
     breakEndNotAfterStart: 'The break must end after it starts.',
-    breakOutsideSession: 'The break must be inside the session, {{times}}.',
+    breakOutsideSession: 'The break must be inside the session, which runs {{times}}.',
     breakOnOtherDay: 'This break is on {{date}}, outside the session.',
     breaksOverlap: 'This break overlaps another. Change its times or remove it.',
     overlap: 'Overlaps your {{workplace}} session on {{date}}, {{times}}. Change the times of one.',

@@ -1,0 +1,403 @@
+import { act, screen } from '@testing-library/react-native';
+import type { EntitySet } from '../../src/domain/records/recordTypes';
+import type { Session } from '../../src/domain/records/session';
+import {
+  buildBreak,
+  buildPayPolicy,
+  buildSession,
+  buildShift,
+  buildWorkplace,
+  parseInstant,
+} from '../builders/entities';
+import { createTestContext, readEntities } from '../support/createTestContext';
+import {
+  enterTime,
+  flushUpdates,
+  launchApp,
+  openTab,
+  press,
+  renderApp,
+  setNow,
+  typeText,
+} from '../support/renderApp';
+
+type TestContext = Awaited<ReturnType<typeof renderApp>>;
+
+const parseTime = (time: string) => parseInstant(`2027-01-19 ${time}`);
+const DAY_SHIFT = buildShift({ id: 'shift', unpaidBreakMin: 30 });
+
+/** Clocked in at 09:00. */
+function buildRunningSession(overrides: Partial<Session> = {}) {
+  return buildSession({
+    id: 'session',
+    state: 'running',
+    source: 'clock',
+    endAt: null,
+    clockInAt: parseTime('09:00'),
+    ...overrides,
+  });
+}
+
+/** Clocked from 09:00 to 17:00. */
+function buildReviewSession(overrides: Partial<Session> = {}) {
+  const endAt = parseTime('17:00');
+  return buildRunningSession({ state: 'review', endAt, clockOutAt: endAt, ...overrides });
+}
+
+/** The workplace pays 20.00 an hour. */
+function renderAt(now: string, entities: EntitySet = {}, path = '/') {
+  return renderApp({
+    now,
+    path,
+    entities: { Workplace: [buildWorkplace()], PayPolicy: [buildPayPolicy()], ...entities },
+  });
+}
+
+function renderForm(session: Session, entities: EntitySet = {}) {
+  return renderAt(
+    '2027-01-19 17:00',
+    { ...entities, Session: [session, ...(entities.Session ?? [])] },
+    '/session/session',
+  );
+}
+
+/** Returns the texts that rendered while a second passed. Each render of `Text` creates a new `style`. */
+async function listTextsRenderedByTick({ time }: TestContext) {
+  const listTexts = () => screen.getAllByText(/./, { includeHiddenElements: true });
+  const previousStyles = new Set(listTexts().map(({ props }) => props.style));
+  time.advanceBy(1000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  return listTexts()
+    .filter(({ props }) => !previousStyles.has(props.style))
+    .map(({ props }) => props.children);
+}
+
+describe('Onboarding', () => {
+  test('"Turn on reminders" asks for permission, and a refusal still leads to Home', async () => {
+    const context = await createTestContext({ deviceState: { hasCompletedOnboarding: false } });
+    context.notifications.permission = 'askable';
+    context.notifications.promptOutcome = 'blocked';
+    await launchApp(context);
+
+    await press('Turn on reminders');
+
+    expect(context.notifications.permission).toBe('blocked');
+    expect(await screen.findByRole('button', { name: 'Clock In' })).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  test('the countdown follows the clock', async () => {
+    const context = await renderAt('2027-01-19 08:00', { Shift: [DAY_SHIFT] });
+
+    await setNow(context, '2027-01-19 08:18');
+
+    expect(screen.getByText('Starts in 42 min')).toBeOnTheScreen();
+  });
+
+  test('today’s totals include the running session, less its open break', async () => {
+    const session = buildRunningSession({
+      state: 'onBreak',
+      breaks: [buildBreak({ endAt: null })],
+    });
+    await renderAt('2027-01-19 12:15', { Session: [session] });
+
+    expect(screen.getByLabelText('Worked today, 3:15')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Est. gross, $60.00')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Clock In', 'Break', [], 'running'],
+    ['Clock In', 'Clock Out', [], 'running'],
+    ['Break', 'End break', [buildRunningSession()], 'onBreak'],
+  ])('a double tap on %s does not also press %s', async (first, second, sessions, state) => {
+    const context = await renderAt('2027-01-19 10:00', { Session: sessions });
+
+    await press(first);
+    context.time.advanceBy(250);
+    await press(second);
+
+    expect(await readEntities(context, 'Session')).toMatchObject([{ state }]);
+  });
+
+  test('a clock action plays one haptic', async () => {
+    const context = await renderAt('2027-01-19 10:00');
+    const playHaptic = jest.spyOn(context.haptics, 'play');
+
+    await press('Clock In');
+
+    expect(playHaptic.mock.calls).toEqual([['impact']]);
+  });
+
+  test('a timer tick renders only the timer', async () => {
+    const context = await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
+
+    expect(await listTextsRenderedByTick(context)).toEqual(['1:00:01']);
+  });
+
+  test('the timer stops while Home is hidden', async () => {
+    const context = await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
+    await openTab('Settings');
+    await listTextsRenderedByTick(context);
+
+    expect(await listTextsRenderedByTick(context)).toEqual([]);
+  });
+
+  test('the start of a running session can be corrected', async () => {
+    await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
+
+    await enterTime('Clocked in at', '830');
+
+    expect(screen.getByText('1:30:00')).toBeOnTheScreen();
+  });
+
+  test('a 09:00–17:00 shift still running next morning asks, and offers 17:00', async () => {
+    await renderAt('2027-01-20 07:00', {
+      Shift: [DAY_SHIFT],
+      Session: [buildRunningSession({ shiftId: 'shift' })],
+    });
+
+    await press('I left at 17:00');
+
+    expect(await screen.findByLabelText('Worked, 8:00')).toBeOnTheScreen();
+  });
+
+  test('"Still working" dismisses the question', async () => {
+    await renderAt('2027-01-19 19:00', {
+      Shift: [DAY_SHIFT],
+      Session: [buildRunningSession({ shiftId: 'shift' })],
+    });
+
+    await press('Still working');
+
+    expect(screen.queryByText('Did you forget to clock out?')).toBeNull();
+  });
+
+  test('after a change of zone, times are in the new zone and totals are unchanged', async () => {
+    const context = await renderAt('2027-01-19 18:00', { Session: [buildReviewSession()] });
+
+    context.time.setTimezone('America/New_York');
+    await act(() => context.lifecycle.enterForeground());
+    await flushUpdates();
+
+    expect(screen.getByText('04:00 – 12:00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Worked today, 8:00')).toBeOnTheScreen();
+  });
+
+  test('of two running sessions the later is active, and the other awaits review', async () => {
+    const laterSession = buildRunningSession({ id: 'later', startAt: parseTime('11:00') });
+    await renderAt('2027-01-19 12:00', { Session: [buildRunningSession(), laterSession] });
+
+    expect(screen.getByRole('button', { name: 'Clocked in at, 11:00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Today, 09:00 – 11:00/ })).toBeOnTheScreen();
+  });
+
+  test('overlapping saved sessions are flagged', async () => {
+    await renderAt('2027-01-20 12:00', { Session: [buildSession(), buildSession()] });
+
+    expect(screen.getByText('Two saved sessions overlap')).toBeOnTheScreen();
+  });
+});
+
+describe('missed punches', () => {
+  const twoShifts = { Shift: [DAY_SHIFT, buildShift({ date: '2027-01-18' })] };
+
+  test('a shift is flagged from its end on', async () => {
+    const context = await renderAt('2027-01-19 16:59', { Shift: [DAY_SHIFT] });
+    expect(screen.queryByText('A shift has no hours')).toBeNull();
+
+    await setNow(context, '2027-01-19 17:00');
+
+    expect(screen.getByText('A shift has no hours')).toBeOnTheScreen();
+  });
+
+  test('one tap saves them all as planned', async () => {
+    await renderAt('2027-01-20 09:00', twoShifts);
+
+    await press('All 2 worked as planned');
+
+    expect(
+      screen.getByRole('button', { name: /^This week. 15:30 paid of 15:30/ }),
+    ).toBeOnTheScreen();
+  });
+
+  test('Undo removes the sessions of "Worked as planned"', async () => {
+    const context = await renderAt('2027-01-20 09:00', { Shift: [DAY_SHIFT] });
+    await press(/^Worked as planned/);
+
+    await press('Undo');
+
+    expect(await readEntities(context, 'Session')).toEqual([]);
+  });
+
+  test('a double tap on "Didn’t work" skips one shift', async () => {
+    const context = await renderAt('2027-01-20 09:00', twoShifts);
+
+    await press(/^Didn’t work, Tue/);
+    await press(/^Didn’t work, Mon/);
+
+    expect(await readEntities(context, 'Shift')).toMatchObject([
+      { isSkipped: true },
+      { isSkipped: false },
+    ]);
+  });
+});
+
+describe('the session form', () => {
+  test('a corrected time shows the original punch, and moves nothing else', async () => {
+    const session = buildReviewSession({
+      endAt: parseTime('17:00') + 42_000,
+      breaks: [buildBreak()],
+    });
+    const context = await renderForm(session);
+
+    await enterTime('Start time', '830');
+    expect(screen.getByText('Clocked in at 09:00')).toBeOnTheScreen();
+    await press('Save');
+
+    expect(await readEntities(context, 'Session')).toEqual([
+      { ...session, state: 'saved', startAt: parseTime('08:30') },
+    ]);
+  });
+
+  test('a night session takes a break after midnight', async () => {
+    const context = await renderAt('2027-01-20 09:00', {}, '/session/new?date=2027-01-19');
+    await enterTime('Start time', '22');
+    await enterTime('End time', '6');
+    await press(/^End on Wed/);
+    await press('Add break');
+    await enterTime('Break 1 start', '2345');
+    await enterTime('Break 1 end', '0:15');
+
+    await press('Save');
+
+    expect(await readEntities(context, 'Session')).toMatchObject([
+      { breaks: [{ startAt: parseTime('23:45'), endAt: parseInstant('2027-01-20 00:15') }] },
+    ]);
+  });
+
+  test('the planned break is offered when none was clocked', async () => {
+    await renderForm(buildReviewSession({ shiftId: 'shift' }), { Shift: [DAY_SHIFT] });
+
+    await press('Add the planned 30 min break');
+
+    expect(screen.getByLabelText('Paid, 7:30')).toBeOnTheScreen();
+  });
+
+  test('a paid break counts as paid time', async () => {
+    await renderForm(buildReviewSession({ breaks: [buildBreak()] }));
+
+    await press('Break 1 is paid', 'switch');
+
+    expect(screen.getByLabelText('Paid, 8:00')).toBeOnTheScreen();
+  });
+
+  test('a rate for the session changes the live estimate', async () => {
+    await renderForm(buildReviewSession());
+
+    await press(/^Rate for this session/);
+    await typeText('Rate for this session', '18,50');
+    await press('Done');
+
+    expect(screen.getByLabelText('Est. gross, $148.00')).toBeOnTheScreen();
+  });
+
+  test('the link to a shift can be removed', async () => {
+    const context = await renderForm(buildReviewSession({ shiftId: 'shift' }), {
+      Shift: [DAY_SHIFT],
+    });
+
+    await press(/^Shift, /);
+    await press('Unscheduled', 'radio');
+    await press('Save');
+
+    expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: null }]);
+  });
+
+  test('a manual session links to the shift that it overlaps', async () => {
+    const context = await renderAt(
+      '2027-01-20 09:00',
+      { Shift: [DAY_SHIFT] },
+      '/session/new?date=2027-01-19',
+    );
+
+    await press('Save');
+
+    expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: 'shift' }]);
+  });
+
+  test('an overlap error names the other session', async () => {
+    const other = buildSession({ startAt: parseTime('16:00'), endAt: parseTime('20:00') });
+    await renderForm(buildReviewSession(), { Session: [other] });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /^Overlaps your Riverside Hospital session on .*19.*, 16:00 – 20:00/,
+    );
+  });
+
+  test('an overlap with another workplace warns', async () => {
+    await renderForm(buildReviewSession(), { Session: [buildSession({ workplaceId: 'cafe' })] });
+
+    expect(screen.getByText('Two jobs at once?')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['End at 17:00, as planned', ['Save'], ['2027-01-19 17:00']],
+    ['Split into 2 sessions and save', [], ['2027-01-20 09:00', '2027-01-20 11:00']],
+  ])('a session of over 24 hours offers "%s"', async (remedy, nextButtons, expectedEnds) => {
+    const session = buildReviewSession({
+      shiftId: 'shift',
+      endAt: parseInstant('2027-01-20 11:00'),
+    });
+    const context = await renderForm(session, { Shift: [DAY_SHIFT] });
+
+    for (const button of [remedy, ...nextButtons]) await press(button);
+
+    expect(await readEntities(context, 'Session')).toMatchObject(
+      expectedEnds.map((end) => ({ state: 'saved', endAt: parseInstant(end) })),
+    );
+  });
+
+  test.each([
+    ['Discard', buildReviewSession()],
+    ['Delete', buildReviewSession({ state: 'saved' })],
+  ])('%s can be undone', async (button, session) => {
+    const context = await renderForm(session);
+    await press(button);
+    expect(await readEntities(context, 'Session')).toEqual([]);
+
+    await press('Undo');
+
+    expect(await readEntities(context, 'Session')).toEqual([session]);
+  });
+
+  test('an accidental Clock Out can be resumed', async () => {
+    await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
+    await press('Clock Out');
+
+    await press('Resume this session');
+
+    expect(await screen.findByText('On the clock')).toBeOnTheScreen();
+  });
+
+  test('a failed write shows an error and keeps what was typed', async () => {
+    const context = await renderForm(buildReviewSession());
+    await typeText('Note', 'Covered for Sam');
+    context.disk.isFull = true;
+
+    await press('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/out of storage/);
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Covered for Sam');
+  });
+
+  test('leaving an edited form asks first', async () => {
+    await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
+    await press('Clock Out');
+    await enterTime('End time', '11');
+
+    await press('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/translate';
+import { useLayout } from './layout/useLayout';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { SPACING } from './theme/metrics';
@@ -12,6 +13,7 @@ export interface Figure {
 
 /** Up to three labelled figures in columns, which wrap when they do not fit. Each reads "Paid, 7:30". */
 export function FigureRow({ figures }: { figures: Figure[] }) {
+  const { isLargeText } = useLayout();
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, color }) => (
@@ -20,7 +22,7 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           accessible
           role="group"
           aria-label={t('common.labelWithValue', { label, value })}
-          style={styles.figure}
+          style={[styles.figure, isLargeText && styles.wideFigure]}
         >
           <Text variant="caption" color="textSecondary">
             {label}
@@ -37,4 +39,5 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   figure: { minWidth: '29%', maxWidth: '100%' },
+  wideFigure: { minWidth: '47%' },
 });

@@ -6,6 +6,7 @@ import {
   buildLeave,
   buildPayPolicy,
   buildSession,
+  buildShift,
   buildWorkplace,
   parseInstant,
 } from '../builders/entities';
@@ -104,5 +105,43 @@ export const scenes: Scene[] = [
     name: 'report-one-rate-missing',
     path: '/report',
     entities: { ...UNRATED_ENTITIES, Workplace: [buildWorkplace({ name: LONG_NAME })] },
+  },
+  {
+    name: 'report-missed-shift',
+    path: '/report',
+    entities: { Shift: [buildShift({ workplaceId: HOSPITAL_ID, date: '2027-01-15' })] },
+    async steps(page) {
+      await press(page, 'Previous week');
+      await scrollToText(page, 'Scheduled');
+    },
+  },
+  {
+    name: 'report-range-too-long',
+    path: '/report',
+    async steps(page) {
+      await press(page, 'Custom', 'radio');
+      await press(page, /^From, /);
+      await press(page, /January 2027/);
+      await page.getByText('2015', { exact: true }).click();
+      await page.getByText('15', { exact: true }).locator('visible=true').first().click();
+    },
+  },
+  {
+    name: 'report-pay-explanation',
+    scenario: 'empty',
+    path: `/session/${NIGHT_SESSION.id}`,
+    entities: {
+      Workplace: [buildWorkplace()],
+      PayPolicy: [
+        buildPayPolicy({
+          baseRate: '40',
+          dailyOTThresholdMin: 480,
+          roundingIntervalMin: 15,
+          premiums: [buildNightPremium()],
+        }),
+      ],
+      Session: [NIGHT_SESSION],
+    },
+    steps: (page) => scrollToText(page, 'How this session was paid'),
   },
 ];

@@ -7,7 +7,7 @@ import {
   buildShift,
   buildWorkplace,
 } from '../builders/entities';
-import { buildSessionAt } from '../builders/pay';
+import { buildNightPremium, buildSessionAt } from '../builders/pay';
 import { press, renderApp, setNow } from '../support/renderApp';
 
 const CAFE = buildWorkplace({ id: 'cafe', name: 'Corner Café', currency: 'EUR' });
@@ -129,4 +129,36 @@ test('paid leave has a line and a row', async () => {
 
   expectLabel('Paid leave, 8:00 × $20.00, $160.00');
   expectLabel('Tue, Jan 19, Vacation, 8:00 paid, $160.00');
+});
+
+test('a past shift without a session is flagged, and can be added as planned', async () => {
+  await renderReport({ Shift: [buildShift({ date: '2027-01-18' })] });
+
+  await press(/^Worked as planned/);
+
+  expectLabel('Worked, 8:00');
+});
+
+test('a saved session explains its rates and its overtime', async () => {
+  await renderReport({
+    PayPolicy: [buildPayPolicy({ dailyOTThresholdMin: 480, premiums: [buildNightPremium()] })],
+    Session: [buildSessionAt('2027-01-18 20:00-05:00')],
+  });
+
+  await press(/^Mon, Jan 18/);
+
+  expectLabel('20:00 – 22:00, 2:00, Base rate, $20.00/h');
+  expectLabel('22:00 – 04:00, 6:00, Base + Night, $24.00/h');
+  expectLabel(
+    '04:00 – 05:00, 1:00, Base + Night, Overtime × 1.5: past 8:00 in this workday, $34.00/h',
+  );
+});
+
+test('a pay period leads to the payslip check', async () => {
+  await renderReport({ Session: [buildSession()] });
+
+  await press('Pay period', 'radio');
+  await press(/Riverside Hospital · Jan 11 – 24/);
+
+  expect(screen).toHavePathname('/payslip');
 });

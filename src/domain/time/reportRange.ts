@@ -20,6 +20,10 @@ export function getYearRange(date: LocalDate): DateRange {
   return { fromDate: `${year}-01-01`, toDate: `${year}-12-31` };
 }
 
+export function isLongerThanYear({ fromDate, toDate }: DateRange): boolean {
+  return toDate >= addMonths(fromDate, MONTHS_PER_YEAR);
+}
+
 export function isReportRangeTooLong({ fromDate, toDate }: DateRange): boolean {
   return toDate >= addMonths(fromDate, MAX_REPORT_YEARS * MONTHS_PER_YEAR);
 }

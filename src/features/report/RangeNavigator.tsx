@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../domain/records/limits';
-import { countDays, getAdjacentRange } from '../../domain/time/reportRange';
+import type { DateRange } from '../../domain/time/localDate';
+import { countDays, getAdjacentRange, isLongerThanYear } from '../../domain/time/reportRange';
+import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
 import { IconButton } from '../../ui/IconButton';
 import { useLayout } from '../../ui/layout/useLayout';
@@ -10,9 +12,20 @@ import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
 import type { ReportSelection } from './useReportSelection';
 
-/** Fits `Dec 28 – Jan 3`. The width is independent of the dates, so the arrows never move. */
+/** The width is independent of the dates, so that the arrows never move. */
 const DATES_WIDTH = 108;
+/** The characters of `body` text that fit `DATES_WIDTH`. */
+const MAX_BODY_LENGTH = 13;
 const MAX_TEXT_SCALE = 1.6;
+
+/** Without the year, which is in the caption or in the fields of a custom range. */
+function formatDates(range: DateRange, { formatDate, formatDateRange }: Formatter): string {
+  const { fromDate, toDate } = range;
+  if (fromDate.startsWith(toDate.slice(0, 4))) return formatDateRange(range, toDate);
+  return isLongerThanYear(range)
+    ? `${fromDate.slice(0, 4)} – ${toDate.slice(0, 4)}`
+    : `${formatDate(fromDate, 'dayMonth')} – ${formatDate(toDate, 'dayMonth')}`;
+}
 
 function getCaption({ mode, range, today, isCurrent }: ReportSelection): string {
   if (mode === 'custom') return t('report.range.dayCount', { count: countDays(range) });
@@ -25,17 +38,20 @@ function getCaption({ mode, range, today, isCurrent }: ReportSelection): string 
 /** The dates between Previous and Next. Away from today, pressing them returns to it. */
 export function RangeNavigator({ selection }: { selection: ReportSelection }) {
   const { mode, range, isCurrent, moveRange, showToday } = selection;
-  const { formatDate, formatDateRange } = useFormatter();
+  const formatter = useFormatter();
   const textScale = Math.min(useLayout().textScale, MAX_TEXT_SCALE);
-  // The year is in the caption, or in the fields of a custom range.
-  const dates = range.fromDate.startsWith(range.toDate.slice(0, 4))
-    ? formatDateRange(range, range.toDate)
-    : `${formatDate(range.fromDate, 'dayMonth')} – ${formatDate(range.toDate, 'dayMonth')}`;
+  const dates = formatDates(range, formatter);
   const caption = getCaption(selection);
   const canReturn = mode !== 'custom' && !isCurrent;
   const texts = (
     <>
-      <Text weight="semibold" align="center" aria-live="polite" maxScale={MAX_TEXT_SCALE}>
+      <Text
+        variant={dates.length > MAX_BODY_LENGTH ? 'caption' : 'body'}
+        weight="semibold"
+        align="center"
+        aria-live="polite"
+        maxScale={MAX_TEXT_SCALE}
+      >
         {dates}
       </Text>
       <Text

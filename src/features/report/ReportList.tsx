@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import type { LeaveRow, Report, SessionRow } from '../../domain/pay/report';
 import type { LocalDate } from '../../domain/time/localDate';
-import { countDays } from '../../domain/time/reportRange';
+import { isLongerThanYear } from '../../domain/time/reportRange';
 import { t } from '../../i18n/translate';
 import { Divider } from '../../ui/ListCard';
 import { Section } from '../../ui/Section';
@@ -11,9 +11,6 @@ import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { LeaveListRow, SessionListRow, type RowFormat } from './ReportRows';
-
-/** Above this many days, the year of a row is shown in place of its weekday. */
-const MAX_YEARLESS_DAYS = 366;
 
 type ListItem =
   | { type: 'heading'; key: string; title: string }
@@ -71,7 +68,7 @@ export function ReportList({ report, header, padding }: ReportListProps) {
     const workplaceIds = new Set(
       [...sessionRows, ...leaveRows].map((row) => getRecord(row).workplaceId),
     );
-    const hasYear = report !== null && countDays(report.range) > MAX_YEARLESS_DAYS;
+    const hasYear = report !== null && isLongerThanYear(report.range);
     return {
       items: [
         ...listGroup(t('report.sessionCount', { count: sessionRows.length }), sessionRows),

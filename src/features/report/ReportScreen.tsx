@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { countDays, isReportRangeTooLong } from '../../domain/time/reportRange';
+import { isLongerThanYear, isReportRangeTooLong } from '../../domain/time/reportRange';
 import { t } from '../../i18n/translate';
 import { getReportOverview } from '../../queries/getReportOverview';
 import { useAppQuery } from '../../state/useAppQuery';
@@ -8,15 +8,13 @@ import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { SPACING } from '../../ui/theme/metrics';
 import { CalculatingCard } from './CalculatingCard';
+import { DailyHoursCard } from './DailyHoursCard';
 import { ExportButtons } from './ExportButtons';
 import { NoSessionsCard } from './NoSessionsCard';
 import { RangeControls } from './RangeControls';
 import { ReportList } from './ReportList';
 import { PendingWork, ReportSummary } from './ReportSummary';
 import { useReportSelection } from './useReportSelection';
-
-/** A longer range can take a noticeable time on a phone, so the previous figures give way. */
-const MAX_INSTANT_DAYS = 366;
 
 export function ReportScreen() {
   const { isTablet } = useLayout();
@@ -26,7 +24,8 @@ export function ReportScreen() {
   const query = useAppQuery(['report', range, workplaceId], async (context) =>
     isReportRangeTooLong(range) ? null : getReportOverview(context, { range, workplaceId }),
   );
-  const isCalculating = query.isPlaceholderData && countDays(range) > MAX_INSTANT_DAYS;
+  // Several years can take a noticeable time on a phone, so the previous figures are not kept.
+  const isCalculating = query.isPlaceholderData && isLongerThanYear(range);
   const overview = query.isSuccess && !isCalculating ? query.data : null;
 
   const title = (
@@ -78,7 +77,12 @@ export function ReportScreen() {
           <View style={styles.pane}>
             <ReportList
               report={overview?.report ?? null}
-              header={<View style={styles.header}>{listIntro}</View>}
+              header={
+                <View style={styles.header}>
+                  {overview && <DailyHoursCard report={overview.report} />}
+                  {listIntro}
+                </View>
+              }
               padding={{ paddingBottom }}
             />
           </View>

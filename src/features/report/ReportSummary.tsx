@@ -2,6 +2,8 @@ import { t } from '../../i18n/translate';
 import type { ReportOverview } from '../../queries/getReportOverview';
 import { ListCard } from '../../ui/ListCard';
 import { Section } from '../../ui/Section';
+import { RecordProblemCards } from '../missedPunches/RecordProblemCards';
+import { PayslipCheckEntry } from '../payslip/PayslipCheckEntry';
 import { ForecastCard } from './ForecastCard';
 import { GrossCard } from './GrossCard';
 import { TotalsCard } from './TotalsCard';
@@ -20,14 +22,18 @@ export function ReportSummary({ overview: { report, forecast }, selection }: Sum
       <GrossCard report={report} workplaceId={selection.workplaceId} />
       <TotalsCard totals={report.totals} />
       {forecast && <ForecastCard forecast={forecast} />}
+      {selection.mode === 'payPeriod' && (
+        <PayslipCheckEntry workplaceId={selection.workplaceId} range={report.range} />
+      )}
     </>
   );
 }
 
 /** The work of the range that the figures leave out. */
-export function PendingWork({ overview: { unsavedSessions } }: SummaryProps) {
+export function PendingWork({ overview: { report, unsavedSessions }, selection }: SummaryProps) {
   return (
     <>
+      <RecordProblemCards range={report.range} workplaceId={selection.workplaceId} />
       {unsavedSessions.length > 0 && (
         <Section title={t('report.unsaved.title')}>
           <ListCard>

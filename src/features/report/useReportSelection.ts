@@ -68,8 +68,6 @@ export function useReportSelection() {
     isCurrent,
     /** Null is all workplaces. */
     workplaceId: chosenWorkplace?.id ?? null,
-    /** The chosen workplace, or else the only one in use. */
-    workplace: workplace ?? null,
     setMode,
     moveRange,
     setWorkplaceId,

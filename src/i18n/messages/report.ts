@@ -33,6 +33,7 @@ export const report = {
     message_one: 'If you work your last shift as planned',
     message_other: 'If you work your {{count}} remaining shifts as planned',
   },
+  dailyHours: 'Paid hours by day',
   paidHours: '{{hours}} paid',
   overtimeHours: '{{hours}} overtime',
   unsaved: {
@@ -55,6 +56,8 @@ export const report = {
   },
   export: {
     csv: 'Export CSV',
+    csvShort: 'CSV',
+    pdfShort: 'PDF',
     pdf: 'Export PDF timesheet',
     noSessions: 'No sessions to export',
   },

@@ -58,7 +58,7 @@ export const scenes: Scene[] = [
     name: 'sync-off',
     async steps(page) {
       await openTurnOffDialog(page);
-      await press(page, 'Turn off and keep the copy');
+      await press(page, 'Turn off');
       await showText(page, 'Erase the server’s copy');
     },
   },

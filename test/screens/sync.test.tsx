@@ -51,7 +51,7 @@ test('an unreachable server shows "Sync unavailable" until a retry succeeds', as
 test('turning sync off can erase the server copy, and keeps the local records', async () => {
   const context = await renderSyncedApp();
   await press('Cloud sync', 'switch');
-  await press('Turn off and erase the copy');
+  await press('Turn off and erase');
 
   expect(screen.getByRole('switch', { name: 'Cloud sync' })).not.toBeChecked();
   expect(context.sync.account.listRecords()).toEqual([]);
@@ -62,7 +62,7 @@ test('an erasure that fails says so, and stays on offer', async () => {
   const context = await renderSyncedApp();
   context.network.isOnline = false;
   await press('Cloud sync', 'switch');
-  await press('Turn off and erase the copy');
+  await press('Turn off and erase');
 
   expect(await screen.findByText(/its copy wasn’t erased/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Erase the server’s copy' })).toBeOnTheScreen();

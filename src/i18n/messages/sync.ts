@@ -49,9 +49,9 @@ export const sync = {
   turnOff: {
     title: 'Turn off sync?',
     message:
-      'Everything stays on this device. You can keep the server’s copy for your other devices, or erase it.',
-    keep: 'Turn off and keep the copy',
-    erase: 'Turn off and erase the copy',
+      'Everything stays on this device. The server keeps its copy for your other devices, unless you erase it.',
+    keep: 'Turn off',
+    erase: 'Turn off and erase',
   },
   erase: {
     action: 'Erase the server’s copy',

@@ -163,6 +163,14 @@ describe('rule 6: tombstones are purged after 30 days', () => {
     expect(await readIds(phone, 'Shift')).toEqual(['kept', 'offline']);
   });
 
+  test('an older tombstone that is pushed after the purge does not bring the record back', async () => {
+    await purgeOnServer();
+    const updatedAt = '2027-01-01T00:00:00Z';
+    await pushToServer(phone.sync, [buildEnvelope({ type: 'Shift', id: 'deleted', deleted: true, updatedAt })]);
+    await syncDevices(tablet);
+    expect(await readIds(tablet, 'Shift')).toEqual(['kept']);
+  });
+
   test('a full pull deletes nothing until its last page', async () => {
     await pushToServer(phone.sync, buildEnvelopes(501));
     await purgeOnServer();

@@ -21,6 +21,7 @@ test.each(SEEDS)('three devices converge on the winning writes, seed %i', async 
   const { history, devices, serverRecords } = await runSimulation(server, seed);
   const liveRecords = indexLiveRecords(serverRecords);
 
+  expect(history.listIds()).not.toHaveLength(0);
   for (const device of devices) {
     expect(await getSyncStatus(device)).toMatchObject({ kind: 'synced' });
     expect(indexLiveRecords(await readEnvelopes(device))).toEqual(liveRecords);

@@ -67,7 +67,7 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 /** Runs one seeded history on three devices, lets them settle, and returns what to assert on. */
 export async function runSimulation(server: TestServer, seed: number) {
   const buyer = randomUUID();
-  const steps = fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+  const steps = await fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
   const history = createWriteHistory();
   const devices: Device[] = await Promise.all([0, 1, 2].map(() => createDevice(server, buyer)));
   const observer = (await createDevice(server, buyer)).sync;

@@ -21,6 +21,8 @@ export function createWriteHistory() {
 
     addWrite(write: Envelope) {
       const history = histories.get(write.id) ?? { writes: [], pendingWrites: [] };
+      // Sending a known version again is no new edit, and excuses no resurrection.
+      if (history.writes.some((other) => JSON.stringify(other) === JSON.stringify(write))) return;
       history.writes.push(write);
       history.pendingWrites.push(write);
       histories.set(write.id, history);

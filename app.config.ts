@@ -1,3 +1,4 @@
+import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.shiftplanner.timeclock';
@@ -12,9 +13,25 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: `${__dirname}/assets/icon.png`,
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    // expo-iap and @bacons/apple-targets ship only podspecs.
+    useCocoaPods: true,
+  },
   android: {
     package: APPLICATION_ID,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template or a library declares these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
     adaptiveIcon: {
       foregroundImage: `${__dirname}/assets/adaptive-icon.png`,
       monochromeImage: `${__dirname}/assets/monochrome-icon.png`,
@@ -25,6 +42,18 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-sqlite',
     'expo-localization',
+    'expo-iap',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-notifications',
+      {
+        enableRemoteNotifications: false,
+        icon: `${__dirname}/assets/monochrome-icon.png`,
+        color: BRAND_BACKGROUND,
+      },
+    ],
+    ['@sentry/react-native/expo', { disableAutoUpload: true }],
+    `${__dirname}/plugins/withWearables.ts`,
     [
       'expo-splash-screen',
       {

@@ -15,6 +15,10 @@ const config: ExpoConfig = {
     ...productionConfig.android,
     package: `${productionConfig.android?.package ?? ''}.dev`,
   },
+  // The widgets and the watch are fakes here, so their native targets would get no snapshot.
+  plugins: productionConfig.plugins?.filter(
+    (plugin) => typeof plugin !== 'string' || !plugin.endsWith('withWearables.ts'),
+  ),
   web: { output: 'single' },
 };
 

@@ -10,3 +10,11 @@ export const SHIFT_COLOURS = {
   yellow: { light: '#8C6A00', dark: '#F2CE55' },
   gray: { light: '#5B6478', dark: '#B4BCCE' },
 } as const;
+
+/** A colour outside the palette is the same in both themes. */
+export function getDarkShiftColor(storedColour: string): string {
+  const pair = Object.values(SHIFT_COLOURS).find(
+    ({ light }) => light === storedColour.toUpperCase(),
+  );
+  return pair?.dark ?? storedColour;
+}

@@ -1,1 +1,6 @@
-export type WidgetService = object;
+import type { Snapshot } from '../domain/wearables/snapshot';
+
+export interface WidgetService {
+  /** Replaces all that the widgets have stored, and redraws them. */
+  publishSnapshot(snapshot: Snapshot): Promise<void>;
+}

@@ -1,3 +1,13 @@
+import { getSnapshot } from '../queries/getSnapshot';
 import type { Task } from './task';
 
-export const publishSnapshotTask: Task = { triggers: [], run: () => Promise.resolve() };
+export const publishSnapshotTask: Task = {
+  triggers: ['records', 'localTables', 'proUnlocked', 'foreground'],
+  async run(context) {
+    const snapshot = await getSnapshot(context);
+    await Promise.all([
+      context.widgets.publishSnapshot(snapshot),
+      context.watch.publishSnapshot(snapshot),
+    ]);
+  },
+};

@@ -156,3 +156,15 @@ CREATE TABLE `unseenRecords` (
 	`id` text NOT NULL,
 	PRIMARY KEY(`type`, `id`)
 );
+--> statement-breakpoint
+CREATE TABLE `watchCommands` (
+	`id` text PRIMARY KEY NOT NULL,
+	`action` text NOT NULL,
+	`tappedAt` integer NOT NULL,
+	`previousId` text,
+	`status` text NOT NULL,
+	`updatedAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `watchCommandsByStatus` ON `watchCommands` (`status`,`tappedAt`);--> statement-breakpoint
+CREATE INDEX `watchCommandsByUpdate` ON `watchCommands` (`updatedAt`);

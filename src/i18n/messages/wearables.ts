@@ -1,1 +1,110 @@
-export const wearables = {} as const;
+export const wearables = {
+  actions: {
+    clockIn: 'Clock In',
+    startBreak: 'Start break',
+    endBreak: 'End break',
+    clockOut: 'Clock Out',
+  },
+  clock: {
+    idle: 'Not clocked in',
+    running: 'On the clock',
+    onBreak: 'On break',
+    idleHint: 'Ready when you are',
+    ends: 'Ends {{time}}',
+  },
+  widgets: {
+    nextShift: {
+      title: 'Next shift',
+      description: 'When and where you work next.',
+      inProgress: 'Shift now',
+      until: 'to {{time}}',
+      empty: 'No upcoming shifts — add one',
+    },
+    timer: {
+      title: 'Timer',
+      description: 'Your running time, with a button to clock in or out.',
+    },
+    week: {
+      title: 'This week',
+      description: 'Your hours, your estimated pay and the days you work.',
+      paid: 'Paid this week',
+      empty: 'Nothing planned this week — add a shift',
+    },
+    locked: 'Unlock with Shift Planner Pro',
+    expired: 'Open Shift Planner to update',
+  },
+  watch: {
+    notice: 'Check your phone',
+    labels: {
+      startsIn: 'in %d min',
+      waiting: 'Waiting for phone',
+      lockedTitle: 'Shift Planner Pro',
+      lockedMessage: 'Get Pro on your phone to clock in from your wrist.',
+    },
+  },
+  confirm: {
+    planned: 'Planned {{times}}',
+    unplanned: 'No shift is planned for this time',
+    clockIn: 'Clock in now?',
+    startBreak: 'Start your break now?',
+    endBreak: 'End your break now?',
+    clockOut: 'Clock out now?',
+    unchanged: 'Nothing was changed.',
+  },
+  unapplied: {
+    title_one: 'A watch punch needs a look',
+    title_other: '{{count}} watch punches need a look',
+    message_one: 'It wasn’t added. Check your hours, then dismiss it.',
+    message_other: 'They weren’t added. Check your hours, then dismiss them.',
+    punch: '{{action}} · {{date}}, {{time}}',
+    waiting: 'Waiting for an earlier punch from your watch.',
+    noSession: 'You weren’t clocked in then.',
+    activeSession: 'This phone has you clocked in since {{time}}.',
+    endedSession: 'This phone already has {{times}}.',
+    fixAtReview: 'You can correct the session once you clock out.',
+    useAsStart: 'Start at {{time}}',
+    openSession: 'Fix session',
+    addSession: 'Add hours',
+    dismiss: 'Dismiss',
+    dismissed: 'Watch punch dismissed',
+    more_one: '1 more follows these.',
+    more_other: '{{count}} more follow these.',
+  },
+  guide: {
+    title: 'Widgets and watch',
+    rowHint: 'Your shifts and the clock at a glance',
+    widgets: 'Widgets',
+    free: 'Free',
+    pro: 'Pro',
+    unlock: 'Unlock with Pro',
+    addWidget: 'Add a widget',
+    watch: 'Watch',
+    watchDescription: 'Clock in, take breaks and clock out from your wrist.',
+    watchFootnote:
+      'It works while your phone is in a locker. Each punch keeps the time you tapped, and joins your hours when you next open the app with your watch nearby.',
+    ios: {
+      widgetSteps: [
+        'Touch and hold an empty part of your Home Screen.',
+        'Tap Edit, then Add Widget.',
+        'Find Shift Planner and choose a widget.',
+      ],
+      watch: 'Apple Watch',
+      watchSteps: [
+        'Open the Watch app on your iPhone.',
+        'Under Available Apps, install Shift Planner.',
+      ],
+    },
+    android: {
+      widgetSteps: [
+        'Touch and hold an empty part of your home screen.',
+        'Tap Widgets.',
+        'Find Shift Planner and drag a widget into place.',
+      ],
+      watch: 'Wear OS',
+      watchSteps: [
+        'Open the Play Store on your watch.',
+        'Search for Shift Planner and install it.',
+      ],
+    },
+  },
+} as const;

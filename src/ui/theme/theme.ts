@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
-import { SHIFT_COLOURS } from '../../domain/shiftColours';
+import { getDarkShiftColor } from '../../domain/shiftColours';
 import { DARK_COLORS, HERO_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
 export interface Theme {
@@ -8,13 +8,6 @@ export interface Theme {
   colors: Colors;
   /** The colour to draw for a record's stored colour. */
   getShiftColor: (storedColour: string) => string;
-}
-
-function getDarkShiftColor(storedColour: string): string {
-  const pair = Object.values(SHIFT_COLOURS).find(
-    ({ light }) => light === storedColour.toUpperCase(),
-  );
-  return pair?.dark ?? storedColour;
 }
 
 export const LIGHT_THEME: Theme = {

@@ -1,0 +1,1 @@
+export { ClockActionScreen as default } from '../features/wearables/ClockActionScreen';

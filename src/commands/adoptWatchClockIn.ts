@@ -1,0 +1,21 @@
+import { endSupersededSessions, readClockState } from '../database/clockState';
+import { saveEntities } from '../database/entities';
+import { setWatchCommandStatus, type StoredWatchCommand } from '../database/watchCommands';
+import type { AppContext } from '../services/services';
+
+/**
+ * Starts the active session at a rejected Clock In that preceded the phone's own, which stays in
+ * `clockInAt`. Does nothing unless the active session starts after `tappedAt`.
+ */
+export function adoptWatchClockIn(
+  { database }: AppContext,
+  { id, tappedAt }: Pick<StoredWatchCommand, 'id' | 'tappedAt'>,
+): Promise<void> {
+  return database.write(async (writer) => {
+    const { activeSession } = await readClockState(writer);
+    if (!activeSession || activeSession.startAt <= tappedAt) return;
+    await endSupersededSessions(writer);
+    await saveEntities(writer, 'Session', [{ ...activeSession, startAt: tappedAt }]);
+    await setWatchCommandStatus(writer, id, 'applied');
+  });
+}

@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { Platform } from 'react-native';
+import { t } from '../../i18n/translate';
+import { useDeviceState } from '../../state/useSharedData';
+import { Button } from '../../ui/Button';
+import type { IconName } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { AccessLabel } from './AccessLabel';
+import { NumberedSteps } from './NumberedSteps';
+import { WearablesIllustration } from './WearablesIllustration';
+
+const WIDGETS = [
+  { key: 'nextShift', icon: 'calendar-clock-outline', needsPro: false },
+  { key: 'timer', icon: 'timer-outline', needsPro: true },
+  { key: 'week', icon: 'calendar-week-outline', needsPro: true },
+] as const satisfies { key: string; icon: IconName; needsPro: boolean }[];
+
+export function WearablesScreen() {
+  const { proUnlocked } = useDeviceState();
+  const platform = Platform.OS === 'android' ? 'android' : 'ios';
+  const texts = t(`wearables.guide.${platform}`, { returnObjects: true });
+  const openUpgrade = () =>
+    router.navigate({ pathname: '/upgrade', params: { next: '/wearables' } });
+
+  return (
+    <StackScreen
+      isWide
+      title={t('wearables.guide.title')}
+      footer={!proUnlocked && <Button label={t('wearables.guide.unlock')} onPress={openUpgrade} />}
+    >
+      <TwoPane
+        primary={
+          <>
+            <WearablesIllustration />
+            <Section title={t('wearables.guide.widgets')}>
+              <ListCard>
+                {WIDGETS.map(({ key, icon, needsPro }) => (
+                  <ListRow
+                    key={key}
+                    title={t(`wearables.widgets.${key}.title`)}
+                    subtitle={t(`wearables.widgets.${key}.description`)}
+                    leading={<IconTile icon={icon} />}
+                    trailing={!proUnlocked && <AccessLabel needsPro={needsPro} />}
+                  />
+                ))}
+              </ListCard>
+            </Section>
+          </>
+        }
+        secondary={
+          <>
+            <Section title={t('wearables.guide.addWidget')}>
+              <ListCard>
+                <NumberedSteps steps={texts.widgetSteps} />
+              </ListCard>
+            </Section>
+            <Section
+              title={t('wearables.guide.watch')}
+              footnote={t('wearables.guide.watchFootnote')}
+            >
+              <ListCard>
+                <ListRow
+                  title={texts.watch}
+                  subtitle={t('wearables.guide.watchDescription')}
+                  leading={<IconTile icon="watch" />}
+                  trailing={!proUnlocked && <AccessLabel needsPro />}
+                />
+                <NumberedSteps steps={texts.watchSteps} />
+              </ListCard>
+            </Section>
+          </>
+        }
+      />
+    </StackScreen>
+  );
+}

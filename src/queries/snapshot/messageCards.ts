@@ -1,0 +1,30 @@
+import type { MessageCard } from '../../domain/wearables/snapshot';
+import { t } from '../../i18n/translate';
+
+type WidgetKey = 'nextShift' | 'timer' | 'week';
+
+/** `path` is a route, with its leading slash. The scheme is that of app.config.ts. */
+export function createDeepLink(path: string): string {
+  return `shiftplanner://${path}`;
+}
+
+function createMessageCard(
+  key: WidgetKey,
+  kind: MessageCard['kind'],
+  message: string,
+  path: string,
+): MessageCard {
+  return { kind, title: t(`wearables.widgets.${key}.title`), message, url: createDeepLink(path) };
+}
+
+export function createEmptyCard(key: Exclude<WidgetKey, 'timer'>): MessageCard {
+  return createMessageCard(key, 'empty', t(`wearables.widgets.${key}.empty`), '/calendar');
+}
+
+export function createLockedCard(key: Exclude<WidgetKey, 'nextShift'>): MessageCard {
+  return createMessageCard(key, 'locked', t('wearables.widgets.locked'), '/upgrade');
+}
+
+export function createExpiredCard(key: WidgetKey): MessageCard {
+  return createMessageCard(key, 'expired', t('wearables.widgets.expired'), '/');
+}

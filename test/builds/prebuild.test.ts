@@ -1,0 +1,166 @@
+import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+import { execFileSync } from 'node:child_process';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+
+/** Prebuild runs in a copy, because it would overwrite a developer's own ios/ and android/. */
+const projectDirectory = mkdtempSync(join(tmpdir(), 'shift-planner-prebuild-'));
+const COPIED_PATHS = [
+  'package.json',
+  'app.config.ts',
+  'assets',
+  'plugins',
+  'src',
+  'watch',
+  'widgets',
+];
+
+const getPath = (path: string) => join(projectDirectory, path);
+const readText = (path: string) => readFileSync(getPath(path), 'utf8');
+
+function runProgram(program: string, args: string[]) {
+  return execFileSync(resolve('node_modules/.bin', program), args, {
+    cwd: projectDirectory,
+    env: { ...process.env, NODE_ENV: 'production' },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+}
+
+function resolveModules(platform: string) {
+  return JSON.parse(
+    runProgram('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']),
+  ).modules;
+}
+
+beforeAll(() => {
+  for (const path of COPIED_PATHS) cpSync(path, getPath(path), { recursive: true });
+  symlinkSync(resolve('node_modules'), getPath('node_modules'));
+  runProgram('expo', ['prebuild', '--no-install']);
+});
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+test('ios/ and android/ are ignored by git', () => {
+  expect(execFileSync('git', ['check-ignore', 'ios/', 'android/'], { encoding: 'utf8' })).toBe(
+    'ios/\nandroid/\n',
+  );
+});
+
+describe('the Xcode project', () => {
+  function findTarget(name: string) {
+    const { targets } = XcodeProject.open(getPath('ios/ShiftPlanner.xcodeproj/project.pbxproj'))
+      .rootObject.props;
+    return targets.filter(PBXNativeTarget.is).find(({ props }) => props.name === name);
+  }
+
+  test('embeds the widget extension and the watch app', () => {
+    const embeddedProducts = findTarget('ShiftPlanner')
+      .props.buildPhases.filter(PBXCopyFilesBuildPhase.is)
+      .flatMap(({ props }) =>
+        props.files.map((file) => `${props.name}: ${file.props.fileRef.props.path}`),
+      );
+    expect(embeddedProducts.sort()).toEqual([
+      'Embed Foundation Extensions: ExpoWidgetsTarget.appex',
+      'Embed Watch Content: ShiftPlannerWatch.app',
+    ]);
+  });
+
+  test('builds the watch app as the phone app’s companion', () => {
+    expect(
+      findTarget('ShiftPlannerWatch').getDefaultConfiguration().props.buildSettings,
+    ).toMatchObject({
+      SDKROOT: 'watchos',
+      INFOPLIST_FILE: '../watch/apple/Info.plist',
+      INFOPLIST_KEY_WKCompanionAppBundleIdentifier: 'app.shiftplanner.timeclock',
+    });
+  });
+
+  test.each(['NextShift', 'ClockTimer', 'Week'])('declares the %s widget', (name) => {
+    expect(readText('ios/ExpoWidgetsTarget/index.swift')).toContain(`${name}()`);
+  });
+
+  test('has no entitlement but the widgets’ app group', () => {
+    expect({ ...plist.parse(readText('ios/ShiftPlanner/ShiftPlanner.entitlements')) }).toEqual({
+      'com.apple.security.application-groups': ['group.app.shiftplanner.timeclock'],
+    });
+  });
+
+  test('asks only for the local network, which the dev launcher removes from a release', () => {
+    const keys = Object.keys(plist.parse(readText('ios/ShiftPlanner/Info.plist')));
+    expect(keys.filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
+      'NSLocalNetworkUsageDescription',
+    ]);
+    expect(readText('ios/ShiftPlanner.xcodeproj/project.pbxproj')).toContain(
+      'Strip Local Network Keys for Release',
+    );
+  });
+
+  test('links the watch bridge', () => {
+    expect(
+      resolveModules('apple').flatMap(({ pods }) => pods.map(({ podName }) => podName)),
+    ).toContain('WatchBridge');
+  });
+});
+
+describe('the Android project', () => {
+  async function readManifest(path = getPath('android/app/src/main/AndroidManifest.xml')) {
+    return (await AndroidConfig.Manifest.readAndroidManifestAsync(path)).manifest;
+  }
+  const getName = ({ $ }) => $['android:name'];
+
+  test('includes the Wear OS module', () => {
+    const [, wearPath] = /project\(':wear'\)\.projectDir = new File\(rootDir, '(.+)'\)/.exec(
+      readText('android/settings.gradle'),
+    );
+    expect(existsSync(getPath(`android/${wearPath}/build.gradle`))).toBe(true);
+  });
+
+  test('registers the three widget receivers', async () => {
+    expect((await readManifest()).application[0].receiver.map(getName).sort()).toEqual([
+      '.widget.NextShift',
+      '.widget.Week',
+      'shiftplanner.timer.TimerWidgetProvider',
+    ]);
+  });
+
+  test('links the watch bridge and the timer widget', () => {
+    const modules = resolveModules('android').flatMap(({ projects = [] }) =>
+      projects.flatMap((project) => project.modules),
+    );
+    expect(modules.map(({ classifier }) => classifier)).toEqual(
+      expect.arrayContaining([
+        'shiftplanner.bridge.WatchBridgeModule',
+        'shiftplanner.timer.TimerWidgetModule',
+      ]),
+    );
+  });
+
+  test('requests only the permissions that the app uses, counting those of its Expo modules', async () => {
+    const moduleManifestPaths = resolveModules('android')
+      .flatMap(({ projects = [] }) =>
+        projects.map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml')),
+      )
+      .filter(existsSync);
+    const manifests = await Promise.all([
+      readManifest(),
+      ...moduleManifestPaths.map((path) => readManifest(path)),
+    ]);
+    const permissions = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []);
+    const removedNames = permissions.filter(({ $ }) => $['tools:node'] === 'remove').map(getName);
+
+    expect([...new Set(permissions.map(getName)).difference(new Set(removedNames))].sort()).toEqual(
+      [
+        'android.permission.INTERNET',
+        'android.permission.POST_NOTIFICATIONS',
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SCHEDULE_EXACT_ALARM',
+        'android.permission.VIBRATE',
+        'com.android.vending.BILLING',
+      ],
+    );
+  });
+});

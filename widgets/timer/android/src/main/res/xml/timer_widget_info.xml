@@ -1,0 +1,11 @@
+<appwidget-provider xmlns:android="http://schemas.android.com/apk/res/android"
+  android:description="@string/timer_widget_description"
+  android:initialLayout="@layout/timer_widget"
+  android:minWidth="110dp"
+  android:minHeight="110dp"
+  android:previewLayout="@layout/timer_widget"
+  android:resizeMode="horizontal|vertical"
+  android:targetCellWidth="2"
+  android:targetCellHeight="2"
+  android:updatePeriodMillis="1800000"
+  android:widgetCategory="home_screen" />

@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
+import './installRandomUuid';
 import type { Services } from './services/services';
 import { AppProviders } from './shell/AppProviders';
 

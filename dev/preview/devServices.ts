@@ -13,8 +13,10 @@ import { createFakeServices } from '../fakes/createFakeServices';
 import { loadScenario } from '../scenarios/loadScenario';
 import { browserFiles } from './browserFiles';
 import { launchOptions } from './launchOptions';
+import { createServerServices } from './serverServices';
 
 const DATABASE_NAME = 'shift-planner-dev.db';
+const SERVER_URL = process.env.EXPO_PUBLIC_SERVER_URL;
 const { now, scenario, entities, deviceState, configure } = launchOptions;
 
 /** Fields set here replace the device's, from the next return to the foreground. */
@@ -40,6 +42,7 @@ configure?.(fakeServices);
 
 export const devServices = {
   ...fakeServices,
+  ...(SERVER_URL && createServerServices(SERVER_URL, fakeServices.entitlements.store)),
   ...(Platform.OS === 'web'
     ? { files: browserFiles }
     : { files: deviceFiles, haptics: deviceHaptics }),

@@ -7,6 +7,7 @@ import { deviceLifecycle } from './deviceLifecycle';
 import { deviceLocale } from './deviceLocale';
 import { deviceTime } from './deviceTime';
 import { createEntitlementService } from './entitlements/createEntitlementService';
+import { expoIapStore } from './entitlements/expoIapStore';
 import { openExpoSqlDriver } from './expoSqlDriver';
 import { createNotificationService } from './notifications/createNotificationService';
 import { deviceServerClient } from './server/deviceServerClient';
@@ -28,7 +29,7 @@ export function createProductionServices(): Services {
     haptics: deviceHaptics,
     files: deviceFiles,
     notifications: createNotificationService(),
-    entitlements: createEntitlementService(),
+    entitlements: createEntitlementService(expoIapStore, deviceServerClient),
     sync: createSyncService(deviceServerClient),
     widgets: createWidgetService(),
     watch: createWatchService(),

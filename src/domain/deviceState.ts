@@ -7,6 +7,8 @@ export interface DeviceState {
   hasCompletedOnboarding: boolean;
   appearance: (typeof APPEARANCES)[number];
   proUnlocked: boolean;
+  /** The user has pressed Buy or Restore, so a purchase may complete later. */
+  hasStartedPurchase: boolean;
   syncEnabled: boolean;
   crashReportsEnabled: boolean;
   lastBackupAt: Instant | null;
@@ -16,6 +18,7 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   hasCompletedOnboarding: false,
   appearance: 'system',
   proUnlocked: false,
+  hasStartedPurchase: false,
   syncEnabled: false,
   crashReportsEnabled: false,
   lastBackupAt: null,

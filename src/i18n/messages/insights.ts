@@ -1,1 +1,44 @@
-export const insights = {} as const;
+export const insights = {
+  range: {
+    label: 'Range',
+    weeks: '12 weeks',
+    months: '6 months',
+    year: 'Year',
+    earlier: 'Earlier',
+    later: 'Later',
+  },
+  hours: {
+    title: 'Hours per week',
+    average: 'average',
+    summary:
+      'Chart of paid hours per week, {{range}}. The average is {{average}}. The longest week is {{week}}, with {{hours}}.',
+  },
+  overtime: {
+    title: 'Overtime trend',
+    total: 'in {{count}} weeks',
+    none: 'No overtime in these weeks.',
+    summary_one: 'Chart of overtime per week. {{total}} in total, all of it in {{week}}.',
+    summary_other:
+      'Chart of overtime per week. {{total}} in total, in {{count}} weeks. The most is {{hours}}, in {{week}}.',
+  },
+  earnings: {
+    title: 'Earnings by workplace',
+    titleWithCurrency: 'Earnings by workplace · {{currency}}',
+    estimate: 'Estimate before tax',
+    summary:
+      'Chart of earnings by workplace. {{total}} in total, of which {{percent}}% from {{name}}.',
+    percent: '{{percent}}%',
+    missingRateTitle: 'Some hours have no rate',
+    missingRate: 'Set an hourly rate for {{names}} to count them in your earnings.',
+    setRate: 'Set a rate',
+  },
+  firstWeek: {
+    title: 'One week so far',
+    message: 'Your trend takes shape once a second week has saved hours.',
+  },
+  empty: {
+    title: 'Not enough hours to chart',
+    message: 'Save a session in these weeks, and your hours, overtime and earnings appear here.',
+    action: 'Add hours',
+  },
+} as const;

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+
+interface ChartHeadingProps {
+  title: string;
+  figure: string;
+  /** Says what `figure` is. */
+  caption: string;
+  isCaptionBelow?: boolean;
+}
+
+export function ChartHeading({ title, figure, caption, isCaptionBelow }: ChartHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" variant="caption" weight="medium" color="textSecondary">
+        {title}
+      </Text>
+      <View accessible style={!isCaptionBelow && styles.figure}>
+        <Text variant="title">{figure}</Text>
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexShrink: 1 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+});

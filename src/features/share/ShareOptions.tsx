@@ -1,0 +1,125 @@
+import { StyleSheet, View } from 'react-native';
+import { NO_FILTER, type CalendarFilter } from '../../domain/calendar/calendarFilter';
+import { findById } from '../../domain/referenceData';
+import {
+  addMonths,
+  getMonthRange,
+  getWeekRange,
+  type DateRange,
+} from '../../domain/time/localDate';
+import { t } from '../../i18n/translate';
+import type { ShareParams } from '../../queries/getSharedShifts';
+import { useToday } from '../../state/useNow';
+import { useReferenceData } from '../../state/useSharedData';
+import { Chip } from '../../ui/Chip';
+import { DateField } from '../../ui/fields/DateField';
+import { FieldRow } from '../../ui/fields/FieldRow';
+import { SelectRow } from '../../ui/fields/SelectRow';
+import { SwitchRow } from '../../ui/fields/Switch';
+import { IconTile } from '../../ui/IconTile';
+import { ListCard } from '../../ui/ListCard';
+import { SPACING } from '../../ui/theme/metrics';
+
+interface FieldProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function RangeShortcuts({ value, onChange }: FieldProps<DateRange>) {
+  const today = useToday();
+  const { settings } = useReferenceData();
+  const shortcuts = [
+    { name: 'week', range: getWeekRange(today, settings.weekStart) },
+    { name: 'month', range: getMonthRange(today) },
+    { name: 'nextMonth', range: getMonthRange(addMonths(today, 1)) },
+  ] as const;
+  return (
+    <View role="radiogroup" aria-label={t('share.shortcuts.label')} style={styles.shortcuts}>
+      {shortcuts.map(({ name, range }) => (
+        <View key={name} style={styles.shortcut}>
+          <Chip
+            label={t(`share.shortcuts.${name}`)}
+            isSelected={range.fromDate === value.fromDate && range.toDate === value.toDate}
+            onPress={() => onChange(range)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function FilterRow({ value, onChange }: FieldProps<CalendarFilter>) {
+  const { workplaces, calendarGroups } = useReferenceData();
+  const options = [
+    {
+      value: null,
+      label: t('share.allShifts'),
+      leading: <IconTile icon="calendar-month-outline" />,
+    },
+    ...workplaces.map(({ id, name, colour }) => ({
+      value: id,
+      label: name,
+      description: t('common.workplace'),
+      leading: <IconTile icon="briefcase-outline" storedColour={colour} />,
+    })),
+    ...calendarGroups.map(({ id, name, colour }) => ({
+      value: id,
+      label: name,
+      description: t('share.calendar'),
+      leading: <IconTile icon="calendar-multiple" storedColour={colour} />,
+    })),
+  ];
+  return (
+    <SelectRow
+      label={t('share.filter')}
+      options={options}
+      value={value.workplaceId ?? value.calendarId}
+      onChange={(id) =>
+        onChange({ ...NO_FILTER, [findById(workplaces, id) ? 'workplaceId' : 'calendarId']: id })
+      }
+    />
+  );
+}
+
+interface ShareOptionsProps extends FieldProps<ShareParams> {
+  rangeError: string | undefined;
+}
+
+export function ShareOptions({ value, rangeError, onChange }: ShareOptionsProps) {
+  const { fromDate, toDate } = value.range;
+  const setRange = (range: DateRange) => onChange({ ...value, range });
+  return (
+    <>
+      <RangeShortcuts value={value.range} onChange={setRange} />
+      <ListCard>
+        <FieldRow label={t('share.dates')} error={rangeError}>
+          <DateField
+            label={t('share.from')}
+            value={fromDate}
+            hasYear
+            onChange={(date) => setRange({ fromDate: date, toDate: date > toDate ? date : toDate })}
+          />
+          <DateField
+            label={t('share.to')}
+            value={toDate}
+            minDate={fromDate}
+            hasYear
+            hasError={rangeError !== undefined}
+            onChange={(date) => setRange({ fromDate, toDate: date })}
+          />
+        </FieldRow>
+        <FilterRow value={value.filter} onChange={(filter) => onChange({ ...value, filter })} />
+        <SwitchRow
+          label={t('share.includeNotes')}
+          isOn={value.includesNotes}
+          onChange={(includesNotes) => onChange({ ...value, includesNotes })}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  shortcut: { flexGrow: 1, maxWidth: '100%' },
+});

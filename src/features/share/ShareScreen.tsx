@@ -1,0 +1,126 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ComponentRef } from 'react';
+import type { View } from 'react-native';
+import { z } from 'zod';
+import { shareCalendarFile, sharePicture } from '../../commands/shareRoster';
+import { NO_FILTER } from '../../domain/calendar/calendarFilter';
+import { dateField } from '../../domain/records/fields';
+import {
+  isShareRangeTooLong,
+  SHARE_FORMATS,
+  type ShareFormat,
+} from '../../domain/share/shareRange';
+import { getMonthRange, type DateRange } from '../../domain/time/localDate';
+import { t } from '../../i18n/translate';
+import { getSharedShifts, type ShareParams } from '../../queries/getSharedShifts';
+import { useAppQuery } from '../../state/useAppQuery';
+import { useCommand } from '../../state/useCommand';
+import { useToday } from '../../state/useNow';
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
+import { QueryView } from '../../ui/QueryView';
+import { Section } from '../../ui/Section';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { ProGate } from '../upgrade/ProGate';
+import { CalendarFilePreview } from './CalendarFilePreview';
+import { RosterPicture } from './RosterPicture';
+import { ShareOptions } from './ShareOptions';
+
+const rangeSchema = z
+  .object({ fromDate: dateField, toDate: dateField })
+  .refine(({ fromDate, toDate }) => fromDate <= toDate);
+
+function ShareForm({ initialRange }: { initialRange: DateRange }) {
+  const [format, setFormat] = useState<ShareFormat>('picture');
+  const [params, setParams] = useState<ShareParams>({
+    range: initialRange,
+    filter: NO_FILTER,
+    includesNotes: false,
+  });
+  const isTooLong = isShareRangeTooLong(params.range, format);
+  // The result carries its `params`, because the previous one stays on screen while the next loads.
+  const query = useAppQuery(['sharedShifts', params, isTooLong], async (context) =>
+    isTooLong ? null : { ...params, shifts: await getSharedShifts(context, params) },
+  );
+  const pictureRef = useRef<ComponentRef<typeof View>>(null);
+  const share = useCommand((context) =>
+    format === 'picture'
+      ? sharePicture(context, { range: params.range, view: pictureRef })
+      : shareCalendarFile(context, params),
+  );
+
+  function renderPreview(preview: typeof query.data) {
+    if (!preview || isTooLong || isShareRangeTooLong(preview.range, format)) return null;
+    const { range, filter, shifts } = preview;
+    if (shifts.length === 0) {
+      return (
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('share.empty.title')}
+          message={t('share.empty.message')}
+        />
+      );
+    }
+    const isFiltered = (filter.workplaceId ?? filter.calendarId) !== null;
+    return format === 'picture' ? (
+      <RosterPicture ref={pictureRef} range={range} shifts={shifts} isFiltered={isFiltered} />
+    ) : (
+      <CalendarFilePreview shifts={shifts} />
+    );
+  }
+
+  return (
+    <StackScreen
+      isWide
+      exit="close"
+      title={t('share.title')}
+      footer={
+        <Button
+          icon="export-variant"
+          label={t(`share.actions.${format}`)}
+          isDisabled={isTooLong || !query.data?.shifts.length}
+          isLoading={share.isPending}
+          onPress={() => {
+            if (!query.isPlaceholderData) share.run();
+          }}
+        />
+      }
+    >
+      <TwoPane
+        primary={
+          <>
+            <SegmentedControl
+              label={t('share.format')}
+              options={SHARE_FORMATS.map((value) => ({
+                value,
+                label: t(`share.formats.${value}`),
+              }))}
+              value={format}
+              onChange={setFormat}
+            />
+            <Section footnote={t('share.privacy')}>
+              <ShareOptions
+                value={params}
+                rangeError={isTooLong ? t(`share.tooLong.${format}`) : undefined}
+                onChange={setParams}
+              />
+            </Section>
+          </>
+        }
+        secondary={<QueryView query={query}>{renderPreview}</QueryView>}
+      />
+    </StackScreen>
+  );
+}
+
+export function ShareScreen() {
+  const today = useToday();
+  const range = rangeSchema.safeParse(useLocalSearchParams()).data ?? getMonthRange(today);
+  return (
+    <ProGate path={`/share?fromDate=${range.fromDate}&toDate=${range.toDate}`}>
+      <ShareForm initialRange={range} />
+    </ProGate>
+  );
+}

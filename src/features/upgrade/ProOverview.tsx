@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { t } from '../../i18n/translate';
+import { useDeviceState } from '../../state/useSharedData';
+import { HeroCard } from '../../ui/Card';
+import { IconTile } from '../../ui/IconTile';
+import { useLayout } from '../../ui/layout/useLayout';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { HERO_COLORS } from '../../ui/theme/colors';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { BarsArtwork } from './BarsArtwork';
+
+const FEATURES = [
+  { name: 'insights', icon: 'chart-box-outline' },
+  { name: 'watch', icon: 'watch' },
+  { name: 'widgets', icon: 'widgets-outline' },
+  { name: 'share', icon: 'export-variant' },
+  { name: 'sync', icon: 'cloud-sync-outline' },
+] as const;
+
+/** What Pro includes: the scrolling content of Upgrade. */
+export function ProOverview() {
+  const { proUnlocked } = useDeviceState();
+  const styles = useStyles();
+  const { isTablet, isNarrow } = useLayout();
+  return (
+    <>
+      <HeroCard style={styles.hero}>
+        <View style={styles.texts}>
+          <View style={styles.titleRow}>
+            <Text role="heading" variant={isTablet ? 'display' : 'title'} style={styles.title}>
+              {t(proUnlocked ? 'upgrade.ownedTitle' : 'upgrade.title')}
+            </Text>
+            <View style={styles.badge}>
+              <Text variant="caption" weight="semibold" color="onPrimary" maxScale={1.3}>
+                {t('upgrade.badge')}
+              </Text>
+            </View>
+          </View>
+          <Text color="textSecondary">
+            {t(proUnlocked ? 'upgrade.ownedSubtitle' : 'upgrade.subtitle')}
+          </Text>
+        </View>
+        <BarsArtwork style={{ height: isTablet ? 104 : isNarrow ? 40 : 72 }} />
+      </HeroCard>
+      <Section footnote={t('upgrade.coverage')}>
+        <ListCard>
+          {FEATURES.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              title={t(`upgrade.features.${name}.title`)}
+              subtitle={t(`upgrade.features.${name}.description`)}
+              leading={<IconTile icon={icon} color={proUnlocked ? 'statusRunning' : 'primary'} />}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(() => ({
+  hero: { paddingBottom: 0 },
+  badge: {
+    marginTop: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.full,
+    backgroundColor: HERO_COLORS.primary,
+  },
+  texts: { gap: SPACING.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  title: { flex: 1 },
+}));

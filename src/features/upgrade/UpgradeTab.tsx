@@ -1,0 +1,34 @@
+import { ScrollView, View } from 'react-native';
+import { TabFrame, useTabPadding } from '../../ui/layout/TabScreen';
+import { useLayout } from '../../ui/layout/useLayout';
+import { MAX_COLUMN_WIDTH, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { ProOverview } from './ProOverview';
+import { PurchaseActions } from './PurchaseActions';
+
+/** Upgrade in place of a locked tab, so that the other tabs stay one tap away. */
+export function UpgradeTab() {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
+  const padding = useTabPadding();
+  return (
+    <TabFrame>
+      <ScrollView contentContainerStyle={[styles.column, styles.content, padding]}>
+        <ProOverview />
+      </ScrollView>
+      <View style={styles.footer}>
+        <View style={[styles.column, padding, styles.actions, !isTablet && styles.phoneActions]}>
+          <PurchaseActions closesOnUnlock />
+        </View>
+      </View>
+    </TabFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  column: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  actions: { gap: SPACING.xs, paddingTop: SPACING.md },
+  phoneActions: { paddingBottom: SPACING.xs },
+}));

@@ -37,7 +37,12 @@ export function openTab(name: string) {
 }
 
 export async function typeText(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
+  // A dialog can have the same label as its field.
+  const elements = await screen.findAllByLabelText(label);
+  await fireEvent.changeText(
+    elements.find(({ type }) => type === 'TextInput'),
+    text,
+  );
 }
 
 /** Types `text` into the `TimeField` whose label is `label`. */

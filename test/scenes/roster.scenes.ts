@@ -68,13 +68,13 @@ export const scenes: Scene[] = [
     name: 'rotation-new-error',
     scenario: 'empty',
     path: '/rotations/new',
-    steps: (page) => press(page, 'Save'),
+    steps: (page) => press(page, 'Generate'),
   },
   {
     name: 'rotation-which-day',
     scenario: 'empty',
-    path: '/rotations/new',
-    steps: (page) => press(page, 'DuPont', 'radio'),
+    path: '/rotations',
+    steps: (page) => press(page, /^Continental/),
   },
   { name: 'rotation-pattern', scenario: 'empty', path: '/rotations/new', steps: chooseDuPont },
   {

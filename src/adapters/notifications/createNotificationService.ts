@@ -47,17 +47,6 @@ export function createNotificationService(): NotificationService {
     for (const listener of permissionListeners) listener();
   }
 
-  // Without a handler, a notification that is due while the app is open is dropped.
-  Notifications.setNotificationHandler({
-    handleNotification: () =>
-      Promise.resolve({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
-  });
-
   return {
     getPermission,
 

@@ -45,6 +45,12 @@ function classifyTemplate({ startTime, endTime }: Template): StarterKind {
   return startTime < '12:00' ? 'day' : 'evening';
 }
 
+/** One entry per day of the cycle; null is a day off. */
+export function listPatternKinds(name: PatternName): (StarterKind | null)[] {
+  const symbols = ROTATION_PATTERNS[name].sequence.replaceAll(' ', '');
+  return Array.from(symbols, (symbol) => KINDS_BY_SYMBOL[symbol] ?? null);
+}
+
 /** The cycle of a pattern, on the first of `templates` that suits each symbol, else on a starter. */
 export function applyPattern(
   name: PatternName,
@@ -52,11 +58,11 @@ export function applyPattern(
   starters: StarterSet,
 ): { days: (string | null)[]; starters: StarterSet } {
   const { sequence, isTwelveHour } = ROTATION_PATTERNS[name];
-  const days = Array.from(sequence.replaceAll(' ', ''), (symbol) => {
-    const kind = KINDS_BY_SYMBOL[symbol];
-    if (!kind) return null;
+  const anyTemplate = sequence.includes('W') ? templates[0] : undefined;
+  const days = listPatternKinds(name).map((kind) => {
+    if (kind === null) return null;
     const suitable = templates.find((template) => classifyTemplate(template) === kind);
-    return (suitable ?? (symbol === 'W' ? templates[0] : undefined) ?? starters[kind]).id;
+    return (suitable ?? anyTemplate ?? starters[kind]).id;
   });
   const { day, night } = isTwelveHour ? TWELVE_HOUR_TIMES : STARTER_TEMPLATES;
   return {

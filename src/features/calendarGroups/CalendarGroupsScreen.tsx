@@ -35,7 +35,7 @@ export function CalendarGroupsScreen() {
               <ListRow
                 key={id}
                 title={name}
-                leading={<IconTile icon="calendar-outline" storedColour={colour} />}
+                leading={<IconTile icon="calendar-blank-outline" storedColour={colour} />}
                 onPress={() => openEditor(id)}
               />
             ))}

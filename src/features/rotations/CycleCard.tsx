@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../domain/records/limits';
 import type { Template } from '../../domain/records/template';
 import { findById } from '../../domain/referenceData';
@@ -51,7 +51,7 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
   }
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <View style={styles.header}>
         <Touchable label={title} onPress={() => setIsTypingLength(true)} style={styles.title}>
           <Text variant="heading">{title}</Text>
@@ -78,26 +78,32 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
           {t('rotations.cycle.hint')}
         </Text>
       )}
-      <View role="radiogroup" aria-label={t('rotations.cycle.palette')} style={styles.palette}>
-        {templates.map(({ id, name, icon, colour }) => (
-          <Chip
-            key={id}
-            isOnSurface
-            label={name}
-            icon={toIconName(icon ?? DEFAULT_SHIFT_ICON)}
-            iconColour={colour}
-            isSelected={id === selectedId}
-            onPress={() => setChosenId(id)}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.paletteScrollView}
+      >
+        <View role="radiogroup" aria-label={t('rotations.cycle.palette')} style={styles.palette}>
+          {templates.map(({ id, name, icon, colour }) => (
+            <Chip
+              key={id}
+              isOnSurface
+              label={name}
+              icon={toIconName(icon ?? DEFAULT_SHIFT_ICON)}
+              iconColour={colour}
+              isSelected={id === selectedId}
+              onPress={() => setChosenId(id)}
+            />
+          ))}
+          <IconButton
+            icon="plus"
+            color="primary"
+            size={22}
+            label={t('rotations.cycle.newTemplate')}
+            onPress={() => router.navigate('/templates/new')}
           />
-        ))}
-        <IconButton
-          icon="plus"
-          color="primary"
-          size={22}
-          label={t('rotations.cycle.newTemplate')}
-          onPress={() => router.navigate('/templates/new')}
-        />
-      </View>
+        </View>
+      </ScrollView>
       {isTypingLength && (
         <WholeNumberDialog
           title={t('rotations.cycle.lengthTitle')}
@@ -112,12 +118,12 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.md },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: -SPACING.xs,
   },
   title: {
     flexDirection: 'row',
@@ -126,5 +132,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.small,
   },
-  palette: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: -SPACING.xs },
+  paletteScrollView: { marginTop: -SPACING.xs, marginHorizontal: -SPACING.lg },
+  palette: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
 });

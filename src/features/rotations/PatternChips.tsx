@@ -6,11 +6,13 @@ import { useLayout } from '../../ui/layout/useLayout';
 import { SPACING } from '../../ui/theme/metrics';
 
 interface PatternChipsProps {
+  /** Listed next to Custom, so that it is visible without scrolling. */
+  firstPattern?: PatternName;
   value: PatternName | null;
   onChange: (patternName: PatternName | null) => void;
 }
 
-export function PatternChips({ value, onChange }: PatternChipsProps) {
+export function PatternChips({ firstPattern, value, onChange }: PatternChipsProps) {
   const { isTablet } = useLayout();
   const chips = (
     <View
@@ -18,7 +20,7 @@ export function PatternChips({ value, onChange }: PatternChipsProps) {
       aria-label={t('rotations.pattern')}
       style={[styles.chips, isTablet ? styles.wrapped : styles.inset]}
     >
-      {[null, ...PATTERN_NAMES].map((name) => (
+      {[...new Set([null, firstPattern ?? null, ...PATTERN_NAMES])].map((name) => (
         <Chip
           key={name ?? 'custom'}
           label={t(name ? `rotations.patterns.${name}` : 'rotations.custom')}

@@ -10,7 +10,7 @@ import { ListCard } from '../../ui/ListCard';
 import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme/metrics';
 import { useFormatter } from '../../ui/useFormatter';
-import { CalendarGroupRow } from '../calendarGroups/CalendarGroupRow';
+import { CalendarGroupRow } from '../shift/CalendarGroupRow';
 import type { RotationForm } from './useRotationForm';
 
 export function RotationDetailsSection({ form, today }: { form: RotationForm; today: LocalDate }) {

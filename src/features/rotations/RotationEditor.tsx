@@ -18,11 +18,16 @@ import { ScheduleCard } from './ScheduleCard';
 import { TodaySheet } from './TodaySheet';
 import { useRotationForm } from './useRotationForm';
 
-export function RotationEditor({ stored }: { stored?: Rotation }) {
+interface RotationEditorProps {
+  stored?: Rotation;
+  initialPattern?: PatternName;
+}
+
+export function RotationEditor({ stored, initialPattern }: RotationEditorProps) {
   const today = useToday();
   const { templates } = useReferenceData();
-  const form = useRotationForm(stored);
-  const [isAskingToday, setIsAskingToday] = useState(false);
+  const form = useRotationForm(stored, initialPattern);
+  const [isAskingToday, setIsAskingToday] = useState(initialPattern !== undefined);
   const { draft, changeDraft, errorCode } = form;
   const choices = listTemplateChoices(draft, templates);
   const draftProps = { draft, onChange: changeDraft };
@@ -39,7 +44,11 @@ export function RotationEditor({ stored }: { stored?: Rotation }) {
       action={stored && <RotationMenu rotation={stored} onRemoved={() => form.leave()} />}
       footer={<Button label={form.submitLabel} onPress={form.submit} />}
     >
-      <PatternChips value={draft.patternName} onChange={selectPattern} />
+      <PatternChips
+        firstPattern={initialPattern}
+        value={draft.patternName}
+        onChange={selectPattern}
+      />
       <TwoPane
         primary={
           <>

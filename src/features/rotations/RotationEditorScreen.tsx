@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { PATTERN_NAMES } from '../../domain/roster/rotationPatterns';
 import { t } from '../../i18n/translate';
 import { getRotation } from '../../queries/getRotations';
 import { useInitialData } from '../../state/useAppQuery';
@@ -15,6 +16,11 @@ function StoredRotationEditor({ id }: { id: string }) {
 }
 
 export function RotationEditorScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return id === 'new' ? <RotationEditor /> : <StoredRotationEditor key={id} id={id} />;
+  const { id, pattern } = useLocalSearchParams<{ id: string; pattern?: string }>();
+  const initialPattern = PATTERN_NAMES.find((name) => name === pattern);
+  return id === 'new' ? (
+    <RotationEditor initialPattern={initialPattern} />
+  ) : (
+    <StoredRotationEditor key={id} id={id} />
+  );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Shift } from '../../domain/records/shift';
 import type { Template } from '../../domain/records/template';
 import { listRotationShifts } from '../../domain/roster/planGeneration';
@@ -15,6 +15,7 @@ import { Section } from '../../ui/Section';
 import { SHIFT_BLOCK_HEIGHT, ShiftBlock } from '../../ui/ShiftBlock';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { WEEK_COLUMN_WIDTH } from './CycleGrid';
 import type { RotationDraft } from './rotationDraft';
@@ -33,6 +34,7 @@ interface RotationPreviewProps {
 
 /** The whole weeks that hold the 28 days from today, or from the anchor when that is later. */
 export function RotationPreview({ draft, templates, today, skippedCount }: RotationPreviewProps) {
+  const styles = useStyles();
   const { settings, workplaces } = useReferenceData();
   const { formatDate, formatTime, formatTimeRange, timezone } = useFormatter();
   const [blockWidth, setBlockWidth] = useState(INITIAL_BLOCK_WIDTH);
@@ -48,7 +50,7 @@ export function RotationPreview({ draft, templates, today, skippedCount }: Rotat
   const getIdentity = (shift: Shift) => getShiftIdentity(shift, { workplaces, templates });
 
   function renderDay(date: LocalDate) {
-    if (date < fromDate) return <View key={date} style={styles.column} />;
+    if (date < fromDate) return <View key={date} style={styles.day} />;
     const shift = shifts.find((candidate) => candidate.date === date);
     const details = shift
       ? [getIdentity(shift).name, formatTimeRange(shift)]
@@ -60,7 +62,7 @@ export function RotationPreview({ draft, templates, today, skippedCount }: Rotat
         accessible
         role="group"
         aria-label={[formatDate(date), ...details].join(', ')}
-        style={[styles.column, styles.day]}
+        style={styles.day}
       >
         <Text
           variant="micro"
@@ -106,7 +108,7 @@ export function RotationPreview({ draft, templates, today, skippedCount }: Rotat
               variant="micro"
               weight="semibold"
               align="center"
-              style={styles.column}
+              style={styles.weekday}
             >
               {formatDate(date, 'weekdayShort')}
             </Text>
@@ -128,11 +130,19 @@ export function RotationPreview({ draft, templates, today, skippedCount }: Rotat
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: 6, paddingTop: SPACING.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  column: { width: WEEK_COLUMN_WIDTH },
-  day: { alignItems: 'center', gap: 2 },
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0, padding: 6 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  weekday: { width: WEEK_COLUMN_WIDTH, paddingVertical: SPACING.sm },
+  day: {
+    width: WEEK_COLUMN_WIDTH,
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: SPACING.xs,
+    paddingBottom: 9,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   block: { height: SHIFT_BLOCK_HEIGHT },
-  note: { paddingHorizontal: 10 },
-});
+  note: { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 10 },
+}));

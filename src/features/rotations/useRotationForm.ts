@@ -7,6 +7,7 @@ import { generateRotation } from '../../commands/generateRotation';
 import { allowBlank, nameInput } from '../../domain/input/inputSchemas';
 import type { Rotation } from '../../domain/records/rotation';
 import { validateCycle } from '../../domain/roster/rotationCycle';
+import type { PatternName } from '../../domain/roster/rotationPatterns';
 import { t } from '../../i18n/translate';
 import { getGenerationPlan } from '../../queries/getGenerationPlan';
 import { useAppContext } from '../../state/useAppContext';
@@ -15,18 +16,25 @@ import { useCommand } from '../../state/useCommand';
 import { useReferenceData } from '../../state/useSharedData';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
 import { useToast } from '../../ui/overlays/ToastProvider';
-import { createDraft, toGenerationRequest, type RotationDraft } from './rotationDraft';
+import {
+  createDraft,
+  getPatternChanges,
+  toGenerationRequest,
+  type RotationDraft,
+} from './rotationDraft';
 
 const formSchema = z.object({ name: allowBlank(nameInput), draft: z.custom<RotationDraft>() });
 
-export function useRotationForm(stored: Rotation | undefined) {
+export function useRotationForm(stored?: Rotation, initialPattern?: PatternName) {
   const context = useAppContext();
   const referenceData = useReferenceData();
   const showToast = useToast();
-  const [defaultValues] = useState(() => ({
-    name: stored?.name ?? '',
-    draft: createDraft(context, referenceData, stored),
-  }));
+  const [defaultValues] = useState(() => {
+    const initialDraft = createDraft(context, referenceData, stored);
+    const patternChanges =
+      initialPattern && getPatternChanges(initialDraft, initialPattern, referenceData.templates);
+    return { name: stored?.name ?? '', draft: { ...initialDraft, ...patternChanges } };
+  });
   const { control, handleSubmit, formState } = useForm({
     defaultValues,
     resolver: zodResolver(formSchema),
@@ -71,7 +79,7 @@ export function useRotationForm(stored: Rotation | undefined) {
     isSubmitted: formState.isSubmitted,
     errorCode: validateCycle(draft),
     skippedCount: plan?.skippedCount ?? 0,
-    submitLabel: count === 0 ? t('common.save') : countLabel,
+    submitLabel: count === 0 && isGenerated ? t('common.save') : countLabel,
     submit: () => void submit(),
     leave,
   };

@@ -48,7 +48,7 @@ function TemplateMenu({
 }
 
 export function TemplateEditor({ stored }: { stored?: TemplateDetails }) {
-  const { control, draft, changeDraft, futureShiftCount, cancelSubmit, submit, leave } =
+  const { control, name, draft, changeDraft, futureShiftCount, cancelSubmit, submit, leave } =
     useTemplateForm(stored?.template);
 
   return (
@@ -61,7 +61,7 @@ export function TemplateEditor({ stored }: { stored?: TemplateDetails }) {
       <TwoPane
         primary={
           <>
-            <TemplateSummary draft={draft} />
+            <TemplateSummary name={name} draft={draft} />
             {stored?.template.archived && (
               <ListCard>
                 <SwitchRow

@@ -1,37 +1,32 @@
-import { StyleSheet, View } from 'react-native';
 import { getTemplateLengthMin } from '../../domain/roster/templateShift';
 import { formatDurationInWords, formatHours } from '../../i18n/durations';
+import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { formatTemplateTimes } from '../../i18n/templateText';
 import { t } from '../../i18n/translate';
-import { HeroCard } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
+import { useReferenceData } from '../../state/useSharedData';
+import { SummaryCard } from '../../ui/SummaryCard';
 import { useFormatter } from '../../ui/useFormatter';
 import { TemplateBadge } from './TemplateBadge';
 import type { TemplateDraft } from './useTemplateForm';
 
-export function TemplateSummary({ draft }: { draft: TemplateDraft }) {
+export function TemplateSummary({ name, draft }: { name: string; draft: TemplateDraft }) {
   const formatter = useFormatter();
-  const { unpaidBreakMin } = draft;
+  const referenceData = useReferenceData();
+  const { unpaidBreakMin, workplaceId } = draft;
   return (
-    <HeroCard style={styles.card}>
-      <TemplateBadge template={draft} size={52} />
-      <View style={styles.texts}>
-        <Text variant="figure" weight="bold" maxScale={1.3}>
-          {formatTemplateTimes(draft, formatter)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {t(unpaidBreakMin > 0 ? 'templates.scheduledWithBreak' : 'templates.scheduled', {
-            hours: formatHours(Math.max(0, getTemplateLengthMin(draft) - unpaidBreakMin)),
-            duration: formatDurationInWords(unpaidBreakMin),
-          })}
-        </Text>
-      </View>
-    </HeroCard>
+    <SummaryCard
+      badge={<TemplateBadge template={draft} />}
+      title={name.trim() || t('templates.editorTitle')}
+      subtitle={
+        workplaceId === null
+          ? t('common.defaultWorkplaceName')
+          : getShiftIdentity({ workplaceId, templateId: null }, referenceData).workplaceName
+      }
+      figure={formatTemplateTimes(draft, formatter)}
+      caption={t(unpaidBreakMin > 0 ? 'templates.scheduledWithBreak' : 'templates.scheduled', {
+        hours: formatHours(Math.max(0, getTemplateLengthMin(draft) - unpaidBreakMin)),
+        duration: formatDurationInWords(unpaidBreakMin),
+      })}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  texts: { flex: 1, gap: 2 },
-});

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { saveTemplate, type SaveTemplateInput } from '../../commands/saveTemplate';
 import { nameInput } from '../../domain/input/inputSchemas';
@@ -60,6 +60,7 @@ export function useTemplateForm(stored: Template | undefined) {
 
   return {
     control,
+    name: useWatch({ control, name: 'name' }),
     draft,
     changeDraft: (changes: Partial<TemplateDraft>) => setDraft({ ...draft, ...changes }),
     futureShiftCount,

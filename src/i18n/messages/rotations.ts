@@ -4,7 +4,7 @@ export const rotations = {
   add: 'New rotation',
   defaultName: 'My rotation',
   emptyTitle: 'Fill a year in a few taps',
-  emptyMessage: 'Pick a pattern such as 4 on, 4 off or DuPont, or lay out your own cycle.',
+  emptyMessage: 'Pick a common pattern, or lay out your own cycle of up to 56 days.',
   footnote: 'A rotation keeps your calendar filled 12 months ahead.',
   status: {
     running: 'Today is day {{day}} of {{count}}',
@@ -14,6 +14,9 @@ export const rotations = {
     missingTemplate: 'A template is missing. Open it to choose another.',
   },
   pattern: 'Pattern',
+  patternsTitle: 'Start from a pattern',
+  patternSummary_one: '{{count}} shift in {{dayCount}} days',
+  patternSummary_other: '{{count}} shifts in {{dayCount}} days',
   custom: 'Custom',
   patterns: {
     fourOnFourOff: '4 on, 4 off',
@@ -74,7 +77,7 @@ export const rotations = {
     times: 'Times',
     startTime: '{{name}} start',
     endTime: '{{name}} end',
-    newFootnote: 'New shifts here are saved as templates when you generate.',
+    newFootnote: 'Generate also saves these new shifts as templates.',
   },
   details: {
     title: 'Details',
@@ -87,6 +90,7 @@ export const rotations = {
     endsBeforeStart: 'Choose a last day on or after the start.',
     wholeNumber: 'Enter a whole number from 1 to {{maximum}}.',
   },
+  generate_zero: 'Generate',
   generate_one: 'Generate {{count}} shift',
   generate_other: 'Generate {{count}} shifts',
   update_one: 'Update {{count}} shift',

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import {
+  listPatternKinds,
+  PATTERN_NAMES,
+  type PatternName,
+} from '../../domain/roster/rotationPatterns';
+import { STARTER_TEMPLATES } from '../../domain/roster/starterTemplates';
+import { t } from '../../i18n/translate';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { useTheme } from '../../ui/theme/theme';
+
+function PatternRow({ name }: { name: PatternName }) {
+  const { colors, getShiftColor } = useTheme();
+  const kinds = listPatternKinds(name);
+  const title = t(`rotations.patterns.${name}`);
+  const summary = t('rotations.patternSummary', {
+    count: kinds.filter((kind) => kind !== null).length,
+    dayCount: kinds.length,
+  });
+  return (
+    <ListRow
+      title={title}
+      accessibilityLabel={t('common.labelWithValue', { label: title, value: summary })}
+      subtitle={
+        <>
+          <Text variant="caption" color="textSecondary">
+            {summary}
+          </Text>
+          <View style={styles.days}>
+            {kinds.map((kind, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.day,
+                  {
+                    backgroundColor: kind
+                      ? getShiftColor(STARTER_TEMPLATES[kind].colour)
+                      : colors.divider,
+                  },
+                ]}
+              />
+            ))}
+          </View>
+        </>
+      }
+      onPress={() =>
+        router.navigate({ pathname: '/rotations/[id]', params: { id: 'new', pattern: name } })
+      }
+    />
+  );
+}
+
+export function PatternList() {
+  return (
+    <Section title={t('rotations.patternsTitle')}>
+      <ListCard>
+        {PATTERN_NAMES.map((name) => (
+          <PatternRow key={name} name={name} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  days: { flexDirection: 'row', gap: 2, marginVertical: SPACING.xs },
+  day: { flex: 1, maxWidth: 18, height: 8, borderRadius: 3 },
+});

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
-import type { ImageStyle, TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { getOrInsert } from '../../domain/collections';
 import { getDarkShiftColor } from '../../domain/shiftColours';
 import { DARK_COLORS, HERO_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
@@ -32,11 +33,9 @@ export function useTheme(): Theme {
 export function createThemedStyles<
   Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,
 >(buildStyles: (colors: Colors) => Styles): () => Styles {
-  const stylesByTheme = new Map(
-    [LIGHT_THEME, DARK_THEME, HERO_THEME].map((theme) => [theme, buildStyles(theme.colors)]),
-  );
+  const stylesByTheme = new Map<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();
-    return stylesByTheme.get(theme) ?? buildStyles(theme.colors);
+    return getOrInsert(stylesByTheme, theme, () => StyleSheet.create(buildStyles(theme.colors)));
   };
 }

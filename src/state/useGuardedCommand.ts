@@ -6,26 +6,24 @@ import { useCommand } from './useCommand';
 const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /**
- * For buttons that replace each other, such as Clock In and Break. A command finishes between the
+ * For buttons that replace each other, such as Clock In and Break. A command can finish between the
  * two taps of a double tap, so `useCommand` alone would run the second on the new button. The
- * returned function ignores a run during another, and for 600 ms after it.
+ * returned function ignores a call during a run, and for 600 ms after the previous call.
  */
 export function useGuardedCommand() {
   const { time } = useAppContext();
-  const finishedAtRef = useRef(-Infinity);
-  const { run } = useCommand(
-    (context: AppContext, action: (context: AppContext) => Promise<void>) => action(context),
-    {
-      onSuccess() {
-        finishedAtRef.current = time.getNow();
-      },
-    },
+  const tappedAtRef = useRef(-Infinity);
+  const { run } = useCommand((context, action: (context: AppContext) => Promise<void>) =>
+    action(context),
   );
   return <Result>(
     command: (context: AppContext) => Promise<Result>,
     onSuccess: (result: Result) => void,
   ) => {
-    if (Math.abs(time.getNow() - finishedAtRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    const now = time.getNow();
+    // The difference is negative after the device's clock was set back.
+    if (Math.abs(now - tappedAtRef.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    tappedAtRef.current = now;
     run(async (context) => onSuccess(await command(context)));
   };
 }

@@ -2,12 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { enterTime, openScene, press, setNow, waitForIdle } from './preview';
 
-async function pressAt(page: Page, time: string, button: string) {
-  // Once `button` is shown the previous punch has finished, and the clock can move.
-  await expect(page.getByRole('button', { name: button, exact: true })).toBeVisible();
-  await waitForIdle(page);
+async function punchAt(page: Page, time: string, button: string, expectedText: string) {
   await setNow(page, `2027-01-19 ${time}`);
   await press(page, button);
+  await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
+  await waitForIdle(page);
 }
 
 async function expectReportFigures(page: Page) {
@@ -27,10 +26,10 @@ test('a new user records a shift, prices and exports it, and finds it after a re
   });
 
   await test.step('clock in, take a break and clock out', async () => {
-    await pressAt(page, '09:12', 'Clock In');
-    await pressAt(page, '12:00', 'Break');
-    await pressAt(page, '12:30', 'End break');
-    await pressAt(page, '17:00', 'Clock Out');
+    await punchAt(page, '09:12', 'Clock In', 'On the clock');
+    await punchAt(page, '12:00', 'Break', 'On break · unpaid');
+    await punchAt(page, '12:30', 'End break', 'On the clock');
+    await punchAt(page, '17:00', 'Clock Out', 'Review session');
   });
 
   await test.step('correct the start and save', async () => {

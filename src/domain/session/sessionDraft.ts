@@ -1,6 +1,5 @@
 import type { EndedSession } from '../pay/payInput';
 import { getPlannedBreak } from '../pay/scheduledTime';
-import { deriveId } from '../records/derivedIds';
 import type { Break, Session } from '../records/session';
 import type { Shift } from '../records/shift';
 import type { Instant } from '../time/instant';
@@ -29,11 +28,14 @@ export function toSessionDraft(session: EndedSession): SessionDraft {
   return { ...session, breaks };
 }
 
-/** A session with the times and the planned break of `shift`. */
+/**
+ * A session with the times and the planned break of `shift`. The break takes `id` too, so that two
+ * devices create the same record.
+ */
 export function createPlannedSession(shift: Shift, id: string) {
   const { workplaceId, startAt, endAt, timezone } = shift;
   const plannedBreak = getPlannedBreak(shift);
-  const breaks = plannedBreak ? [{ ...plannedBreak, id: deriveId('Break', id), paid: false }] : [];
+  const breaks = plannedBreak ? [{ ...plannedBreak, id, paid: false }] : [];
   return {
     ...SESSION_DEFAULTS,
     id,

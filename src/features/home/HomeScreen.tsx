@@ -9,6 +9,7 @@ import { QueryView } from '../../ui/QueryView';
 import { useFormatter } from '../../ui/useFormatter';
 import { MissedShiftsCard } from '../missedPunches/MissedShiftsCard';
 import { OverlapCard } from '../missedPunches/OverlapCard';
+import { WatchPunchNotice } from '../wearables/WatchPunchNotice';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { ComingUp } from './ComingUp';
 import { ForgottenClockOutNotice } from './ForgottenClockOutNotice';
@@ -47,6 +48,7 @@ function HomeContent({ data }: { data: HomeData }) {
           ) : (
             <NextShiftCard shifts={data.upcomingShifts} onClockIn={actions.clockIn} />
           )}
+          <WatchPunchNotice />
           <ReviewCard sessions={reviewSessions} shifts={linkedShifts} />
           {hasRecords && <TodayTotals data={data} />}
           <MissedShiftsCard range={data.problemRange} openShifts={problems.openShifts} />

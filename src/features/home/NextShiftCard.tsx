@@ -31,7 +31,7 @@ function LargeTimeRange({ text }: { text: string }) {
     <Text
       variant={isNarrow ? 'title' : 'display'}
       maxScale={1}
-      style={!isNarrow && !uses24HourClock && styles.twelveHourRange}
+      style={!uses24HourClock && (isNarrow ? styles.narrowTwelveHourRange : styles.twelveHourRange)}
     >
       {text.split(SUFFIX_PATTERN).map((part, index) =>
         SUFFIX_PATTERN.test(part) ? (
@@ -149,4 +149,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   twelveHourRange: { fontSize: 34, lineHeight: 44 },
+  narrowTwelveHourRange: { fontSize: 25 },
 }));

@@ -14,7 +14,7 @@ export function ShiftTitle(shift: Pick<Shift, 'workplaceId' | 'templateId'>) {
   return (
     <View style={styles.title}>
       <Icon name={toIconName(icon)} size={20} tint={getShiftColor(colour)} />
-      <Text weight="medium" style={styles.text}>
+      <Text weight="medium" maxScale={1.5} style={styles.text}>
         {description}
       </Text>
     </View>

@@ -9,6 +9,7 @@ import { useNow } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { Card } from '../../ui/Card';
 import { FigureRow, type Figure } from '../../ui/FigureRow';
+import { useLayout } from '../../ui/layout/useLayout';
 import { useFormatter } from '../../ui/useFormatter';
 
 /** Unlike the Report, it counts the unsaved sessions too, the active one up to this minute. */
@@ -16,6 +17,7 @@ export function TodayTotals({ data }: { data: HomeData }) {
   const { today, activeSession, reviewSessions, payInput } = data;
   const { workplaces, payPolicies, defaultWorkplaceId } = useReferenceData();
   const { formatMoney } = useFormatter();
+  const { isNarrow, isLargeText } = useLayout();
   const now = useNow();
 
   const input = [...reviewSessions, ...(activeSession ? [activeSession] : [])].reduce(
@@ -44,7 +46,10 @@ export function TodayTotals({ data }: { data: HomeData }) {
     <Card>
       <FigureRow
         figures={[
-          { label: t('home.workedToday'), value: formatHours(totals.workedMin) },
+          {
+            label: t(isNarrow || isLargeText ? 'common.figures.worked' : 'home.workedToday'),
+            value: formatHours(totals.workedMin),
+          },
           { label: t('common.figures.paid'), value: formatHours(totals.paidMin) },
           getLastFigure(),
         ]}

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { computeReport } from '../../domain/pay/computeReport';
-import type { ReferenceData } from '../../domain/referenceData';
 import { getWeekDays, type WeekDay } from '../../domain/session/weekDays';
 import { formatHours } from '../../i18n/durations';
 import { getLeaveIdentity } from '../../i18n/leaveIdentity';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
+import { describeWeekDay } from '../../i18n/weekDayText';
 import type { HomeData } from '../../queries/getHomeData';
 import { useReferenceData } from '../../state/useSharedData';
 import { toIconName } from '../../ui/Icon';
@@ -21,13 +21,6 @@ import { useFormatter } from '../../ui/useFormatter';
 
 /** A pane of a tablet in portrait is as narrow as a small phone. */
 const MIN_WIDE_PANE_WINDOW = 940;
-
-function describeDay(day: WeekDay, weekday: string, referenceData: ReferenceData): string {
-  if (day.kind === 'off') return t('home.week.other', { weekday, name: t('common.dayOff') });
-  if (day.kind === 'leave')
-    return t('home.week.other', { weekday, name: getLeaveIdentity(day.leaveKind).name });
-  return t(`home.week.${day.kind}`, { weekday, name: getShiftIdentity(day, referenceData).name });
-}
 
 function DayBadge({ day }: { day: WeekDay }) {
   const styles = useStyles();
@@ -72,7 +65,7 @@ export function WeekCard({ data }: { data: HomeData }) {
   const label = [
     t('home.week.title'),
     `${paidHours} ${suffix}`,
-    ...days.map((day) => describeDay(day, formatDate(day.date, 'weekday'), referenceData)),
+    ...days.map((day) => describeWeekDay(day, formatDate(day.date, 'weekday'), referenceData)),
   ].join('. ');
 
   return (

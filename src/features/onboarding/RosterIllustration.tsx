@@ -26,7 +26,7 @@ function DayOff({ size }: { size: number }) {
 export function RosterIllustration({ width }: { width: number }) {
   const styles = useStyles();
   const isShortWindow = useLayout().height < SHORT_WINDOW_HEIGHT;
-  const weekIndexes = isShortWindow ? WEEK_INDEXES.slice(1, 3) : WEEK_INDEXES;
+  const weekIndexes = isShortWindow ? WEEK_INDEXES.slice(0, 3) : WEEK_INDEXES;
   const size = Math.floor((width - 2 * SPACING.xl + CELL_GAP) / DAY_INDEXES.length) - CELL_GAP;
   return (
     <HeroCard style={styles.card}>

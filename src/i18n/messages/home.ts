@@ -47,8 +47,8 @@ export const home = {
     stillWorking: 'Still working',
   },
   review: {
-    title_one: 'Review and save your session',
-    title_other: '{{count}} sessions to review and save',
+    title_one: 'Review your session',
+    title_other: '{{count}} sessions to review',
     message_one: 'It joins your report once it’s saved.',
     message_other: 'They join your report once they’re saved.',
   },

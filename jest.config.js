@@ -15,6 +15,13 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
   'fast-check',
   'pure-rand',
+  'fontkit',
+  'restructure',
+  'brotli',
+  'linebreak',
+  'unicode-trie',
+  'unicode-properties',
+  'dfa',
 ];
 
 const commonConfig = {

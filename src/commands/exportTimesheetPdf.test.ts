@@ -1,3 +1,7 @@
+/**
+ * The Node build of unicode-properties, which PDFKit loads, needs `import.meta`, and Jest lacks it.
+ * @jest-environment-options {"customExportConditions": ["browser"]}
+ */
 import { readFontFiles } from '../../dev/node/readFontFiles';
 import {
   buildBreak,
@@ -20,8 +24,9 @@ const DAILY_SESSIONS = listDates(RANGE).map((date) =>
 );
 
 /** One 09:00–17:00 session at 20.00, unless `entities` replace it. */
-async function exportPdf(entities: EntitySet = {}) {
+async function exportPdf(entities: EntitySet = {}, languageTag = 'en-US') {
   const context = await createTestContext({
+    locale: { languageTag },
     entities: {
       Workplace: [buildWorkplace()],
       PayPolicy: [buildPayPolicy()],
@@ -37,8 +42,8 @@ async function exportPdf(entities: EntitySet = {}) {
   return { outcome, fractions, sharedFiles: context.files.sharedFiles };
 }
 
-async function exportPages(entities?: EntitySet) {
-  const [file] = (await exportPdf(entities)).sharedFiles;
+async function exportPages(entities?: EntitySet, languageTag?: string) {
+  const [file] = (await exportPdf(entities, languageTag)).sharedFiles;
   return readPdfPages(file?.content as Uint8Array);
 }
 
@@ -112,6 +117,12 @@ test('characters that the font lacks are marked and explained', async () => {
   const text = await exportText({ Session: [buildSession({ note: 'Ward 病院 مشفى 🙂' })] });
 
   expect(text).toMatch(/Note: Ward □□ □□□□ □ .* □ stands for a character/);
+});
+
+test('a device in Japanese gets dates that the font can draw', async () => {
+  const [page] = await exportPages({}, 'ja-JP');
+
+  expect(page).toContain('Tue, Jan 19');
 });
 
 test('a note of 250 lines stays on one page', async () => {

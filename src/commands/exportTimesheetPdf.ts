@@ -4,11 +4,18 @@ import type { ProgressListener } from '../domain/progress';
 import { toLocalDate } from '../domain/time/zonedTime';
 import { createFormatter } from '../i18n/formatter';
 import { getPayInput } from '../queries/getPayInput';
+import type { DeviceLocale } from '../services/localeProvider';
 import type { AppContext } from '../services/services';
 import { createTimesheet } from '../timesheet/createTimesheet';
 
 /** The share of the time that formatting the text takes. The rest draws it. */
 const TEXT_SHARE = 0.1;
+
+/** Keeps the region's formats. The font lacks the month names and digits of many other languages. */
+function toEnglishLocale(locale: DeviceLocale): DeviceLocale {
+  const regionSuffix = /-[A-Z]{2}\b/.exec(locale.languageTag)?.[0] ?? '';
+  return { ...locale, languageTag: `en${regionSuffix}` };
+}
 
 /** The PDF timesheet of the saved sessions in `params.range`. Null when it has none. */
 async function createTimesheetPdf(
@@ -22,7 +29,7 @@ async function createTimesheetPdf(
   if (report.sessionRows.length === 0) return null;
 
   onProgress(0);
-  const formatter = createFormatter(locale.getLocale(), time.getTimezone());
+  const formatter = createFormatter(toEnglishLocale(locale.getLocale()), time.getTimezone());
   const today = toLocalDate(time.getNow(), formatter.timezone);
   const timesheet = await createTimesheet(
     { report, workplaces: input.workplaces, formatter, today },

@@ -78,7 +78,7 @@ export async function createTimesheet(
       report.pay.filter(({ lines }) => lines.length > 0),
       context,
     ),
-    createSessionTable(rows, report),
+    createSessionTable(rows, report, context),
     createLeaveTable(leaveRows, context),
   ];
 

@@ -41,7 +41,7 @@ export function createTableWriter(canvas: PdfCanvas, startY: number) {
   }
 
   function drawHeader(table: Table, title: string) {
-    drawText(title, PRINT_STYLES.heading, { x: left + CELL_PADDING, y, width: innerWidth });
+    drawText(title, PRINT_STYLES.heading, { x: left, y, width });
     const titles = table.columns.map((column) => column.title);
     y += HEADER_HEIGHT;
     drawCells(table, titles, PRINT_STYLES.columnTitle, y - 16);
@@ -94,9 +94,9 @@ export function createTableWriter(canvas: PdfCanvas, startY: number) {
 
   function writeFootnotes(footnotes: string[]) {
     y += TABLE_GAP;
-    ensureSpace(sumBy(footnotes, (text) => measureText(text, PRINT_STYLES.caption, innerWidth)));
+    ensureSpace(sumBy(footnotes, (text) => measureText(text, PRINT_STYLES.caption, width)));
     for (const text of footnotes) {
-      y = drawText(text, PRINT_STYLES.caption, { x: left + CELL_PADDING, y, width: innerWidth });
+      y = drawText(text, PRINT_STYLES.caption, { x: left, y, width });
     }
   }
 

@@ -1,3 +1,5 @@
+import Fraction from 'fraction.js';
+import { groupBy } from '../domain/collections';
 import type { MinuteTotals } from '../domain/pay/minuteTotals';
 import type { LeaveRow, Report, SessionRow } from '../domain/pay/report';
 import type { CurrencyPay } from '../domain/pay/totalPay';
@@ -75,7 +77,16 @@ export function createSessionRow(row: SessionRow, context: TimesheetContext): Ta
   };
 }
 
-export function createSessionTable(rows: TableRow[], { totals }: Report): Table {
+export function createSessionTable(
+  rows: TableRow[],
+  { totals, sessionRows }: Report,
+  { formatter }: TimesheetContext,
+): Table {
+  const grossTexts = [...groupBy(sessionRows, (row) => row.currency)].map(([currency, group]) => {
+    const gross = group.reduce((sum, row) => sum.add(row.gross), new Fraction(0));
+    return formatter.formatMoney(gross.toString(), currency);
+  });
+  const totalCells = [t('timesheet.total'), '', ...formatMinutes(totals), grossTexts.join(' + ')];
   return {
     title: t('timesheet.sessions'),
     columns: [
@@ -87,7 +98,7 @@ export function createSessionTable(rows: TableRow[], { totals }: Report): Table 
       createNumberColumn(t('common.figures.overtime'), 11),
       createNumberColumn(t('common.figures.gross'), 16),
     ],
-    rows: [...rows, { cells: [t('timesheet.total'), '', ...formatMinutes(totals)], isTotal: true }],
+    rows: [...rows, { cells: totalCells, isTotal: true }],
   };
 }
 

@@ -103,6 +103,15 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'workplace-currency', path: HOSPITAL_PATH, steps: (page) => press(page, /^Currency/) },
+  {
+    name: 'workplace-currency-confirm',
+    path: HOSPITAL_PATH,
+    async steps(page) {
+      await press(page, /^Currency/);
+      await press(page, /^EUR/, 'radio');
+      await press(page, 'Save');
+    },
+  },
   { name: 'workplace-threshold', path: HOSPITAL_PATH, steps: (page) => press(page, /^Daily/) },
   {
     name: 'workplace-rise',

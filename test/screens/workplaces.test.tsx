@@ -202,3 +202,15 @@ describe('the payslip check', () => {
     ]);
   });
 });
+
+test('Undo restores a deleted workplace with its rate', async () => {
+  const context = await renderWorkplace();
+
+  await press('More options');
+  await press('Delete workplace');
+  expect(await readEntities(context, 'Workplace')).toEqual([]);
+  await press('Undo');
+
+  expect(await readEntities(context, 'Workplace')).toMatchObject([{ id: WORKPLACE_ID }]);
+  expect(await readEntities(context, 'PayPolicy')).toMatchObject([{ baseRate: '20' }]);
+});

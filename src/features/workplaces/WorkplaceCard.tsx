@@ -64,9 +64,9 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
       </View>
       {!archived && overtimeTexts.length + policy.premiums.length > 0 && (
         <View style={styles.tags}>
-          {overtimeTexts.map((text) => (
-            <Tag key={text} label={text} />
-          ))}
+          {overtimeTexts.length > 0 && (
+            <Tag label={t('workplaces.list.overtime', { thresholds: overtimeTexts.join(', ') })} />
+          )}
           {policy.premiums.map((premium) => (
             <Tag
               key={premium.id}

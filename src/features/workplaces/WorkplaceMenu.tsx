@@ -47,15 +47,16 @@ export function WorkplaceMenu({ onDeleted }: { onDeleted: () => void }) {
   const deletion = useCommand(deleteWorkplace, {
     onSuccess(result) {
       if (result === 'inUse') {
-        return confirm({
+        confirm({
           title: t('workplaces.menu.inUseTitle'),
           message: t('workplaces.menu.inUseMessage'),
           confirmLabel: t(isArchived ? 'workplaces.menu.keepArchived' : 'workplaces.menu.archive'),
           onConfirm: () => setArchived(true),
         });
+      } else {
+        onDeleted();
+        showUndoToast(t('workplaces.menu.deleted'), result);
       }
-      onDeleted();
-      showUndoToast(t('workplaces.menu.deleted'), result);
     },
   });
 

@@ -31,8 +31,10 @@ export function useSaveWorkplace(onSaved: () => void) {
     Keyboard.dismiss();
     const validWorkplace = { ...workplace, name };
     const undatedChanges = listUndatedChanges(initial.workplace, workplace);
-    if (undatedChanges.length === 0 || !initial.hasPricedWork)
-      return askScopeOrSave(validWorkplace);
+    if (undatedChanges.length === 0 || !initial.hasPricedWork) {
+      askScopeOrSave(validWorkplace);
+      return;
+    }
     const messages = undatedChanges.map((field) =>
       t(`workplaces.undated.${field === 'currency' ? 'currency' : 'overtime'}`, {
         currency: workplace.currency,

@@ -22,7 +22,7 @@ export const payslip = {
     paidHours: 'Paid hours',
     overtimeHours: 'Overtime hours',
     optional: 'Optional',
-    hoursHint: 'Hours help to find the cause. Paid hours include overtime.',
+    hoursHint: 'Paid hours include overtime.',
     overtimeTooLong: 'Overtime is part of the paid hours, so it can’t be more than them.',
   },
   saved: 'Payslip kept with this pay period',

@@ -36,7 +36,10 @@ export function PremiumScreen() {
   function removePremium() {
     updateRules({ premiums: premiums.filter(({ id }) => id !== premiumId) });
     leave();
-    showToast({ message: t('workplaces.premiums.removed') });
+    showToast({
+      message: t('workplaces.premiums.removed'),
+      action: { label: t('common.undo'), onPress: () => updateRules({ premiums }) },
+    });
   }
 
   return (

@@ -31,7 +31,9 @@ export function WeekCoverage({ premium }: { premium: Premium }) {
     days.flatMap(({ intervals }) => intervals),
     ({ startMin, endMin }) => endMin - startMin,
   );
-  const summary = t('workplaces.premiums.coverage', { hours: formatHours(coveredMin) });
+  const summary = t('workplaces.premiums.coverage', {
+    hours: formatHours(coveredMin).replace(':00', ''),
+  });
 
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>

@@ -10,11 +10,10 @@ import { formatBaseRate } from '../payTexts';
 import { Tag } from '../Tag';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 
-function describeRuleChange(name: keyof PayRules): string | null {
-  if (name === 'baseRate') return null;
-  if (name === 'premiums') return t('workplaces.history.premiumsChanged');
-  if (name === 'roundingIntervalMin') return t('workplaces.history.roundingChanged');
-  return t('workplaces.history.overtimeChanged');
+function describeRuleChange(name: keyof PayRules): string {
+  if (name === 'premiums') return t('workplaces.history.premiums');
+  if (name === 'roundingIntervalMin') return t('workplaces.history.rounding');
+  return t('workplaces.history.overtime');
 }
 
 function getIcon(policy: PayPolicy, previous: PayPolicy | undefined): IconName {
@@ -33,12 +32,17 @@ export function RateHistoryRow({ policy, onPress }: { policy: PayPolicy; onPress
   const dateText = effectiveFrom
     ? t('workplaces.history.from', { date: formatter.formatDate(effectiveFrom, 'dayMonthYear') })
     : t('workplaces.history.first');
-  const changeTexts = previous ? listChangedRules(previous, policy).map(describeRuleChange) : [];
+  const changeTexts = listChangedRules(previous ?? policy, policy)
+    .filter((name) => name !== 'baseRate')
+    .map(describeRuleChange);
+  const rules = [...new Set(changeTexts)].join(', ');
 
   return (
     <ListRow
       title={formatBaseRate(baseRate, workplace.currency, formatter)}
-      subtitle={[dateText, ...new Set(changeTexts)].filter(Boolean).join(' · ')}
+      subtitle={
+        rules ? `${dateText}\n${t('workplaces.history.changedRules', { rules })}` : dateText
+      }
       leading={
         <IconTile
           icon={getIcon(policy, previous)}

@@ -1,5 +1,10 @@
 import type { Page } from '@playwright/test';
-import { CAFE_ID, createWorkplaces, HOSPITAL_ID } from '../../dev/scenarios/nurseSetup';
+import {
+  CAFE_ID,
+  createPayPolicies,
+  createWorkplaces,
+  HOSPITAL_ID,
+} from '../../dev/scenarios/nurseSetup';
 import { press } from '../browser/preview';
 import {
   buildBreak,
@@ -22,9 +27,18 @@ async function scrollToText(page: Page, text: string | RegExp) {
     .evaluate((element) => element.scrollIntoView());
 }
 
-async function openYear(page: Page) {
+async function openLastYear(page: Page) {
   await press(page, 'Custom', 'radio');
   await press(page, 'This year', 'radio');
+  await press(page, 'Previous dates');
+}
+
+/** Starts a custom range on 15 January of `year`. */
+async function startRangeIn(page: Page, year: string) {
+  await press(page, /^From, /);
+  await press(page, /January 2027/);
+  await page.getByText(year, { exact: true }).click();
+  await page.getByText('15', { exact: true }).locator('visible=true').first().click();
 }
 
 const UNRATED_ENTITIES = {
@@ -83,12 +97,39 @@ export const scenes: Scene[] = [
     path: '/report',
     steps: (page) => press(page, /^Workplace, /),
   },
+  { name: 'report-custom', path: '/report', steps: openLastYear },
   {
-    name: 'report-custom',
+    name: 'report-many-lines',
+    path: '/report',
+    entities: {
+      PayPolicy: createPayPolicies('2026-10-01').map((policy) => ({
+        ...policy,
+        otCalculationMethod: 'averageRate',
+      })),
+    },
+    async steps(page) {
+      await openLastYear(page);
+      await page.getByText(/^Show all/).waitFor();
+      await scrollToText(page, /^Estimated gross/);
+    },
+  },
+  {
+    name: 'report-calculating',
     path: '/report',
     async steps(page) {
-      await openYear(page);
-      await press(page, 'Previous dates');
+      await press(page, 'Custom', 'radio');
+      // SQLite runs in a worker, so this keeps the next read pending.
+      await page.evaluate(() => Object.assign(Worker.prototype, { postMessage: () => undefined }));
+      await startRangeIn(page, '2020');
+    },
+  },
+  {
+    name: 'report-load-failed',
+    path: '/report',
+    async steps(page) {
+      await page.getByText(/^Estimated gross/).waitFor();
+      await page.evaluate(() => Object.assign(globalThis.devTools.disk, { isCorrupt: true }));
+      await press(page, 'Previous week');
     },
   },
   {
@@ -100,6 +141,12 @@ export const scenes: Scene[] = [
     steps: (page) => press(page, 'Previous week'),
   },
   { name: 'report-empty', scenario: 'empty', path: '/report' },
+  {
+    name: 'report-nothing-to-export',
+    scenario: 'empty',
+    path: '/report',
+    steps: (page) => press(page, 'Export CSV'),
+  },
   { name: 'report-no-rate', scenario: 'empty', path: '/report', entities: UNRATED_ENTITIES },
   {
     name: 'report-one-rate-missing',
@@ -120,10 +167,7 @@ export const scenes: Scene[] = [
     path: '/report',
     async steps(page) {
       await press(page, 'Custom', 'radio');
-      await press(page, /^From, /);
-      await press(page, /January 2027/);
-      await page.getByText('2015', { exact: true }).click();
-      await page.getByText('15', { exact: true }).locator('visible=true').first().click();
+      await startRangeIn(page, '2015');
     },
   },
   {

@@ -162,3 +162,24 @@ test('a pay period leads to the payslip check', async () => {
 
   expect(screen).toHavePathname('/payslip');
 });
+
+test('another time zone changes the times of a session, and no total', async () => {
+  const context = await renderReport({ Session: [buildSessionAt('2027-01-18 01:00-05:00')] });
+
+  context.time.setTimezone('America/New_York');
+  await setNow(context, '2027-01-19 13:00');
+
+  expectLabel('Sun, Jan 17, 20:00 – 00:00 +1, 4:00 paid, $80.00');
+  expectLabel('Worked, 4:00');
+});
+
+test('a failed read offers a retry', async () => {
+  const { disk } = await renderReport({ Session: [buildSessionAt('2027-01-12 09:00-12:00')] });
+  disk.isCorrupt = true;
+  await press('Previous week');
+
+  disk.isCorrupt = false;
+  await press('Try again');
+
+  expectLabel('Worked, 3:00');
+});

@@ -1,35 +1,14 @@
 import type { Session } from '../records/session';
-import type { Shift } from '../records/shift';
+import { createPlannedSession } from '../session/sessionDraft';
 import type { Instant } from '../time/instant';
 import { computeReport } from './computeReport';
 import type { EndedSession, PayInput } from './payInput';
 import type { Report, ReportParams } from './report';
-import { excludeShiftsOnLeave, getPlannedBreak } from './scheduledTime';
+import { excludeShiftsOnLeave } from './scheduledTime';
 
 export interface Forecast extends Pick<Report, 'totals' | 'pay' | 'missingRateWorkplaceIds'> {
   /** The remaining shifts that have minutes in the range. */
   shiftCount: number;
-}
-
-/** The session that working `shift` as planned would save. It takes the id of `shift`. */
-function toPlannedSession(shift: Shift): EndedSession {
-  const { id, workplaceId, startAt, endAt, timezone } = shift;
-  const plannedBreak = getPlannedBreak(shift);
-  return {
-    id,
-    shiftId: id,
-    workplaceId,
-    startAt,
-    endAt,
-    timezone,
-    state: 'saved',
-    source: 'manual',
-    note: '',
-    breaks: plannedBreak ? [{ ...plannedBreak, id, paid: false }] : [],
-    clockInAt: null,
-    clockOutAt: null,
-    rateOverride: null,
-  };
 }
 
 /** A shift remains until it ends or, once clocked into, until its session is saved. */
@@ -51,7 +30,9 @@ export function computeForecast(
   now: Instant,
 ): Forecast | null {
   const plannedSessions = new Set(
-    listRemainingShifts(input, unsavedSessions, now).map(toPlannedSession),
+    listRemainingShifts(input, unsavedSessions, now).map((shift): EndedSession =>
+      createPlannedSession(shift, shift.id),
+    ),
   );
   if (plannedSessions.size === 0) return null;
   const { totals, pay, missingRateWorkplaceIds, sessionRows } = computeReport(

@@ -25,7 +25,7 @@ export function ReportScreen() {
     isReportRangeTooLong(range) ? null : getReportOverview(context, { range, workplaceId }),
   );
   // Several years can take a noticeable time on a phone, so the previous figures are not kept.
-  const isCalculating = query.isPlaceholderData && isLongerThanYear(range);
+  const isCalculating = (query.isPlaceholderData || query.isPending) && isLongerThanYear(range);
   const overview = query.isSuccess && !isCalculating ? query.data : null;
 
   const title = (
@@ -37,10 +37,13 @@ export function ReportScreen() {
   const summary = (
     <>
       <RangeControls selection={selection} />
-      {isCalculating && <CalculatingCard />}
-      <QueryView query={query}>
-        {() => overview && <ReportSummary overview={overview} selection={selection} />}
-      </QueryView>
+      {isCalculating ? (
+        <CalculatingCard />
+      ) : (
+        <QueryView query={query}>
+          {() => overview && <ReportSummary overview={overview} selection={selection} />}
+        </QueryView>
+      )}
     </>
   );
   const listIntro = overview && (

@@ -15,7 +15,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    // Phones draw text without hinting, which on Linux changes its width.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'browser', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },

@@ -54,26 +54,23 @@ export function Sheet({ title, trailing, onClose, hasOwnGestures = false, childr
           handleComponent={SheetHandle}
           style={{ marginHorizontal: Math.max(0, (width - MAX_COLUMN_WIDTH) / 2) }}
         >
-          <BottomSheetScrollView
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: Math.max(bottom, SPACING.lg) },
-            ]}
-          >
-            <View style={styles.header}>
-              <Text role="heading" variant="figure" weight="bold" style={styles.title}>
-                {title}
-              </Text>
-              {trailing}
-              <IconButton
-                icon="close"
-                size={22}
-                color="textSecondary"
-                label={t('common.close')}
-                onPress={onClose}
-              />
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="figure" weight="bold" style={styles.title}>
+                  {title}
+                </Text>
+                {trailing}
+                <IconButton
+                  icon="close"
+                  size={22}
+                  color="textSecondary"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              {children}
             </View>
-            {children}
           </BottomSheetScrollView>
         </BottomSheet>
       </ModalLayer>

@@ -4,7 +4,7 @@ import { startTestServer, type TestServer } from '../support/startTestServer';
 import { runSimulation } from './simulation';
 import { readEnvelopes } from './testDevice';
 
-const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 5);
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 10);
 const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 
 let server: TestServer;

@@ -14,7 +14,7 @@ import { readRecordProblems, type RecordProblems } from './getRecordProblems';
 /** Older missed punches and overlaps are flagged in the Report of their dates. */
 const LOOK_BACK_DAYS = 14;
 /** More than Home shows, because shifts end while it is open. */
-const UPCOMING_SHIFT_COUNT = 10;
+const UPCOMING_SHIFT_COUNT = 18;
 
 export interface HomeData extends ClockState {
   today: LocalDate;

@@ -43,6 +43,7 @@ test('a new user records a shift, prices and exports it, and finds it after a re
     await press(page, /^Set your hourly rate/);
     await page.getByRole('textbox', { name: 'Hourly rate' }).fill('20');
     await press(page, 'Save');
+    await press(page, 'Apply');
   });
 
   await test.step('read the Report', async () => {

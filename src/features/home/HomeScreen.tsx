@@ -5,6 +5,7 @@ import { useAppQuery } from '../../state/useAppQuery';
 import { useToday } from '../../state/useNow';
 import { TabScreen } from '../../ui/layout/TabScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { useFormatter } from '../../ui/useFormatter';
 import { MissedShiftsCard } from '../missedPunches/MissedShiftsCard';
@@ -15,21 +16,36 @@ import { ComingUp } from './ComingUp';
 import { ForgottenClockOutNotice } from './ForgottenClockOutNotice';
 import { NextShiftCard } from './NextShiftCard';
 import { RateInvitation } from './RateInvitation';
+import { RecentSessions } from './RecentSessions';
 import { ReviewCard } from './ReviewCard';
 import { TodayTotals } from './TodayTotals';
 import { useClockActions } from './useClockActions';
 import { WeekCard } from './WeekCard';
 
+/** On a tablet the two lists fill their panes. */
+const ROW_COUNTS = {
+  phone: { upcoming: 3, recent: 2 },
+  landscape: { upcoming: 9, recent: 2 },
+  portrait: { upcoming: 14, recent: 6 },
+};
+
 /** Nothing here follows the clock: each card that does subscribes by itself. */
 function HomeContent({ data }: { data: HomeData }) {
   const actions = useClockActions();
+  const { isTablet, width, height } = useLayout();
+  const rowCounts = isTablet
+    ? ROW_COUNTS[height > width ? 'portrait' : 'landscape']
+    : ROW_COUNTS.phone;
   const { activeSession: session, reviewSessions, linkedShifts, payInput, problems } = data;
   const shift = findById(linkedShifts, session?.shiftId) ?? null;
-  const hasRecords =
+  const hasFigures =
+    isTablet ||
     session !== null ||
     [reviewSessions, data.upcomingShifts, payInput.sessions, payInput.shifts, payInput.leaves].some(
       ({ length }) => length > 0,
     );
+
+  const recentSessions = <RecentSessions payInput={payInput} maxRowCount={rowCounts.recent} />;
 
   return (
     <TwoPane
@@ -50,16 +66,22 @@ function HomeContent({ data }: { data: HomeData }) {
           )}
           <WatchPunchNotice />
           <ReviewCard sessions={reviewSessions} shifts={linkedShifts} />
-          {hasRecords && <TodayTotals data={data} />}
+          {hasFigures && <TodayTotals data={data} />}
           <MissedShiftsCard range={data.problemRange} openShifts={problems.openShifts} />
           <OverlapCard pairs={problems.overlappingPairs} />
-          {hasRecords && <WeekCard data={data} />}
+          {hasFigures && <WeekCard data={data} />}
+          {isTablet && recentSessions}
         </>
       }
       secondary={
         <>
-          <ComingUp shifts={data.upcomingShifts} isClockedIn={session !== null} />
+          <ComingUp
+            shifts={data.upcomingShifts}
+            isClockedIn={session !== null}
+            maxRowCount={rowCounts.upcoming}
+          />
           <RateInvitation />
+          {!isTablet && recentSessions}
         </>
       }
     />

@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import type { EndedSession } from '../../domain/pay/payInput';
 import type { Shift } from '../../domain/records/shift';
-import { findById } from '../../domain/referenceData';
 import { t } from '../../i18n/translate';
 import { AttentionCard } from '../session/AttentionCard';
-import { DatedRow } from '../session/DatedRow';
+import { SessionRow } from '../session/SessionRow';
 
 /** Older sessions follow as these are saved. */
 const MAX_ROW_COUNT = 3;
@@ -25,13 +23,7 @@ export function ReviewCard({ sessions, shifts }: ReviewCardProps) {
       message={t('home.review.message', { count })}
     >
       {sessions.slice(0, MAX_ROW_COUNT).map((session) => (
-        <DatedRow
-          key={session.id}
-          hasChevron
-          item={{ ...session, templateId: findById(shifts, session.shiftId)?.templateId ?? null }}
-          kind="worked"
-          onPress={() => router.navigate(`/session/${session.id}`)}
-        />
+        <SessionRow key={session.id} hasChevron session={session} shifts={shifts} />
       ))}
     </AttentionCard>
   );

@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
 import { t } from '../../i18n/translate';
 import type { RecordProblems } from '../../queries/getRecordProblems';
 import { AttentionCard } from '../session/AttentionCard';
-import { DatedRow } from '../session/DatedRow';
+import { SessionRow } from '../session/SessionRow';
 
 /** Shows the latest of `pairs`. The others follow as the user resolves them. */
 export function OverlapCard({ pairs }: { pairs: RecordProblems['overlappingPairs'] }) {
@@ -16,13 +15,7 @@ export function OverlapCard({ pairs }: { pairs: RecordProblems['overlappingPairs
       message={t('home.overlaps.message')}
     >
       {[pair.earlier, pair.later].map((session) => (
-        <DatedRow
-          key={session.id}
-          hasChevron
-          item={{ ...session, templateId: null }}
-          kind="worked"
-          onPress={() => router.navigate(`/session/${session.id}`)}
-        />
+        <SessionRow key={session.id} hasChevron session={session} />
       ))}
     </AttentionCard>
   );

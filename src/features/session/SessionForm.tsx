@@ -79,11 +79,11 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
                 )}
               />
             )}
-            <BreaksSection form={form} />
           </>
         }
         secondary={
           <>
+            <BreaksSection form={form} />
             <Section title={t('common.note')}>
               <Card style={styles.noteCard}>
                 <FormTextField

@@ -19,6 +19,7 @@ export const home = {
   timeOver: '{{duration}} past {{time}}',
   workedToday: 'Worked today',
   comingUp: 'Coming up',
+  recentlyWorked: 'Recently worked',
   start: {
     button: 'In {{time}}',
     label: 'Clocked in at',

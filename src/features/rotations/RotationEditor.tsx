@@ -71,7 +71,7 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
             draft={draft}
             templates={choices}
             today={today}
-            skippedCount={form.skippedCount}
+            footnote={form.skippedNote}
           />
         }
       />

@@ -29,11 +29,11 @@ interface RotationPreviewProps {
   draft: RotationDraft;
   templates: Template[];
   today: LocalDate;
-  skippedCount: number;
+  footnote?: string;
 }
 
 /** The whole weeks that hold the 28 days from today, or from the anchor when that is later. */
-export function RotationPreview({ draft, templates, today, skippedCount }: RotationPreviewProps) {
+export function RotationPreview({ draft, templates, today, footnote }: RotationPreviewProps) {
   const styles = useStyles();
   const { settings, workplaces } = useReferenceData();
   const { formatDate, formatTime, formatTimeRange, timezone } = useFormatter();
@@ -89,9 +89,7 @@ export function RotationPreview({ draft, templates, today, skippedCount }: Rotat
   return (
     <Section
       title={t(fromDate > today ? 'rotations.preview.firstWeeksTitle' : 'rotations.preview.title')}
-      footnote={
-        skippedCount > 0 ? t('rotations.preview.skipped', { count: skippedCount }) : undefined
-      }
+      footnote={footnote}
     >
       <Card style={styles.card}>
         <View

@@ -25,6 +25,12 @@ import {
 
 const formSchema = z.object({ name: allowBlank(nameInput), draft: z.custom<RotationDraft>() });
 
+function describeSkippedDays(count: number, isGenerated: boolean): string | undefined {
+  if (count === 0) return undefined;
+  const note = t('rotations.preview.skipped', { count });
+  return isGenerated ? `${note} ${t('rotations.preview.refill')}` : note;
+}
+
 export function useRotationForm(stored?: Rotation, initialPattern?: PatternName) {
   const context = useAppContext();
   const referenceData = useReferenceData();
@@ -78,7 +84,7 @@ export function useRotationForm(stored?: Rotation, initialPattern?: PatternName)
     isGenerated,
     isSubmitted: formState.isSubmitted,
     errorCode: validateCycle(draft),
-    skippedCount: plan?.skippedCount ?? 0,
+    skippedNote: plan && describeSkippedDays(plan.skippedCount, isGenerated),
     submitLabel: count === 0 && isGenerated ? t('common.save') : countLabel,
     submit: () => void submit(),
     leave,

@@ -64,6 +64,7 @@ export const rotations = {
     title: 'Next 4 weeks',
     firstWeeksTitle: 'First 4 weeks',
     overnight: '{{name}} on {{date}} ends {{weekday}} {{time}}',
+    refill: 'To bring deleted shifts back, use Remove future and then Generate.',
     skipped_one:
       '{{count}} day is left as it is: it already has this shift, or you changed or deleted it.',
     skipped_other:

@@ -2,6 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 
+/** Keeps the captions smaller than the figure, which grows less than they do. */
+const MAX_CAPTION_SCALE = 1.5;
+
 interface ChartHeadingProps {
   title: string;
   figure: string;
@@ -13,12 +16,18 @@ interface ChartHeadingProps {
 export function ChartHeading({ title, figure, caption, isCaptionBelow }: ChartHeadingProps) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="caption" weight="medium" color="textSecondary">
+      <Text
+        role="heading"
+        variant="caption"
+        maxScale={MAX_CAPTION_SCALE}
+        weight="medium"
+        color="textSecondary"
+      >
         {title}
       </Text>
       <View accessible style={!isCaptionBelow && styles.figure}>
         <Text variant="title">{figure}</Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" maxScale={MAX_CAPTION_SCALE} color="textSecondary">
           {caption}
         </Text>
       </View>

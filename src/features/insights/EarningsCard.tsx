@@ -16,8 +16,6 @@ import { Chart } from './charts/Chart';
 import { createEarningsOption } from './charts/chartOptions';
 import { LegendDot } from './LegendDot';
 
-const RING_SIZE = 72;
-
 /** The workplaces that earned part of `pay`, the largest share first. */
 function useWorkplaceShares({ gross, grossByWorkplace }: CurrencyPay) {
   const referenceData = useReferenceData();
@@ -45,7 +43,8 @@ interface EarningsCardProps {
 export function EarningsCard({ pay, hasCurrencyCode }: EarningsCardProps) {
   const { currency } = pay;
   const { formatMoney } = useFormatter();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
+  const ringSize = isLargeText || isNarrow ? 56 : 72;
   const shares = useWorkplaceShares(pay);
   const option = useMemo(() => createEarningsOption(shares), [shares]);
   const [largestShare] = shares;
@@ -56,14 +55,14 @@ export function EarningsCard({ pay, hasCurrencyCode }: EarningsCardProps) {
     <Card>
       <View style={styles.header}>
         <ChartHeading
-          title={t(`insights.earnings.${hasCurrencyCode ? 'titleWithCurrency' : 'title'}`, {
+          title={t('insights.earnings.title')}
+          figure={total}
+          caption={t(`insights.earnings.${hasCurrencyCode ? 'estimateInCurrency' : 'estimate'}`, {
             currency,
           })}
-          figure={total}
-          caption={t('insights.earnings.estimate')}
           isCaptionBelow
         />
-        <View style={styles.ring}>
+        <View style={{ width: ringSize }}>
           <Chart
             summary={t('insights.earnings.summary', {
               total,
@@ -71,7 +70,7 @@ export function EarningsCard({ pay, hasCurrencyCode }: EarningsCardProps) {
               percent: Math.round(largestShare.percent),
             })}
             option={option}
-            height={RING_SIZE}
+            height={ringSize}
           />
         </View>
       </View>
@@ -102,7 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.sm,
   },
-  ring: { width: RING_SIZE },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },
 });

@@ -12,6 +12,7 @@ import { useDeviceState, useReferenceData } from '../../state/useSharedData';
 import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/layout/TabScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
@@ -30,6 +31,7 @@ function UnlockedInsights() {
   const today = useToday();
   const { settings } = useReferenceData();
   const { formatDateRange } = useFormatter();
+  const { isNarrow, isLargeText } = useLayout();
   const [weekCount, setWeekCount] = useState<number>(RANGES[0].weekCount);
   // The number of whole ranges between the one shown and the one that ends this week.
   const [rangeOffset, setRangeOffset] = useState(0);
@@ -62,7 +64,14 @@ function UnlockedInsights() {
               isDisabled={range.fromDate <= LIMITS.minDate}
               onPress={() => setRangeOffset(rangeOffset + 1)}
             />
-            <Text aria-live="polite" weight="semibold" align="center" style={styles.dates}>
+            <Text
+              aria-live="polite"
+              variant={isNarrow || isLargeText ? 'caption' : 'body'}
+              maxScale={1.35}
+              weight="semibold"
+              align="center"
+              style={styles.dates}
+            >
               {formatDateRange(range, today)}
             </Text>
             <IconButton

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { NO_FILTER, type CalendarFilter } from '../../domain/calendar/calendarFilter';
 import { findById } from '../../domain/referenceData';
 import {
@@ -34,7 +34,14 @@ function RangeShortcuts({ value, onChange }: FieldProps<DateRange>) {
     { name: 'nextMonth', range: getMonthRange(addMonths(today, 1)) },
   ] as const;
   return (
-    <View role="radiogroup" aria-label={t('share.shortcuts.label')} style={styles.shortcuts}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      role="radiogroup"
+      aria-label={t('share.shortcuts.label')}
+      style={styles.scrollView}
+      contentContainerStyle={styles.shortcuts}
+    >
       {shortcuts.map(({ name, range }) => (
         <View key={name} style={styles.shortcut}>
           <Chip
@@ -44,7 +51,7 @@ function RangeShortcuts({ value, onChange }: FieldProps<DateRange>) {
           />
         </View>
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -120,6 +127,8 @@ export function ShareOptions({ value, rangeError, onChange }: ShareOptionsProps)
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  shortcut: { flexGrow: 1, maxWidth: '100%' },
+  // Chips that do not fit scroll to the edge of the screen.
+  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  shortcuts: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  shortcut: { flexGrow: 1 },
 });

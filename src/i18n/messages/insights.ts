@@ -23,8 +23,8 @@ export const insights = {
   },
   earnings: {
     title: 'Earnings by workplace',
-    titleWithCurrency: 'Earnings by workplace · {{currency}}',
     estimate: 'Estimate before tax',
+    estimateInCurrency: '{{currency}} estimate before tax',
     summary:
       'Chart of earnings by workplace. {{total}} in total, of which {{percent}}% from {{name}}.',
     percent: '{{percent}}%',

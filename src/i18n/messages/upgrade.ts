@@ -40,7 +40,7 @@ export const upgrade = {
     },
     timeout: {
       title: 'That’s taking too long',
-      message: 'We couldn’t confirm your purchase. Try again: you won’t be charged twice.',
+      message: 'We couldn’t confirm the purchase. Trying again won’t charge you twice.',
     },
     storeUnavailable: {
       title: 'Store unavailable, try later',

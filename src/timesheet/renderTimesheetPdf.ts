@@ -11,11 +11,11 @@ const FIGURES_HEIGHT = 54;
 const FIGURES_PADDING = 14;
 
 /** Each is about 100 ms of work on an engine without a JIT. */
-const ROWS_PER_CHUNK = 10;
-const PAGES_PER_CHUNK = 2;
+const ROWS_PER_CHUNK = 25;
+const PAGES_PER_CHUNK = 25;
 
-/** The share of the time that the rows take. The rest compresses the pages. */
-const ROWS_SHARE = 0.8;
+/** The share of the time that the rows take. The rest numbers and compresses the pages. */
+const ROWS_SHARE = 0.9;
 
 /** Returns the y under the heading. */
 function drawHeading({ pdf, left, width, drawText }: PdfCanvas, timesheet: Timesheet): number {

@@ -132,7 +132,7 @@ test('the example follows an unsaved overtime rule', async () => {
 
   await enterText(/^Daily/, 'Daily overtime after', '6');
 
-  expect(screen.getByText(/pays about \$180\.00/)).toBeOnTheScreen();
+  expect(screen.getByText('$180.00')).toBeOnTheScreen();
 });
 
 test('Undo restores a rise that was removed from the rate history', async () => {

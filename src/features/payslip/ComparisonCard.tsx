@@ -74,7 +74,7 @@ export function ComparisonCard({ check, figures, comparison }: ComparisonCardPro
     <HeroCard>
       <View aria-live="polite">
         <Text variant="caption" color="textSecondary">
-          {workplace.name} · {formatDateRange(report.range, today)}
+          {workplace.name} · {formatDateRange(report.range, today).replaceAll(' ', '\u00A0')}
         </Text>
         <Text variant={mainFigure.length > 10 ? 'title' : 'display'} color={outcome?.color}>
           {mainFigure}

@@ -25,6 +25,10 @@ export const payslip = {
     hoursHint: 'Paid hours include overtime.',
     overtimeTooLong: 'Overtime is part of the paid hours, so it can’t be more than them.',
   },
+  estimate: {
+    title: 'Your estimate, line by line',
+    empty: 'Nothing is earned in this period yet.',
+  },
   saved: 'Payslip kept with this pay period',
   remove: 'Remove payslip',
   removed: 'Payslip removed',

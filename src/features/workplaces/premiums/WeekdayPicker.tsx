@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import type { Weekday } from '../../../domain/time/localDate';
+import { useLayout } from '../../../ui/layout/useLayout';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -18,6 +19,7 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
   const styles = useStyles();
   const { formatWeekday } = useFormatter();
   const weekdays = useWeekdays();
+  const { isNarrow } = useLayout();
 
   function toggleWeekday(weekday: Weekday) {
     const others = value.filter((other) => other !== weekday);
@@ -39,16 +41,18 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
               label={formatWeekday(weekday, 'weekday')}
               aria-checked={isSelected}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[styles.target, isNarrow && styles.narrowTarget]}
             >
-              <Text
-                variant="caption"
-                weight="semibold"
-                color={isSelected ? 'onPrimary' : 'text'}
-                maxScale={1.15}
-              >
-                {formatWeekday(weekday)}
-              </Text>
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <Text
+                  variant="caption"
+                  weight="semibold"
+                  color={isSelected ? 'onPrimary' : 'text'}
+                  maxScale={1.15}
+                >
+                  {formatWeekday(weekday)}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -58,14 +62,14 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  // The negative margin fits seven 44-point targets on a 360-point screen.
+  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  target: { width: '14.28%', height: MIN_TOUCH_SIZE + 2, padding: 2, borderRadius: RADIUS.control },
+  narrowTarget: { width: '25%' },
   day: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
-    maxWidth: '19%',
-    height: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceVariant,
   },

@@ -5,6 +5,7 @@ import { getPolicyOnDate, listRateChanges } from '../../../domain/workplaces/pol
 import { t } from '../../../i18n/translate';
 import { Button } from '../../../ui/Button';
 import { TextEntryDialog } from '../../../ui/fields/TextEntryDialog';
+import { useLayout } from '../../../ui/layout/useLayout';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -12,9 +13,13 @@ import { createRateInput } from '../payInputs';
 import { formatBaseRate } from '../payTexts';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 
+/** With less room beside it, the button moves under the rate. */
+const MIN_TEXT_WIDTH = 120;
+
 export function CurrentRate() {
   const { workplace, rules, storedRules, updateRules, history, today } = useWorkplaceEditor();
   const formatter = useFormatter();
+  const { textScale } = useLayout();
   const [isEditing, setIsEditing] = useState(false);
   const formatRate = (rate: Decimal | null) => formatBaseRate(rate, workplace.currency, formatter);
 
@@ -34,7 +39,7 @@ export function CurrentRate() {
 
   return (
     <View style={styles.row}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
         <Text variant="title">{formatRate(rules.baseRate)}</Text>
         <Text variant="caption" color="textSecondary">
           {getCaption()}
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    rowGap: SPACING.sm,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },

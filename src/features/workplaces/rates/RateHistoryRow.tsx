@@ -4,6 +4,7 @@ import { getPolicyOnDate } from '../../../domain/workplaces/policyHistory';
 import { t } from '../../../i18n/translate';
 import type { IconName } from '../../../ui/Icon';
 import { IconTile } from '../../../ui/IconTile';
+import { useLayout } from '../../../ui/layout/useLayout';
 import { ListRow } from '../../../ui/ListRow';
 import { useFormatter } from '../../../ui/useFormatter';
 import { formatBaseRate } from '../payTexts';
@@ -25,6 +26,7 @@ function getIcon(policy: PayPolicy, previous: PayPolicy | undefined): IconName {
 export function RateHistoryRow({ policy, onPress }: { policy: PayPolicy; onPress: () => void }) {
   const { workplace, history, today } = useWorkplaceEditor();
   const formatter = useFormatter();
+  const { isNarrow } = useLayout();
   const { effectiveFrom, baseRate } = policy;
   const previous = history[history.indexOf(policy) - 1];
   const isCurrent = policy === getPolicyOnDate(history, today);
@@ -44,10 +46,12 @@ export function RateHistoryRow({ policy, onPress }: { policy: PayPolicy; onPress
         rules ? `${dateText}\n${t('workplaces.history.changedRules', { rules })}` : dateText
       }
       leading={
-        <IconTile
-          icon={getIcon(policy, previous)}
-          color={isCurrent ? 'primary' : 'textSecondary'}
-        />
+        !isNarrow && (
+          <IconTile
+            icon={getIcon(policy, previous)}
+            color={isCurrent ? 'primary' : 'textSecondary'}
+          />
+        )
       }
       trailing={
         (isCurrent || isUpcoming) && (

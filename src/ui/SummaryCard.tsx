@@ -20,8 +20,10 @@ export function SummaryCard({ badge, title, subtitle, figure, caption }: Summary
       <View style={styles.header}>
         {badge}
         <View style={styles.titles}>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text weight="semibold" maxScale={1.5}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxScale={1.5}>
             {subtitle}
           </Text>
         </View>

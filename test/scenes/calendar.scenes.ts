@@ -102,6 +102,7 @@ export const scenes: Scene[] = [
       await press(page, 'Add shifts');
       await pressDay(page, 'January 22');
       await pressDay(page, 'January 24');
+      await page.getByRole('button', { name: /January 24, planned Day/ }).waitFor();
     },
   },
   { name: 'calendar-day', path: '/calendar?date=2027-01-12' },
@@ -132,7 +133,8 @@ export const scenes: Scene[] = [
     path: '/shift/new?date=2027-01-19',
     async steps(page) {
       await press(page, 'Day', 'checkbox');
-      await enterTime(page, 'End time', '7:20');
+      await enterTime(page, 'End time', '7:20am');
+      await page.getByText('Clashes with another shift').scrollIntoViewIfNeeded();
     },
   },
   {
@@ -144,4 +146,10 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'leave-edit', path: `/leave/${VACATION[1]?.id}`, ...BUSY_MAY },
+  {
+    name: 'leave-delete',
+    path: `/leave/${VACATION[1]?.id}`,
+    ...BUSY_MAY,
+    steps: (page) => press(page, 'Delete leave'),
+  },
 ];

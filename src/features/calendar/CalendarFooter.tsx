@@ -16,6 +16,9 @@ import { useCalendarRange } from './useCalendarRange';
 /** The footer shares the screen with the grid, so its text grows less than a page's. */
 const MAX_TEXT_SCALE = 1.3;
 
+/** From this window width, three figures and a button's full label fit side by side. */
+const WIDE_MIN_WIDTH = 960;
+
 type Totals = CalendarRange['totals'];
 
 function Legend() {
@@ -50,14 +53,20 @@ function TotalFigures({ totals: { scheduledMin, paidMin, overtimeMin } }: { tota
   );
 }
 
+function describeTotals({ paidMin, scheduledMin }: Totals): string {
+  const paid = formatHours(paidMin);
+  const scheduled = formatHours(scheduledMin);
+  if (paidMin === 0) return t('shift.scheduled', { hours: scheduled });
+  return scheduledMin === 0
+    ? t('calendar.paidHours', { hours: paid })
+    : t('calendar.paidOfScheduled', { paid, scheduled });
+}
+
 function TotalLine({ totals, filterName }: { totals: Totals; filterName: string | null }) {
   return (
     <>
       <Text weight="semibold" maxScale={MAX_TEXT_SCALE}>
-        {t('calendar.paidOfScheduled', {
-          paid: formatHours(totals.paidMin),
-          scheduled: formatHours(totals.scheduledMin),
-        })}
+        {describeTotals(totals)}
       </Text>
       {filterName === null ? (
         <Legend />
@@ -79,12 +88,13 @@ interface CalendarFooterProps {
 /** The totals of the visible month or week, and that view's main action. */
 export function CalendarFooter({ position, filterState, onAddShifts }: CalendarFooterProps) {
   const styles = useStyles();
-  const { isNarrow, isLargeText, isTablet } = useLayout();
+  const { width, isNarrow, isLargeText, isTablet } = useLayout();
   // The grid above reads the same query, and shows its failure with a retry.
   const totals = useCalendarRange(position.page, filterState.filter).data?.totals;
   const isWeek = position.view === 'week';
   const isCompact = isNarrow || isLargeText;
   const hasFigures = (isWeek || isTablet) && !isCompact;
+  const hasShortLabel = isCompact || (hasFigures && width < WIDE_MIN_WIDTH);
   return (
     <View style={styles.footer}>
       <View style={styles.totals}>
@@ -92,11 +102,11 @@ export function CalendarFooter({ position, filterState, onAddShifts }: CalendarF
         {totals && !hasFigures && <TotalLine totals={totals} filterName={filterState.name} />}
       </View>
       {isWeek ? (
-        <CopyWeekButton position={position} filter={filterState.filter} isCompact={isCompact} />
+        <CopyWeekButton position={position} filter={filterState.filter} isCompact={hasShortLabel} />
       ) : (
         <Button
           icon="plus"
-          label={t(isCompact ? 'calendar.add' : 'calendar.addShifts')}
+          label={t(hasShortLabel ? 'calendar.add' : 'calendar.addShifts')}
           accessibilityLabel={t('calendar.addShifts')}
           onPress={onAddShifts}
         />

@@ -24,9 +24,9 @@ function Calendar({ status }: { status: CalendarStatus }) {
   const { filter } = filterState;
   const quickAdd = useQuickAdd(filter);
   const isAdding = quickAdd.isActive && quickAdd.template !== undefined;
-  const paneDate = position.selectedDate ?? position.focusDate;
-  const lastAddedDate = quickAdd.history.at(-1)?.addedShifts[0]?.date ?? null;
-  const selectedDate = isTablet ? paneDate : position.selectedDate;
+  const { selectedDate } = position;
+  const tappedDate = isAdding ? quickAdd.lastTappedDate : selectedDate;
+  const paneDate = tappedDate ?? position.focusDate;
 
   const header = (
     <View style={styles.header}>
@@ -38,7 +38,7 @@ function Calendar({ status }: { status: CalendarStatus }) {
     <CalendarGrid
       position={position}
       filter={filter}
-      highlightedDate={isAdding ? lastAddedDate : selectedDate}
+      highlightedDate={isTablet ? paneDate : tappedDate}
       onPressDate={isAdding ? quickAdd.toggleDate : position.selectDate}
     />
   );
@@ -57,7 +57,14 @@ function Calendar({ status }: { status: CalendarStatus }) {
           {quickAdd.isActive ? <QuickAddPanel quickAdd={quickAdd} /> : footer}
         </View>
         <View style={styles.dayPane}>
-          <DayPane date={(isAdding && lastAddedDate) || paneDate} filter={filter} />
+          <DayPane
+            date={paneDate}
+            filter={filter}
+            onSelectDate={(date) => {
+              quickAdd.finish();
+              position.openDate(date);
+            }}
+          />
         </View>
       </View>
     );

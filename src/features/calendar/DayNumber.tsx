@@ -4,20 +4,20 @@ import { Text } from '../../ui/Text';
 import { RADIUS } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 
-export const DAY_NUMBER_SIZE = 24;
-
 interface DayNumberProps {
   date: LocalDate;
   isToday: boolean;
   /** A day of the previous or next month. */
   isOutside?: boolean;
+  /** The diameter of today's circle, in points. */
+  size?: number;
 }
 
-export function DayNumber({ date, isToday, isOutside }: DayNumberProps) {
+export function DayNumber({ date, isToday, isOutside, size = 24 }: DayNumberProps) {
   const styles = useStyles();
   const idleColor = isOutside ? 'textSecondary' : 'text';
   return (
-    <View style={[styles.circle, isToday && styles.today]}>
+    <View style={[styles.circle, { minWidth: size, height: size }, isToday && styles.today]}>
       <Text
         variant="caption"
         weight={isOutside && !isToday ? 'regular' : 'semibold'}
@@ -32,8 +32,6 @@ export function DayNumber({ date, isToday, isOutside }: DayNumberProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   circle: {
-    width: DAY_NUMBER_SIZE,
-    height: DAY_NUMBER_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,

@@ -2,7 +2,6 @@ import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
-  clamp,
   Easing,
   useAnimatedStyle,
   useSharedValue,
@@ -69,6 +68,11 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
     position.set(isAdjacent ? withTiming(pageIndex, TIMING) : pageIndex);
   }, [pageIndex, position]);
 
+  function limitToMountedPages(index: number): number {
+    'worklet';
+    return Math.min(lastIndex, Math.max(firstIndex, index));
+  }
+
   const pan = usePanGesture({
     testID: 'calendarPager',
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
@@ -79,12 +83,12 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
     },
     onUpdate: ({ translationX }) => {
       'worklet';
-      position.set(clamp(dragStartPosition.get() - translationX / width, firstIndex, lastIndex));
+      position.set(limitToMountedPages(dragStartPosition.get() - translationX / width));
     },
     onDeactivate: ({ translationX, velocityX, canceled }) => {
       'worklet';
       const distance = canceled ? 0 : translationX + velocityX * PROJECTION_SECONDS;
-      const targetIndex = clamp(Math.round(pageIndex - distance / width), firstIndex, lastIndex);
+      const targetIndex = limitToMountedPages(Math.round(pageIndex - distance / width));
       position.set(withTiming(targetIndex, TIMING));
       if (targetIndex !== pageIndex) scheduleOnRN(onChange, targetIndex);
     },

@@ -14,14 +14,17 @@ import { StarterTemplatesOffer } from '../templates/StarterTemplatesOffer';
 import { TemplatePalette } from './TemplatePalette';
 import type { QuickAdd } from './useQuickAdd';
 
-function describeHistory(history: readonly ShiftChange[]): string {
+/** It must stay on one line: a taller panel would move the days between two taps. */
+function describeHistory(history: readonly ShiftChange[], isCompact: boolean): string {
   const { addedCount, removedCount } = countShiftChanges(history);
   if (addedCount > 0 && removedCount > 0) {
     return t('calendar.quickAdd.addedAndRemoved', { addedCount, removedCount });
   }
   if (removedCount > 0) return t('calendar.quickAdd.removed', { count: removedCount });
   return addedCount > 0
-    ? t('calendar.quickAdd.added', { count: addedCount })
+    ? t(isCompact ? 'calendar.quickAdd.added' : 'calendar.quickAdd.addedWithHint', {
+        count: addedCount,
+      })
     : t('calendar.quickAdd.hint');
 }
 
@@ -47,7 +50,7 @@ function useQuickAddNavigation(isTablet: boolean, onFinish: () => void) {
 
 export function QuickAddPanel({ quickAdd }: { quickAdd: QuickAdd }) {
   const styles = useStyles();
-  const { isTablet } = useLayout();
+  const { isTablet, isNarrow, isLargeText } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const { template, history } = quickAdd;
   const openNewTemplate = () => router.navigate('/templates/new');
@@ -68,7 +71,9 @@ export function QuickAddPanel({ quickAdd }: { quickAdd: QuickAdd }) {
               : t('calendar.quickAdd.noTemplateTitle')}
           </Text>
           <Text aria-live="polite" variant="caption" color="textSecondary" maxScale={1.2}>
-            {template ? describeHistory(history) : t('calendar.quickAdd.noTemplateHint')}
+            {template
+              ? describeHistory(history, isNarrow || isLargeText)
+              : t('calendar.quickAdd.noTemplateHint')}
           </Text>
         </View>
         {template && (

@@ -19,7 +19,7 @@ function useLinkedDate(onDate: (date: LocalDate) => void) {
   if (date !== handledDate) {
     setHandledDate(date);
     const linkedDate = dateField.safeParse(date).data;
-    if (linkedDate && isInCalendar(linkedDate)) onDate(linkedDate);
+    if (linkedDate) onDate(linkedDate);
   }
   // Clearing the parameter lets a second link to the same date open it again.
   useEffect(() => {
@@ -49,10 +49,13 @@ export function useCalendarPosition() {
     goToDate(isDateInRange(today, range) ? null : firstDate);
   }
 
-  useLinkedDate((date) => {
+  function openDate(date: LocalDate) {
+    if (!isInCalendar(date)) return;
     setChosenDate(date);
     selectDate(date);
-  });
+  }
+
+  useLinkedDate(openDate);
 
   return {
     today,
@@ -64,6 +67,7 @@ export function useCalendarPosition() {
     focusDate,
     selectedDate,
     selectDate,
+    openDate,
     goToPage,
     goToToday: () => goToDate(null),
     changeView(nextView: CalendarView) {

@@ -58,6 +58,7 @@ export function useQuickAdd(filter: CalendarFilter) {
   const { history, toggle, undo, clear } = useToggleHistory();
   const [isActive, setIsActive] = useState(false);
   const [chosenTemplateId, selectTemplate] = useState<string | null>(null);
+  const [lastTappedDate, setLastTappedDate] = useState<LocalDate | null>(null);
   const template = findById(templates, chosenTemplateId) ?? templates[0];
   const templateId = template?.id;
 
@@ -65,6 +66,7 @@ export function useQuickAdd(filter: CalendarFilter) {
     (date: LocalDate) => {
       if (templateId === undefined) return;
       haptics.play('selection');
+      setLastTappedDate(date);
       toggle({ templateId, date, filter });
     },
     [filter, haptics, templateId, toggle],
@@ -76,11 +78,13 @@ export function useQuickAdd(filter: CalendarFilter) {
     hasAnyTemplate,
     template,
     history,
+    lastTappedDate,
     selectTemplate,
     toggleDate,
     undo,
     start() {
       clear();
+      setLastTappedDate(null);
       setIsActive(true);
     },
     finish: useCallback(() => setIsActive(false), []),

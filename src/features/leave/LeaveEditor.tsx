@@ -18,7 +18,7 @@ import { TwoPane } from '../../ui/layout/TwoPane';
 import { Notice } from '../../ui/Notice';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { LeaveActions } from './LeaveActions';
+import { DeleteLeaveButton } from './DeleteLeaveButton';
 import { getLeaveErrorMessage, LeaveDateFields, LeavePayFields } from './LeaveFields';
 import { resolveLeavePay, type LeaveFormValues } from './leaveFormValues';
 import { LeaveSummary } from './LeaveSummary';
@@ -68,6 +68,7 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
           <StackScreen
             isWide
             title={title}
+            action={details && <DeleteLeaveButton details={details} onDelete={remove.run} />}
             footer={<Button label={t('leave.save')} onPress={submitDraft} />}
           >
             <TwoPane
@@ -109,7 +110,6 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
                       label={t('common.note')}
                     />
                   </Card>
-                  {details && <LeaveActions details={details} onDelete={remove.run} />}
                 </>
               }
             />

@@ -11,10 +11,9 @@ interface ShiftActionsProps {
   /** Saves the shift first, because the session form reads the stored one. */
   onOpenSession: (path: string) => void;
   onSkip: () => void;
-  onDelete: () => void;
 }
 
-export function ShiftActions({ details, onOpenSession, onSkip, onDelete }: ShiftActionsProps) {
+export function ShiftActions({ details, onOpenSession, onSkip }: ShiftActionsProps) {
   const { shift, linkedSessions, rotationName } = details;
   const hasStarted = useNow() >= shift.startAt;
   const hasSession = linkedSessions.length > 0;
@@ -41,12 +40,6 @@ export function ShiftActions({ details, onOpenSession, onSkip, onDelete }: Shift
         {!hasSession && hasStarted && !shift.isSkipped && (
           <ActionRow icon="cancel" label={t('shift.skip')} onPress={onSkip} />
         )}
-        <ActionRow
-          icon="trash-can-outline"
-          color="error"
-          label={t('shift.delete')}
-          onPress={onDelete}
-        />
       </ListCard>
     </Section>
   );

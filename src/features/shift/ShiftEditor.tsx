@@ -10,6 +10,7 @@ import { useUndoToast } from '../../state/useUndoToast';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { FormTextField } from '../../ui/fields/FormTextField';
+import { IconButton } from '../../ui/IconButton';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useToast } from '../../ui/overlays/ToastProvider';
@@ -61,6 +62,15 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
     <StackScreen
       isWide
       title={t(details ? 'shift.editTitle' : 'shift.newTitle')}
+      action={
+        id !== null && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('shift.delete')}
+            onPress={() => remove.run(id)}
+          />
+        )
+      }
       footer={<Button label={t('shift.save')} onPress={() => submitDraft()} />}
     >
       <TwoPane
@@ -70,9 +80,10 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
             {draft.isSkipped && (
               <SkippedNotice onRestore={() => submitDraft({ isSkipped: false })} />
             )}
-            <ShiftConflictNotices {...times} id={id} workplaceId={draft.workplaceId} />
+
             <TemplateChoice templateId={draft.templateId} onChange={updateDraft} />
             <ShiftTimeFields draft={draft} error={error} onChange={updateDraft} />
+            <ShiftConflictNotices {...times} id={id} workplaceId={draft.workplaceId} />
           </>
         }
         secondary={
@@ -92,7 +103,6 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
                 details={details}
                 onOpenSession={(path) => submitDraft({}, path)}
                 onSkip={() => submitDraft({ isSkipped: true })}
-                onDelete={() => remove.run(details.shift.id)}
               />
             )}
           </>

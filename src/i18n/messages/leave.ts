@@ -38,7 +38,7 @@ export const leave = {
   delete: 'Delete leave',
   deleteDay: 'Delete this day only',
   deleteRun: 'Delete all {{count}} days',
-  runFootnote: 'Part of your leave on {{dates}}. A change here applies to this day only.',
+
   deleted_one: 'Leave deleted',
   deleted_other: '{{count}} days of leave deleted',
   errors: {

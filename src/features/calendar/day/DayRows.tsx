@@ -19,6 +19,8 @@ import type { ColorName } from '../../../ui/theme/colors';
 import { useFormatter } from '../../../ui/useFormatter';
 import { formatWorkedStatus } from '../useDayLabel';
 
+const NOTE_LINE_COUNT = 3;
+
 interface Status {
   text: string;
   color: ColorName;
@@ -62,10 +64,11 @@ export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
   const title = isRunning
     ? t('calendar.day.since', { time: formatTime(entry.startAt) })
     : formatTimeRange(entry);
+  const note = entry.kind === 'planned' ? entry.note : '';
   const lines = [
     entry.date < date ? t('calendar.day.startedOn', { date: formatDate(entry.date) }) : '',
     identity.description,
-    entry.kind === 'planned' ? entry.note : '',
+    note,
   ].filter(Boolean);
   const statuses =
     entry.kind === 'planned' ? listPlannedStatuses(entry, now) : listWorkedStatuses(entry);
@@ -84,7 +87,12 @@ export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
       subtitle={
         <>
           {lines.map((line, index) => (
-            <Text key={index} variant="caption" color="textSecondary" numberOfLines={3}>
+            <Text
+              key={index}
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={line === note ? NOTE_LINE_COUNT : undefined}
+            >
               {line}
             </Text>
           ))}

@@ -13,6 +13,7 @@ import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
 import { DayContent } from './DayContent';
+import { FollowingDays } from './FollowingDays';
 
 interface DayViewProps {
   date: LocalDate;
@@ -69,7 +70,10 @@ export function DaySheet({ onClose, ...props }: DayViewProps & { onClose: () => 
   );
 }
 
-export function DayPane(props: DayViewProps) {
+export function DayPane({
+  onSelectDate,
+  ...props
+}: DayViewProps & { onSelectDate: (date: LocalDate) => void }) {
   const { title, pay, content } = useDay(props, (href) => router.navigate(href));
   return (
     <ScrollView contentContainerStyle={styles.pane}>
@@ -80,6 +84,7 @@ export function DayPane(props: DayViewProps) {
         {pay}
       </View>
       {content}
+      <FollowingDays {...props} onSelectDate={onSelectDate} />
     </ScrollView>
   );
 }

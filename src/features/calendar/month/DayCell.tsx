@@ -10,10 +10,11 @@ import { getShiftIdentity } from '../../../i18n/shiftIdentity';
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { Icon } from '../../../ui/Icon';
+import { getTint } from '../../../ui/theme/colors';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { DAY_NUMBER_SIZE, DayNumber } from '../DayNumber';
+import { DayNumber } from '../DayNumber';
 import { FITTED_LINE_HEIGHT, FittedText } from '../FittedText';
 import type { DayProps } from '../gridProps';
 import { OvertimeMark } from '../OvertimeMark';
@@ -22,7 +23,9 @@ import { useEntryDetails } from '../useEntryDetails';
 import { EntryBlock, LeaveBlock } from './CellBlock';
 import { BLOCK_GAP, planCell, type BlockSize } from './planCell';
 
-const HEADER_HEIGHT = DAY_NUMBER_SIZE + 3;
+// In points. A cell under `SHORT_CELL_HEIGHT` has a smaller day number, so that a block still fits.
+const SHORT_CELL_HEIGHT = 64;
+const HEADERS = { regular: { height: 27, numberSize: 24 }, short: { height: 21, numberSize: 19 } };
 const MARK_ICON_SIZE = 11;
 
 /** The end of a shift that began the day before. Without `width`, only its arrow. */
@@ -63,15 +66,16 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
   const continuedEntry = listContinuedEntries(day).at(-1);
 
   const blockCount = day.leaves.length + entries.length;
-  const plan = planCell(height - HEADER_HEIGHT, blockCount, isTablet ? TABLET_SIZES : PHONE_SIZES);
+  const header = height < SHORT_CELL_HEIGHT ? HEADERS.short : HEADERS.regular;
+  const plan = planCell(height - header.height, blockCount, isTablet ? TABLET_SIZES : PHONE_SIZES);
   const frame = { size: plan.blockSize, width: width - (isTablet ? 6 : 4) };
   const blocks = [
     ...day.leaves.map((leave) => <LeaveBlock key={leave.id} leave={leave} {...frame} />),
     ...entries.map((entry) => <EntryBlock key={entry.id} entry={entry} {...frame} />),
   ];
   // A mark without a line of its own shrinks to an icon beside the day number.
-  const hasOvertimeLine = overtimeMin > 0 && plan.markCapacity > 0;
-  const hasContinuationLine = plan.markCapacity > (hasOvertimeLine ? 1 : 0);
+  const hasOvertimeLine = overtimeMin > 0 && plan.hasFreeLine;
+  const hasContinuationLine = blockCount === 0;
 
   return (
     <Touchable
@@ -79,11 +83,16 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       onPress={() => onPress(day.date)}
       style={[styles.cell, { width, height }, isHighlighted && styles.highlighted]}
     >
-      <View style={styles.header}>
+      <View style={[styles.header, { height: header.height }]}>
         <View style={styles.headerMark}>
           {continuedEntry && !hasContinuationLine && <ContinuationMark entry={continuedEntry} />}
         </View>
-        <DayNumber date={day.date} isToday={isToday} isOutside={isOutside} />
+        <DayNumber
+          date={day.date}
+          isToday={isToday}
+          isOutside={isOutside}
+          size={header.numberSize}
+        />
         <View style={styles.headerMark}>
           {overtimeMin > 0 && !hasOvertimeLine && (
             <Icon name="plus-circle" size={MARK_ICON_SIZE} color="statusOvertime" />
@@ -108,10 +117,23 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  cell: { alignItems: 'center', borderRadius: RADIUS.small },
-  highlighted: { backgroundColor: colors.background },
-  header: { flexDirection: 'row', alignItems: 'center', height: HEADER_HEIGHT },
+  // The next-day mark of a block can hang below a short cell.
+  cell: { alignItems: 'center', borderRadius: RADIUS.small, overflow: 'visible' },
+  highlighted: { backgroundColor: getTint(colors.outline) },
+  header: { flexDirection: 'row', alignItems: 'center' },
   headerMark: { width: MARK_ICON_SIZE },
-  blocks: { gap: BLOCK_GAP, marginBottom: BLOCK_GAP },
-  continuation: { flexDirection: 'row', alignItems: 'center', height: FITTED_LINE_HEIGHT },
+  // Shift colours have their contrast on `surface`, and not on the highlight.
+  blocks: {
+    gap: BLOCK_GAP,
+    marginBottom: BLOCK_GAP,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.surface,
+  },
+  continuation: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    height: FITTED_LINE_HEIGHT,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.surface,
+  },
 }));

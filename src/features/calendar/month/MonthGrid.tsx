@@ -12,7 +12,7 @@ const HEADER_HEIGHT = 28;
 const SIDE_PADDING = 3;
 const DIVIDER_WIDTH = 1;
 /** A day number and one regular block. A grid that needs more height than it has scrolls. */
-const MIN_CELL_HEIGHT = 64;
+const MIN_CELL_HEIGHT = 57;
 
 export function MonthGrid({
   days,

@@ -1,7 +1,7 @@
 // In points.
 export const BLOCK_GAP = 2;
 export const BLOCK_HEIGHTS = { tall: 66, regular: 34, compact: 16 } as const;
-const MARK_HEIGHT = 13;
+const LINE_HEIGHT = 13;
 
 export type BlockSize = keyof typeof BLOCK_HEIGHTS;
 
@@ -9,8 +9,8 @@ interface CellPlan {
   blockSize: BlockSize;
   /** Fewer than `blockCount` leaves a line for the number of the others. */
   visibleCount: number;
-  /** The lines left under the blocks, for overtime and for a shift that continues. */
-  markCapacity: number;
+  /** A line of text fits under the blocks. */
+  hasFreeLine: boolean;
 }
 
 /** Chooses the largest of `sizes` at which `blockCount` blocks fit `height` points. */
@@ -23,9 +23,9 @@ export function planCell(
     height - blockCount * (BLOCK_HEIGHTS[size] + BLOCK_GAP);
   const blockSize = sizes.find((size) => getFreeHeight(size) >= 0);
   if (blockSize) {
-    const markCapacity = Math.floor(getFreeHeight(blockSize) / MARK_HEIGHT);
-    return { blockSize, visibleCount: blockCount, markCapacity };
+    const hasFreeLine = getFreeHeight(blockSize) >= LINE_HEIGHT;
+    return { blockSize, visibleCount: blockCount, hasFreeLine };
   }
-  const visibleCount = Math.floor((height - MARK_HEIGHT) / (BLOCK_HEIGHTS.compact + BLOCK_GAP));
-  return { blockSize: 'compact', visibleCount, markCapacity: 0 };
+  const visibleCount = Math.floor((height - LINE_HEIGHT) / (BLOCK_HEIGHTS.compact + BLOCK_GAP));
+  return { blockSize: 'compact', visibleCount, hasFreeLine: false };
 }

@@ -1,0 +1,322 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { State } from 'react-native-gesture-handler';
+import { openNodeSqlDriver } from '../../dev/node/nodeSqlDriver';
+import { restoreEntities } from '../../src/commands/restoreEntities';
+import type { EntitySet } from '../../src/domain/records/recordTypes';
+import { listDates } from '../../src/domain/time/localDate';
+import type { SqlDriver } from '../../src/services/sqlDriver';
+import {
+  buildLeave,
+  buildSession,
+  buildShift,
+  buildTemplate,
+  buildWorkplace,
+  parseInstant,
+} from '../builders/entities';
+import { readEntities } from '../support/createTestContext';
+import { enterTime, flushUpdates, press, renderApp } from '../support/renderApp';
+
+const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, /;
+
+function openPath(path: string, entities: EntitySet = {}, timezone = 'UTC') {
+  return renderApp({ path, timezone, entities: { Workplace: [buildWorkplace()], ...entities } });
+}
+
+/** By label, because a query by role and name takes seconds over three months of days. */
+async function pressLabel(label: string | RegExp) {
+  await fireEvent.press(screen.getByLabelText(label));
+  await flushUpdates();
+}
+
+function getDay(dayOfMonth: number, month = 'January') {
+  return screen.getByLabelText(new RegExp(`^\\w+day, ${month} ${dayOfMonth}, `));
+}
+
+/** The date picker draws its days only after a layout event, which Jest does not send. */
+async function pickJanuaryDate(dayOfMonth: number) {
+  const layout = { x: 0, y: 0, width: 360, height: 400 };
+  for (const view of screen.getByLabelText('Date').queryAll(({ props }) => props.onLayout)) {
+    await fireEvent(view, 'layout', { nativeEvent: { layout } });
+  }
+  await fireEvent.press(screen.getByTestId(`react-native-paper-dates-day-2027-0-${dayOfMonth}`));
+  await flushUpdates();
+}
+
+function createPausableDriver() {
+  const nodeDriver = openNodeSqlDriver();
+  let resumption = Promise.resolve();
+  const driver: SqlDriver = {
+    ...nodeDriver,
+    execute: (sql, params) => resumption.then(() => nodeDriver.execute(sql, params)),
+  };
+  function pauseStatements(): () => void {
+    let resumeStatements: () => void;
+    resumption = new Promise((resolve) => (resumeStatements = resolve));
+    return () => resumeStatements();
+  }
+  return { driver, pauseStatements };
+}
+
+async function swipe(translationX: number) {
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('calendarPager'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE, translationX },
+      { state: State.END, translationX, velocityX: 0 },
+    ]),
+  );
+  await flushUpdates();
+}
+
+/** A day that renders gives its button a new props object, so the identity of `props` counts renders. */
+async function countDayRenders(action: () => Promise<unknown>) {
+  const listDays = () =>
+    screen.getAllByLabelText(DAY_LABEL_PATTERN, { includeHiddenElements: true });
+  const previousProps = new Map(listDays().map((day) => [day, day.props]));
+  await action();
+  const days = listDays();
+  const keptDays = days.filter((day) => previousProps.has(day));
+  return {
+    mountCount: days.length - keptDays.length,
+    keptCount: keptDays.length,
+    rerenderCount: keptDays.filter((day) => day.props !== previousProps.get(day)).length,
+  };
+}
+
+describe('the grid', () => {
+  const shifts = listDates({ fromDate: '2027-01-01', toDate: '2027-02-28' }).map((date) =>
+    buildShift({ date }),
+  );
+
+  test('a swipe mounts one month and re-renders no day of the other two', async () => {
+    await openPath('/calendar', { Shift: shifts });
+
+    const counts = await countDayRenders(() => swipe(-600));
+
+    expect(screen.getByLabelText(/^February 2027/)).toBeOnTheScreen();
+    expect(counts).toEqual({ mountCount: 35, keptCount: 63, rerenderCount: 0 });
+  });
+
+  test('a new session re-renders only its day', async () => {
+    const context = await openPath('/calendar', { Shift: shifts });
+
+    const counts = await countDayRenders(async () => {
+      await restoreEntities(context, { Session: [buildSession()] });
+      await act(() => context.lifecycle.enterForeground());
+      await flushUpdates();
+    });
+
+    expect(counts).toEqual({ mountCount: 0, keptCount: 98, rerenderCount: 1 });
+  });
+
+  test('Today returns from a jump to another year', async () => {
+    await openPath('/calendar');
+    await pressLabel(/go to another month/);
+    await pressLabel('Next year');
+    await pressLabel('June 2028');
+    expect(getDay(30, 'June')).toHaveAccessibleName('Friday, June 30, nothing planned');
+
+    await pressLabel('Go to today');
+
+    expect(getDay(19)).toHaveAccessibleName(/Today/);
+  });
+
+  test("a workplace filter limits the totals to that workplace's shifts", async () => {
+    await openPath('/calendar', {
+      Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Café' })],
+      Shift: [
+        buildShift(),
+        buildShift({ date: '2027-01-20', workplaceId: 'cafe', unpaidBreakMin: 60 }),
+      ],
+    });
+
+    await pressLabel(/^Filter/);
+    await pressLabel('Café');
+
+    expect(screen.getByText('7:00 scheduled')).toBeOnTheScreen();
+  });
+
+  test('Undo removes a copied week', async () => {
+    const context = await openPath('/calendar', { Shift: [buildShift()] });
+    await pressLabel('Week');
+    await pressLabel('Copy week to the next');
+    expect(getDay(26)).toHaveAccessibleName(/planned Riverside Hospital 09:00 – 17:00/);
+
+    await pressLabel('Undo');
+
+    expect(await readEntities(context, 'Shift')).toMatchObject([{ date: '2027-01-19' }]);
+  });
+});
+
+describe('quick add', () => {
+  test('20 shifts of 3 templates take at most 25 taps in a new app', async () => {
+    const context = await renderApp({ path: '/calendar' });
+    const listDayLabels = (fromDay: number, count: number) =>
+      Array.from(
+        { length: count },
+        (_, index) => new RegExp(`^\\w+day, January ${fromDay + index}, `),
+      );
+    const taps = [
+      ...['Add shifts', 'Use these templates', ...listDayLabels(1, 7)],
+      ...['Evening', ...listDayLabels(8, 7)],
+      ...['Night', ...listDayLabels(15, 6), 'Done'],
+    ];
+
+    for (const label of taps) await pressLabel(label);
+
+    const shifts = await readEntities(context, 'Shift');
+    expect(taps.length).toBeLessThanOrEqual(25);
+    expect(shifts).toHaveLength(20);
+    expect(new Set(shifts.map(({ templateId }) => templateId)).size).toBe(3);
+  });
+
+  test('taps that arrive before the first is stored all count, in order', async () => {
+    const { driver, pauseStatements } = createPausableDriver();
+    const context = await renderApp({
+      path: '/calendar',
+      driver,
+      entities: { Template: [buildTemplate()] },
+    });
+    await pressLabel('Add shifts');
+    const resumeStatements = pauseStatements();
+
+    for (const dayOfMonth of [4, 5, 6, 5, 7]) await fireEvent.press(getDay(dayOfMonth));
+    expect(getDay(4)).toHaveAccessibleName(/nothing planned/);
+    resumeStatements();
+
+    await screen.findByLabelText(/January 7, planned Day/);
+    const shifts = await readEntities(context, 'Shift');
+    expect(shifts.map(({ date }) => date)).toEqual(['2027-01-04', '2027-01-06', '2027-01-07']);
+  });
+
+  test('Undo reverses the taps from the last to the first', async () => {
+    const template = buildTemplate();
+    const shift = buildShift({ templateId: template.id, note: 'Swapped' });
+    const context = await openPath('/calendar', { Template: [template], Shift: [shift] });
+    await pressLabel('Add shifts');
+    await pressLabel(/^Tuesday, January 19/);
+    await pressLabel(/^Wednesday, January 20/);
+
+    await pressLabel('Undo');
+    expect(await readEntities(context, 'Shift')).toEqual([]);
+    await pressLabel('Undo');
+    expect(await readEntities(context, 'Shift')).toEqual([shift]);
+  });
+
+  test('the tab bar is hidden until Done', async () => {
+    await openPath('/calendar', { Template: [buildTemplate()] });
+
+    await pressLabel('Add shifts');
+    expect(screen.queryByLabelText('Report')).toBeNull();
+    await pressLabel('Done');
+    expect(screen.getByLabelText('Report')).toBeOnTheScreen();
+  });
+});
+
+describe('the Day sheet', () => {
+  test('a link opens the day, and a template adds its shift', async () => {
+    await openPath('/calendar?date=2027-03-10', { Template: [buildTemplate()] });
+    await flushUpdates();
+
+    await pressLabel('Day');
+
+    expect(screen.getByLabelText('Wednesday, March 10')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Planned, 07:00 – 15:00, Day/)).toBeOnTheScreen();
+  });
+
+  test('leave added from a day replaces its shift in the grid', async () => {
+    await openPath('/calendar', { Shift: [buildShift({ date: '2027-01-21' })] });
+    await pressLabel(/^Thursday, January 21/);
+    await pressLabel('Add leave');
+
+    await pressLabel('Sick');
+    await pressLabel('Save leave');
+
+    expect(getDay(21)).toHaveAccessibleName('Thursday, January 21, Sick leave');
+  });
+
+  test('Undo restores a deleted shift', async () => {
+    const shift = buildShift();
+    const context = await openPath('/calendar', { Shift: [shift] });
+    await pressLabel(/^Tuesday, January 19/);
+    await pressLabel(/^Planned, /);
+    await pressLabel('Delete shift');
+    expect(getDay(19)).toHaveAccessibleName(/nothing planned/);
+
+    await pressLabel('Undo');
+
+    expect(await readEntities(context, 'Shift')).toEqual([shift]);
+  });
+});
+
+describe('the Shift Editor', () => {
+  test.each([
+    ['America/Toronto', '2027-01-15T14:00Z'],
+    ['Pacific/Auckland', '2027-01-14T20:00Z'],
+  ])('a shift picked for 15 January in %s is on the 15th', async (timezone, expectedStart) => {
+    const context = await openPath('/shift/new', {}, timezone);
+
+    await press(/^Date, /);
+    await pickJanuaryDate(15);
+    await press('Save shift');
+
+    expect(await readEntities(context, 'Shift')).toMatchObject([
+      { date: '2027-01-15', startAt: Date.parse(expectedStart), timezone },
+    ]);
+  });
+
+  test('a clash names the other shift', async () => {
+    await openPath('/shift/new', {
+      Shift: [
+        buildShift({
+          startAt: parseInstant('2027-01-19 17:00'),
+          endAt: parseInstant('2027-01-19 20:00'),
+        }),
+      ],
+    });
+    expect(screen.queryByText('Clashes with another shift')).toBeNull();
+
+    await enterTime('End time', '18');
+
+    expect(screen.getByText(/Riverside Hospital, Tue, Jan 19, 17:00 – 20:00/)).toBeOnTheScreen();
+  });
+
+  test('converting opens the session form with the edited times and the planned break', async () => {
+    const shift = buildShift({ date: '2027-01-18', unpaidBreakMin: 30 });
+    const context = await openPath(`/shift/${shift.id}`, { Shift: [shift] });
+    await enterTime('End time', '18');
+
+    await press('Record as worked');
+    await press('Save');
+
+    expect(await readEntities(context, 'Session')).toMatchObject([
+      {
+        shiftId: shift.id,
+        endAt: parseInstant('2027-01-18 18:00'),
+        breaks: [{ startAt: parseInstant('2027-01-18 13:15'), paid: false }],
+      },
+    ]);
+  });
+
+  test('a skipped shift can be put back', async () => {
+    const shift = buildShift({ date: '2027-01-18', isSkipped: true });
+    const context = await openPath(`/shift/${shift.id}`, { Shift: [shift] });
+
+    await press('Put back as planned');
+
+    expect(await readEntities(context, 'Shift')).toMatchObject([{ isSkipped: false }]);
+  });
+});
+
+test('Undo restores every day of a deleted leave', async () => {
+  const leaves = ['2027-01-20', '2027-01-21'].map((date) => buildLeave({ id: date, date }));
+  const context = await openPath('/leave/2027-01-21', { Leave: leaves });
+  await press('Delete leave');
+  await press('Delete all 2 days');
+  expect(await readEntities(context, 'Leave')).toEqual([]);
+
+  await press('Undo');
+
+  expect(await readEntities(context, 'Leave')).toEqual(leaves);
+});

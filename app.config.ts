@@ -43,7 +43,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-localization',
     'expo-iap',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    `${__dirname}/plugins/withBackupRules.ts`,
     [
       'expo-notifications',
       {
@@ -52,7 +53,14 @@ const config: ExpoConfig = {
         color: BRAND_BACKGROUND,
       },
     ],
-    ['@sentry/react-native/expo', { disableAutoUpload: true }],
+    [
+      '@sentry/react-native/expo',
+      {
+        disableAutoUpload: true,
+        organization: process.env.SENTRY_ORG ?? '',
+        project: process.env.SENTRY_PROJECT ?? '',
+      },
+    ],
     `${__dirname}/plugins/withWearables.ts`,
     [
       'expo-splash-screen',

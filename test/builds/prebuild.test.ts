@@ -119,6 +119,17 @@ describe('the Android project', () => {
     expect(existsSync(getPath(`android/${wearPath}/build.gradle`))).toBe(true);
   });
 
+  test.each([
+    ['android:fullBackupContent', 1],
+    ['android:dataExtractionRules', 2],
+  ])('backs up only the database through %s', async (attribute, sectionCount) => {
+    const resource = (await readManifest()).application[0].$[attribute];
+    const rules = readText(`android/app/src/main/res/${resource.slice(1)}.xml`);
+    expect(rules.match(/<(include|exclude) .*>/g)).toEqual(
+      Array(sectionCount).fill('<include domain="file" path="SQLite/" />'),
+    );
+  });
+
   test('registers the three widget receivers', async () => {
     expect((await readManifest()).application[0].receiver.map(getName).sort()).toEqual([
       '.widget.NextShift',

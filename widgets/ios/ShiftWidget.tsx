@@ -45,7 +45,7 @@ export function ShiftWidget(props: WidgetProps, environment: WidgetEnvironment) 
   ];
   const captionStyle = createTextStyle(13, 'regular', colours.textSecondary);
   const titleStyle = createTextStyle(13, 'semibold', props.titleColour ?? colours.textSecondary);
-  const figureStyle = createTextStyle(32, 'bold', colours.text);
+  const figureStyle = createTextStyle(28, 'bold', colours.text);
 
   const renderShift = (shift: ShiftCard) => (
     <>

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { findClockRefusal } from '../../domain/wearables/findClockRefusal';
 import { CLOCK_ACTIONS, type ClockAction } from '../../domain/wearables/watchCommand';
@@ -12,9 +12,11 @@ import { HeroCard } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { NotFoundScreen } from '../../ui/layout/NotFoundScreen';
 import { StackScreen } from '../../ui/layout/StackScreen';
+import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
+import { MAX_COLUMN_WIDTH, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { SessionDial } from '../home/SessionDial';
 import { ShiftTitle } from '../home/ShiftTitle';
@@ -29,23 +31,33 @@ const BUTTONS = {
 
 const goHome = () => router.dismissTo('/');
 
+/** The card reaches down to the button. */
+const CARD_HEIGHT_RATIO = 0.72;
+
+function CurrentTime() {
+  const styles = useStyles();
+  const { formatTime } = useFormatter();
+  return (
+    <View style={styles.ring}>
+      <Text variant="display" maxScale={1}>
+        {formatTime(useNow())}
+      </Text>
+    </View>
+  );
+}
+
 function ClockSummary({ action, data }: { action: ClockAction; data: ClockActionData }) {
   const { activeSession, shift } = data;
-  const { formatTime, formatTimeRange } = useFormatter();
-  const now = useNow();
+  const styles = useStyles();
+  const { formatTimeRange } = useFormatter();
+  const minHeight = Math.min(useLayout().height * CARD_HEIGHT_RATIO, MAX_COLUMN_WIDTH);
   const workplaceId = (activeSession ?? shift)?.workplaceId;
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard style={[styles.card, { minHeight }]}>
       <Text role="heading" variant="title" align="center">
         {t(`wearables.confirm.${action}`)}
       </Text>
-      {activeSession ? (
-        <SessionDial session={activeSession} shift={shift} />
-      ) : (
-        <Text variant="display" color="statusRunning" style={styles.time}>
-          {formatTime(now)}
-        </Text>
-      )}
+      {activeSession ? <SessionDial session={activeSession} shift={shift} /> : <CurrentTime />}
       <View style={styles.shift}>
         {workplaceId && (
           <ShiftTitle workplaceId={workplaceId} templateId={shift?.templateId ?? null} />
@@ -110,8 +122,16 @@ export function ClockActionScreen() {
   return action ? <ClockConfirmation action={action} /> : <NotFoundScreen />;
 }
 
-const styles = StyleSheet.create({
-  card: { alignItems: 'center', gap: SPACING.xl, paddingVertical: SPACING.xxxl },
-  time: { paddingVertical: SPACING.xl },
+const useStyles = createThemedStyles((colors) => ({
+  card: { alignItems: 'center', justifyContent: 'space-evenly', gap: SPACING.xl },
+  ring: {
+    width: 240,
+    height: 240,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 12,
+    borderRadius: RADIUS.full,
+    borderColor: colors.surfaceVariant,
+  },
   shift: { alignItems: 'center', maxWidth: '100%', gap: SPACING.xs },
-});
+}));

@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     right: -2,
-    bottom: -6,
+    bottom: -7,
     paddingHorizontal: 3,
     borderRadius: RADIUS.full,
   },

@@ -5,7 +5,7 @@ import { STARTER_TEMPLATES, type StarterKind } from './starterTemplates';
  * D is day, S swing, N night, W any one template, X a 24-hour shift and O off. A 12-hour pattern
  * covers the day with two shifts, which decides the times of the templates that it creates.
  */
-export const ROTATION_PATTERNS = {
+const ROTATION_PATTERNS = {
   fourOnFourOff: { sequence: 'WWWWOOOO', isTwelveHour: true },
   pitman: { sequence: 'WWOOWWW OOWWOOO', isTwelveHour: true },
   duPont: { sequence: 'NNNNOOO DDDONNN OOODDDD OOOOOOO', isTwelveHour: true },

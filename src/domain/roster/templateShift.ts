@@ -24,7 +24,7 @@ export function isBreakTooLong(
 }
 
 /** What a shift copies from its template, so that editing the template changes no past figure. */
-export function getTemplateFields(template: Template, date: LocalDate, timezone: string) {
+function getTemplateFields(template: Template, date: LocalDate, timezone: string) {
   const { startAt, endAt } = toShiftRange(date, template.startTime, template.endTime, timezone);
   return {
     startAt,

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import type { Template } from '../../domain/records/template';
-import { getTemplateLengthMin } from '../../domain/roster/templateShift';
-import { formatHours } from '../../i18n/durations';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { formatTemplateTimes } from '../../i18n/templateText';
 import { t } from '../../i18n/translate';
@@ -36,7 +34,6 @@ function TemplateList({ templates }: { templates: readonly Template[] }) {
             key={id}
             title={template.name}
             subtitle={`${formatTemplateTimes(template, formatter)}\n${workplaceName}`}
-            value={formatHours(getTemplateLengthMin(template) - template.unpaidBreakMin)}
             leading={<TemplateBadge template={template} />}
             onPress={() => openEditor(id)}
           />

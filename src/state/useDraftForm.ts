@@ -18,11 +18,11 @@ export function useDraftForm<Draft extends object>(initialDraft: Draft, initialN
     isDirty: formState.isDirty,
     draft: useWatch({ control, name: 'draft' }) as Draft,
     leaveScreen: useDiscardGuard(formState.isDirty),
-    updateDraft(changes: Partial<Draft>) {
+    updateDraft: (changes: Partial<Draft>) => {
       setValue('draft', { ...getValues('draft'), ...changes }, { shouldDirty: true });
     },
     /** Calls `onValid` with the trimmed note, or focuses the note and shows its error. */
-    submitForm(onValid: (note: string) => void) {
+    submitForm: (onValid: (note: string) => void) => {
       void handleSubmit(({ note }) => onValid(note))();
     },
   };

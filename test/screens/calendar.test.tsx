@@ -279,7 +279,7 @@ describe('the Shift Editor', () => {
 
     await enterTime('End time', '18');
 
-    expect(screen.getByText(/Riverside Hospital, Tue, Jan 19, 17:00 – 20:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/Riverside Hospital · Tue, Jan 19 · 17:00 – 20:00/)).toBeOnTheScreen();
   });
 
   test('converting opens the session form with the edited times and the planned break', async () => {

@@ -19,7 +19,10 @@ export function CopyWeekButton({ position, filter, isCompact }: CopyWeekButtonPr
   const revert = useCommand(revertShiftChange);
   const copy = useCommand(copyWeek, {
     onSuccess(result) {
-      if (result.error) return showToast({ message: t(`calendar.errors.${result.error}`) });
+      if (result.error) {
+        showToast({ message: t(`calendar.errors.${result.error}`) });
+        return;
+      }
       position.goToPage(position.pageIndex + 1);
       showToast({
         message: t('calendar.copyWeek.copied', { count: result.addedShifts.length }),

@@ -70,7 +70,7 @@ export function useCalendarPosition() {
     openDate,
     goToPage,
     goToToday: () => goToDate(null),
-    changeView(nextView: CalendarView) {
+    changeView: (nextView: CalendarView) => {
       if (selectedDate && isInCalendar(selectedDate)) setChosenDate(selectedDate);
       setView(nextView);
     },

@@ -1,6 +1,6 @@
 import type { CalendarEntry } from '../../domain/calendar/calendarDay';
 import type { Instant } from '../../domain/time/instant';
-import { toLocalTime } from '../../domain/time/zonedTime';
+import { toLocalDate, toLocalTime } from '../../domain/time/zonedTime';
 import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import { useFormatter } from '../../ui/useFormatter';
@@ -24,7 +24,10 @@ export function useEntryDetails() {
     if (entry.status === 'skipped') {
       return [[t('calendar.statuses.skipped'), t('calendar.cell.skippedMark')]];
     }
-    return [listTimeForms(entry.startAt), listTimeForms(entry.endAt)];
+    const endForms = listTimeForms(entry.endAt);
+    const isOvernight = toLocalDate(entry.endAt, timezone) > entry.date;
+    const markedForms = isOvernight ? endForms.map((text) => `${text} +1`) : [];
+    return [listTimeForms(entry.startAt), [...markedForms, ...endForms]];
   }
 
   return { listTimeForms, listDetailLines };

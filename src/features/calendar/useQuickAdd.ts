@@ -82,7 +82,7 @@ export function useQuickAdd(filter: CalendarFilter) {
     selectTemplate,
     toggleDate,
     undo,
-    start() {
+    start: () => {
       clear();
       setLastTappedDate(null);
       setIsActive(true);

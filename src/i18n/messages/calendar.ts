@@ -41,7 +41,7 @@ export const calendar = {
     continued: '{{name}} until {{time}}',
     empty: 'nothing planned',
     more: '+{{count}}',
-    skippedMark: 'Off',
+    skippedMark: 'Skipped',
     runningMark: 'Now',
     reviewMark: 'Review',
     leaveMarks: { vacation: 'Leave', sick: 'Sick', other: 'Other' },

@@ -29,7 +29,7 @@ export const shift = {
   clash: {
     title_one: 'Clashes with another shift',
     title_other: 'Clashes with {{count}} other shifts',
-    line: '{{name}}, {{date}}, {{times}}',
+    line: '{{name}} · {{date}} · {{times}}',
     footer: 'You can still save it.',
   },
   onLeave: {

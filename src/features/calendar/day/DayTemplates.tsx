@@ -21,7 +21,10 @@ export function DayTemplates({ day, filter }: { day: CalendarDay; filter: Calend
   const toggle = useCommand(toggleTemplateShift, {
     allowsConcurrentRuns: true,
     onSuccess(result) {
-      if (result.error) return showToast({ message: t(`calendar.errors.${result.error}`) });
+      if (result.error) {
+        showToast({ message: t(`calendar.errors.${result.error}`) });
+        return;
+      }
       haptics.play('selection');
       if (result.removedShifts.length > 0) {
         showUndoToast(t('calendar.day.shiftRemoved'), { Shift: result.removedShifts });

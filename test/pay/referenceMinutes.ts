@@ -27,7 +27,7 @@ const getWeekday = (day: number) => new Date(day * 86_400_000).getUTCDay() || 7;
 const offsetsByKey = new Map<string, number>();
 
 /** Every clock change of the generated zones falls on a UTC quarter hour. */
-export function getWallMinute(epochMinute: number, timezone: string): number {
+function getWallMinute(epochMinute: number, timezone: string): number {
   const key = timezone + Math.floor(epochMinute / 15);
   const offset = offsetsByKey.get(key) ?? IANAZone.create(timezone).offset(epochMinute * 60_000);
   offsetsByKey.set(key, offset);

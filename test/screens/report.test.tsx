@@ -113,7 +113,7 @@ test('a running session follows the clock and stays out of the totals', async ()
 
   await setNow(context, '2027-01-19 19:00');
 
-  expectLabel('Running now, Since 09:00, 10:00 paid, $200.00');
+  expectLabel('Running now, Since 09:00, $200.00, 10:00 paid');
   expectLabel('Worked, 0:00');
 });
 
@@ -128,7 +128,7 @@ test('paid leave has a line and a row', async () => {
   await renderReport({ Leave: [buildLeave()] });
 
   expectLabel('Paid leave, 8:00 × $20.00, $160.00');
-  expectLabel('Tue, Jan 19, Vacation, 8:00 paid, $160.00');
+  expectLabel('Tue, Jan 19, Vacation, $160.00, 8:00 paid');
 });
 
 test('a past shift without a session is flagged, and can be added as planned', async () => {
@@ -169,7 +169,7 @@ test('another time zone changes the times of a session, and no total', async () 
   context.time.setTimezone('America/New_York');
   await setNow(context, '2027-01-19 13:00');
 
-  expectLabel('Sun, Jan 17, 20:00 – 00:00 +1, 4:00 paid, $80.00');
+  expectLabel('Sun, Jan 17, 20:00 – 00:00 +1, $80.00, 4:00 paid');
   expectLabel('Worked, 4:00');
 });
 

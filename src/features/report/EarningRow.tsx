@@ -31,7 +31,7 @@ export function EarningRow({ details, pay, paidMin, overtimeMin = 0, ...row }: E
     <ListRow
       {...row}
       hasChevron={false}
-      accessibilityLabel={[row.title, ...details, hours, overtime, ...amounts]
+      accessibilityLabel={[row.title, ...details, overtime, ...amounts, hours]
         .filter(Boolean)
         .join(', ')}
       subtitle={

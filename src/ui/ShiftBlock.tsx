@@ -26,8 +26,13 @@ type ShiftBlockProps = {
   width: number;
 } & ({ kind: 'planned'; range: InstantRange } | { kind: 'worked'; paidMin: number });
 
+/** The whole name, then its first word. */
+export function listNameTexts(name: string): string[] {
+  return [name, name.replace(/\s.*/, '')];
+}
+
 /** From the longest form to the shortest: `7h 30`, `7h`. */
-function listDurationTexts(paidMin: number): string[] {
+export function listDurationTexts(paidMin: number): string[] {
   const hours = Math.floor(paidMin / MINUTES_PER_HOUR);
   const minutes = paidMin % MINUTES_PER_HOUR;
   const hoursText = t('templates.block.hours', { hours });
@@ -60,11 +65,7 @@ export function ShiftBlock(props: ShiftBlockProps) {
       toLocalDate(props.range.startAt, timezone),
       toLocalDate(props.range.endAt, timezone),
     ) > 0;
-  const name = fitText(
-    [identity.name, identity.name.replace(/\s.*/, '')],
-    textWidth,
-    NAME_FONT_SIZE,
-  );
+  const name = fitText(listNameTexts(identity.name), textWidth, NAME_FONT_SIZE);
   const detail = fitText(
     props.kind === 'planned' ? listTimeTexts(props.range) : listDurationTexts(props.paidMin),
     textWidth,

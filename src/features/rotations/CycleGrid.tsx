@@ -5,7 +5,7 @@ import { findById } from '../../domain/referenceData';
 import { t } from '../../i18n/translate';
 import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CycleTile } from './CycleTile';
@@ -30,17 +30,18 @@ export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGrid
         const template = findById(templates, templateId);
         const isToday = index === todayIndex;
         return (
-          <Touchable
-            key={index}
-            label={t(`rotations.cycle.${isToday ? 'todayLabel' : 'dayLabel'}`, {
-              day: index + 1,
-              name: template?.name ?? t('common.dayOff'),
-            })}
-            onPress={() => onPressDay(index)}
-            style={styles.day}
-          >
-            <CycleTile template={template} size={isNarrow ? 34 : 42} />
-            <View style={[styles.number, isToday && styles.todayNumber]}>
+          <View key={index} style={styles.day}>
+            <Touchable
+              label={t(`rotations.cycle.${isToday ? 'todayLabel' : 'dayLabel'}`, {
+                day: index + 1,
+                name: template?.name ?? t('common.dayOff'),
+              })}
+              onPress={() => onPressDay(index)}
+              style={styles.tile}
+            >
+              <CycleTile template={template} size={isNarrow ? 34 : 42} hasOffLabel />
+            </Touchable>
+            <View aria-hidden style={[styles.number, isToday && styles.todayNumber]}>
               <Text
                 variant="micro"
                 weight={isToday ? 'bold' : 'medium'}
@@ -49,7 +50,7 @@ export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGrid
                 {index + 1}
               </Text>
             </View>
-          </Touchable>
+          </View>
         );
       })}
     </View>
@@ -63,11 +64,13 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: -SPACING.xs,
     marginVertical: -SPACING.xs,
   },
-  day: {
-    width: WEEK_COLUMN_WIDTH,
+  day: { width: WEEK_COLUMN_WIDTH, alignItems: 'center', paddingBottom: SPACING.xs },
+  tile: {
+    alignSelf: 'stretch',
     alignItems: 'center',
-    gap: 3,
-    paddingVertical: SPACING.xs,
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 3,
     borderRadius: RADIUS.control,
   },
   number: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADIUS.full },

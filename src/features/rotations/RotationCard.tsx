@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Rotation } from '../../domain/records/rotation';
 import type { Template } from '../../domain/records/template';
 import { findById } from '../../domain/referenceData';
@@ -9,9 +9,9 @@ import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
 import { Icon } from '../../ui/Icon';
+import { ListCard } from '../../ui/ListCard';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme/metrics';
-import { createThemedStyles } from '../../ui/theme/theme';
+import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
 import { CycleStrip } from './CycleStrip';
@@ -42,36 +42,34 @@ function describeStatus(
 }
 
 export function RotationCard({ rotation, today }: { rotation: Rotation; today: LocalDate }) {
-  const styles = useStyles();
   const { templates } = useReferenceData();
   const status = describeStatus(rotation, templates, today, useFormatter());
   return (
-    <Touchable
-      label={t('common.labelWithValue', { label: rotation.name, value: status.text })}
-      onPress={() => router.navigate({ pathname: '/rotations/[id]', params: { id: rotation.id } })}
-      style={styles.card}
-    >
-      <View style={styles.header}>
-        <View style={styles.texts}>
-          <Text variant="heading">{rotation.name}</Text>
-          <Text variant="caption" color={status.isWarning ? 'statusBreak' : 'textSecondary'}>
-            {status.text}
-          </Text>
+    <ListCard>
+      <Touchable
+        label={t('common.labelWithValue', { label: rotation.name, value: status.text })}
+        onPress={() =>
+          router.navigate({ pathname: '/rotations/[id]', params: { id: rotation.id } })
+        }
+        style={styles.content}
+      >
+        <View style={styles.header}>
+          <View style={styles.texts}>
+            <Text variant="heading">{rotation.name}</Text>
+            <Text variant="caption" color={status.isWarning ? 'statusBreak' : 'textSecondary'}>
+              {status.text}
+            </Text>
+          </View>
+          <Icon name="chevron-right" size={20} color="textSecondary" />
         </View>
-        <Icon name="chevron-right" size={20} color="textSecondary" />
-      </View>
-      <CycleStrip templates={rotation.days.map((id) => findById(templates, id))} />
-    </Touchable>
+        <CycleStrip templates={rotation.days.map((id) => findById(templates, id))} />
+      </Touchable>
+    </ListCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1, gap: 2 },
-}));
+});

@@ -5,6 +5,7 @@ import { DAYS_PER_WEEK } from '../../domain/time/units';
 import type { PayRules } from '../../domain/workplaces/payRules';
 import { getPolicyHistory, getPolicyOnDate } from '../../domain/workplaces/policyHistory';
 import { formatHours } from '../../i18n/durations';
+import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
@@ -19,7 +20,7 @@ import { formatBaseRate } from './payTexts';
 import { formatPremiumPay } from './premiums/premiumTexts';
 import { Tag } from './Tag';
 
-function listOvertimeTexts(rules: PayRules, days: number): string[] {
+function listThresholdTexts(rules: PayRules, days: number): string[] {
   const periodKey = days === DAYS_PER_WEEK ? 'weekly' : 'period';
   const thresholds = [
     { key: 'daily', thresholdMin: rules.dailyOTThresholdMin },
@@ -32,18 +33,28 @@ function listOvertimeTexts(rules: PayRules, days: number): string[] {
   );
 }
 
+function listRuleTexts(rules: PayRules, workplace: Workplace, formatter: Formatter): string[] {
+  const thresholds = listThresholdTexts(rules, workplace.otPeriodDays).join(', ');
+  const premiumTexts = rules.premiums.map(
+    (premium) => `${premium.name} ${formatPremiumPay(premium, workplace.currency, formatter)}`,
+  );
+  return thresholds
+    ? [t('workplaces.list.overtime', { thresholds }), ...premiumTexts]
+    : premiumTexts;
+}
+
 export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { id, name, colour, currency, archived, otPeriodDays } = workplace;
+  const { id, name, colour, currency, archived } = workplace;
   const policy = getPolicyOnDate(getPolicyHistory(useReferenceData().payPolicies, id), useToday());
   const rate = formatBaseRate(policy.baseRate, currency, formatter);
   const hasRate = policy.baseRate !== null;
-  const overtimeTexts = listOvertimeTexts(policy, otPeriodDays);
+  const tags = archived ? [] : listRuleTexts(policy, workplace, formatter);
 
   return (
     <Touchable
-      label={t('common.labelWithValue', { label: name, value: rate })}
+      label={[name, hasRate ? `${rate} ${t('workplaces.perHour')}` : rate, ...tags].join(', ')}
       onPress={() => router.navigate(`/workplaces/${id}`)}
       style={styles.card}
     >
@@ -62,16 +73,10 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
         </View>
         <Icon name="chevron-right" size={20} color="textSecondary" />
       </View>
-      {!archived && overtimeTexts.length + policy.premiums.length > 0 && (
+      {tags.length > 0 && (
         <View style={styles.tags}>
-          {overtimeTexts.length > 0 && (
-            <Tag label={t('workplaces.list.overtime', { thresholds: overtimeTexts.join(', ') })} />
-          )}
-          {policy.premiums.map((premium) => (
-            <Tag
-              key={premium.id}
-              label={`${premium.name} ${formatPremiumPay(premium, currency, formatter)}`}
-            />
+          {tags.map((tag, index) => (
+            <Tag key={index} label={tag} />
           ))}
         </View>
       )}

@@ -38,13 +38,16 @@ export function RateHistoryRow({ policy, onPress }: { policy: PayPolicy; onPress
     .filter((name) => name !== 'baseRate')
     .map(describeRuleChange);
   const rules = [...new Set(changeTexts)].join(', ');
+  const title = formatBaseRate(baseRate, workplace.currency, formatter);
+  const lines = rules ? [dateText, t('workplaces.history.changedRules', { rules })] : [dateText];
+  const status =
+    (isCurrent || isUpcoming) && t(`workplaces.history.${isCurrent ? 'current' : 'upcoming'}`);
 
   return (
     <ListRow
-      title={formatBaseRate(baseRate, workplace.currency, formatter)}
-      subtitle={
-        rules ? `${dateText}\n${t('workplaces.history.changedRules', { rules })}` : dateText
-      }
+      title={title}
+      subtitle={lines.join('\n')}
+      accessibilityLabel={[title, ...lines, status].filter(Boolean).join(', ')}
       leading={
         !isNarrow && (
           <IconTile
@@ -53,14 +56,7 @@ export function RateHistoryRow({ policy, onPress }: { policy: PayPolicy; onPress
           />
         )
       }
-      trailing={
-        (isCurrent || isUpcoming) && (
-          <Tag
-            isAccent={isCurrent}
-            label={t(isCurrent ? 'workplaces.history.current' : 'workplaces.history.upcoming')}
-          />
-        )
-      }
+      trailing={status && <Tag isAccent={isCurrent} label={status} />}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useAppContext } from '../../src/state/useAppContext';
+import { useDeviceState } from '../../src/state/useSharedData';
 import { TextScaleContext } from '../../src/ui/layout/useLayout';
 import { fakeServices, localeOverrides } from '../preview/devServices';
 import { launchOptions } from '../preview/launchOptions';
@@ -12,6 +13,12 @@ export function DevShell({ children }: { children: ReactNode }) {
   const [textScale, setTextScale] = useState(1);
 
   const { showBoundary } = useErrorBoundary();
+
+  // The fake store account is in memory, and would otherwise forget its purchase on a reload.
+  const { proUnlocked } = useDeviceState();
+  useEffect(() => {
+    if (proUnlocked) fakeServices.entitlements.store.state = 'purchased';
+  }, [proUnlocked]);
 
   useEffect(() => {
     Object.assign(globalThis, {

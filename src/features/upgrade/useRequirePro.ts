@@ -20,7 +20,10 @@ export function useRequirePro(): (action: () => void) => void {
   }, [isFocused, proUnlocked]);
 
   return (action) => {
-    if (proUnlocked) return action();
+    if (proUnlocked) {
+      action();
+      return;
+    }
     deferredActionRef.current = action;
     router.navigate({ pathname: '/upgrade', params: { next: pathname } });
   };

@@ -1,3 +1,4 @@
+import { buildRunningSession, parseTuesdayTime } from '../../test/builders/clockedSessions';
 import { buildBreak, buildSession, parseInstant } from '../../test/builders/entities';
 import { createTestContext, readEntities } from '../../test/support/createTestContext';
 import type { Session } from '../domain/records/session';
@@ -7,20 +8,6 @@ import { endBreak } from './endBreak';
 import { endForgottenSession } from './endForgottenSession';
 import { resumeSession } from './resumeSession';
 import { startBreak } from './startBreak';
-
-const parseTime = (time: string) => parseInstant(`2027-01-19 ${time}`);
-
-/** Clocked in at 09:00. */
-function buildRunningSession(overrides: Partial<Session> = {}) {
-  return buildSession({
-    id: 'session',
-    state: 'running',
-    source: 'clock',
-    endAt: null,
-    clockInAt: parseTime('09:00'),
-    ...overrides,
-  });
-}
 
 /** On a break since 12:00. */
 const buildPausedSession = () =>
@@ -37,7 +24,10 @@ describe('breaks', () => {
     await startBreak(context);
 
     expect(await readEntities(context, 'Session')).toMatchObject([
-      { state: 'onBreak', breaks: [{ startAt: parseTime('12:00'), endAt: null, paid: false }] },
+      {
+        state: 'onBreak',
+        breaks: [{ startAt: parseTuesdayTime('12:00'), endAt: null, paid: false }],
+      },
     ]);
   });
 
@@ -45,7 +35,7 @@ describe('breaks', () => {
     const context = await createContext('12:30', buildPausedSession());
 
     expect(await endBreak(context)).toMatchObject({
-      session: { state: 'running', breaks: [{ endAt: parseTime('12:30') }] },
+      session: { state: 'running', breaks: [{ endAt: parseTuesdayTime('12:30') }] },
     });
   });
 
@@ -78,7 +68,7 @@ describe('Clock Out', () => {
 
     await clockOut(context);
 
-    const endAt = parseTime('12:20');
+    const endAt = parseTuesdayTime('12:20');
     expect(await readEntities(context, 'Session')).toMatchObject([
       { state: 'review', endAt, clockOutAt: endAt, breaks: [{ endAt }] },
     ]);
@@ -87,7 +77,7 @@ describe('Clock Out', () => {
   test('is refused for a delayed tap that precedes the latest punch', async () => {
     const context = await createContext('13:00', buildPausedSession());
 
-    expect(await clockOut(context, parseTime('11:00'))).toEqual({
+    expect(await clockOut(context, parseTuesdayTime('11:00'))).toEqual({
       isApplied: false,
       code: 'outOfOrder',
     });
@@ -96,21 +86,23 @@ describe('Clock Out', () => {
   test('applies after the device’s clock was set back', async () => {
     const context = await createContext('11:00', buildPausedSession());
 
-    expect(await clockOut(context)).toMatchObject({ session: { endAt: parseTime('12:00') } });
+    expect(await clockOut(context)).toMatchObject({
+      session: { endAt: parseTuesdayTime('12:00') },
+    });
   });
 
   test('of the later of two running sessions leaves the earlier in review', async () => {
     const context = await createContext(
       '17:00',
       buildRunningSession({ id: 'earlier' }),
-      buildRunningSession({ id: 'later', startAt: parseTime('10:00') }),
+      buildRunningSession({ id: 'later', startAt: parseTuesdayTime('10:00') }),
     );
 
     await clockOut(context);
 
     expect(await readEntities(context, 'Session')).toMatchObject([
-      { id: 'earlier', state: 'review', endAt: parseTime('10:00'), clockOutAt: null },
-      { id: 'later', state: 'review', endAt: parseTime('17:00') },
+      { id: 'earlier', state: 'review', endAt: parseTuesdayTime('10:00'), clockOutAt: null },
+      { id: 'later', state: 'review', endAt: parseTuesdayTime('17:00') },
     ]);
   });
 });
@@ -118,8 +110,8 @@ describe('Clock Out', () => {
 test('a forgotten session ends at the given time, without a clock-out punch', async () => {
   const context = await createContext('23:00', buildRunningSession());
 
-  expect(await endForgottenSession(context, parseTime('17:00'))).toMatchObject({
-    session: { state: 'review', endAt: parseTime('17:00'), clockOutAt: null },
+  expect(await endForgottenSession(context, parseTuesdayTime('17:00'))).toMatchObject({
+    session: { state: 'review', endAt: parseTuesdayTime('17:00'), clockOutAt: null },
   });
 });
 
@@ -130,14 +122,14 @@ describe('correctRunningStart', () => {
     await correctRunningStart(context, '08:30');
 
     expect(await readEntities(context, 'Session')).toMatchObject([
-      { startAt: parseTime('08:30'), clockInAt: parseTime('09:00') },
+      { startAt: parseTuesdayTime('08:30'), clockInAt: parseTuesdayTime('09:00') },
     ]);
   });
 
   test('reads an evening time after midnight as yesterday’s', async () => {
     const context = await createContext(
       '00:20',
-      buildRunningSession({ startAt: parseTime('00:10') }),
+      buildRunningSession({ startAt: parseTuesdayTime('00:10') }),
     );
 
     await correctRunningStart(context, '22:00');
@@ -158,7 +150,7 @@ describe('correctRunningStart', () => {
 });
 
 describe('resumeSession', () => {
-  const endAt = parseTime('10:00');
+  const endAt = parseTuesdayTime('10:00');
   const reviewSession = buildRunningSession({ state: 'review', endAt, clockOutAt: endAt });
 
   test('reverses the Clock Out', async () => {
@@ -173,9 +165,9 @@ describe('resumeSession', () => {
     [
       'while another session runs',
       '12:00',
-      [buildRunningSession({ id: 'other', startAt: parseTime('11:00') })],
+      [buildRunningSession({ id: 'other', startAt: parseTuesdayTime('11:00') })],
     ],
-    ['after a later session', '18:00', [buildSession({ startAt: parseTime('11:00') })]],
+    ['after a later session', '18:00', [buildSession({ startAt: parseTuesdayTime('11:00') })]],
     ['over 12 hours after the Clock Out', '22:01', []],
   ])('is refused %s', async (_description, time, otherSessions) => {
     const context = await createContext(time, reviewSession, ...otherSessions);

@@ -1,3 +1,4 @@
+import { parseTuesdayTime } from '../../test/builders/clockedSessions';
 import {
   buildBreak,
   buildSession,
@@ -11,9 +12,8 @@ import type { Session } from '../domain/records/session';
 import type { SessionDraft } from '../domain/session/sessionDraft';
 import { saveSession } from './saveSession';
 
-const parseTime = (time: string) => parseInstant(`2027-01-19 ${time}`);
 const buildTimedBreak = (start: string, end: string) =>
-  buildBreak({ startAt: parseTime(start), endAt: parseTime(end) });
+  buildBreak({ startAt: parseTuesdayTime(start), endAt: parseTuesdayTime(end) });
 
 /** Saves a session that lasts from 09:00 to 17:00 unless `overrides` says otherwise. */
 async function saveDraft(
@@ -30,8 +30,8 @@ async function saveDraft(
 }
 
 test.each([
-  ['endNotAfterStart', { endAt: parseTime('08:00') }],
-  ['endNotAfterStart', { endAt: parseTime('09:00') + 30_000 }],
+  ['endNotAfterStart', { endAt: parseTuesdayTime('08:00') }],
+  ['endNotAfterStart', { endAt: parseTuesdayTime('09:00') + 30_000 }],
   ['tooLong', { endAt: parseInstant('2027-01-20 09:01') }],
   ['breakEndNotAfterStart', { breaks: [buildTimedBreak('12:00', '12:00')] }],
   ['breakOutsideSession', { breaks: [buildTimedBreak('08:59', '09:30')] }],
@@ -55,7 +55,7 @@ test.each([
   ],
   [
     'a break in the minute of the Clock In',
-    { startAt: parseTime('09:00') + 40_000, breaks: [buildTimedBreak('09:00', '09:15')] },
+    { startAt: parseTuesdayTime('09:00') + 40_000, breaks: [buildTimedBreak('09:00', '09:15')] },
   ],
 ])('a draft with %s is saved', async (_description, overrides) => {
   expect((await saveDraft(overrides)).sessions).toMatchObject([{ state: 'saved' }]);
@@ -63,7 +63,10 @@ test.each([
 
 describe('overlap', () => {
   test('at the same workplace is refused with the other session', async () => {
-    const other = buildSession({ startAt: parseTime('16:59'), endAt: parseTime('20:00') });
+    const other = buildSession({
+      startAt: parseTuesdayTime('16:59'),
+      endAt: parseTuesdayTime('20:00'),
+    });
 
     const { result } = await saveDraft({}, { Session: [other] });
 
@@ -74,12 +77,12 @@ describe('overlap', () => {
     ['is at another workplace', { workplaceId: 'cafe' }],
     [
       'starts in the minute that the draft ends',
-      { startAt: parseTime('17:00'), endAt: parseTime('20:00') },
+      { startAt: parseTuesdayTime('17:00'), endAt: parseTuesdayTime('20:00') },
     ],
     ['is the stored version of the draft', { id: 'draft' }],
   ])('does not count for a session that %s', async (_description, overrides) => {
     const { result } = await saveDraft(
-      { id: 'draft', endAt: parseTime('17:00') + 30_000 },
+      { id: 'draft', endAt: parseTuesdayTime('17:00') + 30_000 },
       { Session: [buildSession(overrides)] },
     );
 
@@ -117,7 +120,7 @@ describe('a split', () => {
   const endAt = parseInstant('2027-01-21 08:00');
 
   test('gives consecutive sessions, with the punches at the outer ends', async () => {
-    const startAt = parseTime('09:00');
+    const startAt = parseTuesdayTime('09:00');
 
     const { sessions } = await saveDraft(
       { endAt, clockInAt: startAt, clockOutAt: endAt },

@@ -4,8 +4,12 @@ import {
   deriveGeneratedShiftId,
   derivePlannedSessionId,
 } from '../../src/domain/records/derivedIds';
-import type { Session } from '../../src/domain/records/session';
 import { enterTime, press } from '../browser/preview';
+import {
+  buildReviewSession,
+  buildRunningSession,
+  parseTuesdayTime,
+} from '../builders/clockedSessions';
 import {
   buildBreak,
   buildSession,
@@ -16,8 +20,6 @@ import {
 } from '../builders/entities';
 import type { Scene } from './scene';
 
-const parseTuesdayTime = (time: string) => parseInstant(`2027-01-19 ${time}`);
-
 const TUESDAY_SHIFT_ID = deriveGeneratedShiftId(NURSE_ROTATION_ID, '2027-01-19');
 /** The id that the nurse scenario gives this shift's session, so that a scene's replaces it. */
 const SESSION_ID = derivePlannedSessionId(TUESDAY_SHIFT_ID);
@@ -25,31 +27,18 @@ const SESSION_PATH = `/session/${SESSION_ID}`;
 
 const LUNCH = buildBreak({ startAt: parseTuesdayTime('11:30'), endAt: parseTuesdayTime('12:00') });
 
-function buildRunningSession(overrides: Partial<Session> = {}): Session {
-  return buildSession({
-    id: SESSION_ID,
-    shiftId: TUESDAY_SHIFT_ID,
-    workplaceId: HOSPITAL_ID,
-    startAt: parseTuesdayTime('06:58'),
-    clockInAt: parseTuesdayTime('06:58'),
-    endAt: null,
-    state: 'running',
-    source: 'clock',
-    ...overrides,
-  });
-}
-
-function buildReviewSession(overrides: Partial<Session> = {}): Session {
-  const endAt = overrides.endAt ?? parseTuesdayTime('16:28');
-  return buildRunningSession({
-    state: 'review',
-
-    endAt,
-    clockOutAt: endAt,
-    breaks: [LUNCH],
-    ...overrides,
-  });
-}
+const DAY_SHIFT_FIELDS = {
+  id: SESSION_ID,
+  shiftId: TUESDAY_SHIFT_ID,
+  workplaceId: HOSPITAL_ID,
+  startAt: parseTuesdayTime('06:58'),
+};
+const RUNNING_SESSION = buildRunningSession(DAY_SHIFT_FIELDS);
+const REVIEW_SESSION = buildReviewSession({
+  ...DAY_SHIFT_FIELDS,
+  endAt: parseTuesdayTime('16:28'),
+  breaks: [LUNCH],
+});
 
 const LONG_NAME_TEMPLATE = buildTemplate({
   name: 'Twilight cover, intensive care & triage',
@@ -85,12 +74,12 @@ export const scenes: Scene[] = [
     now: '2027-01-19 22:42',
     entities: LONG_NAME_ENTITIES,
   },
-  { name: 'home-running', now: '2027-01-19 11:24', entities: { Session: [buildRunningSession()] } },
+  { name: 'home-running', now: '2027-01-19 11:24', entities: { Session: [RUNNING_SESSION] } },
   {
     name: 'home-on-break',
     now: '2027-01-19 11:42',
     entities: {
-      Session: [buildRunningSession({ state: 'onBreak', breaks: [{ ...LUNCH, endAt: null }] })],
+      Session: [{ ...RUNNING_SESSION, state: 'onBreak', breaks: [{ ...LUNCH, endAt: null }] }],
     },
   },
   {
@@ -104,12 +93,12 @@ export const scenes: Scene[] = [
   {
     name: 'home-forgotten-clock-out',
     now: '2027-01-19 18:20',
-    entities: { Session: [buildRunningSession()] },
+    entities: { Session: [RUNNING_SESSION] },
   },
   {
     name: 'home-awaiting-review',
     now: '2027-01-19 16:30',
-    entities: { Session: [buildReviewSession()] },
+    entities: { Session: [REVIEW_SESSION] },
   },
   { name: 'home-missed-punches', entities: MISSED_ENTITIES },
   {
@@ -135,7 +124,7 @@ export const scenes: Scene[] = [
     now: '2027-01-19 16:28',
     path: SESSION_PATH,
     entities: {
-      Session: [buildReviewSession({ note: 'Stayed for handover, ward short one nurse.' })],
+      Session: [{ ...REVIEW_SESSION, note: 'Stayed for handover, ward short one nurse.' }],
     },
   },
   {
@@ -144,7 +133,7 @@ export const scenes: Scene[] = [
     path: SESSION_PATH,
     entities: {
       Session: [
-        buildReviewSession(),
+        REVIEW_SESSION,
         buildSession({
           workplaceId: HOSPITAL_ID,
           startAt: parseTuesdayTime('03:00'),
@@ -162,7 +151,14 @@ export const scenes: Scene[] = [
     now: '2027-01-20 08:10',
     path: SESSION_PATH,
     entities: {
-      Session: [buildReviewSession({ endAt: parseInstant('2027-01-20 08:10'), breaks: [] })],
+      Session: [
+        {
+          ...REVIEW_SESSION,
+          endAt: parseInstant('2027-01-20 08:10'),
+          clockOutAt: null,
+          breaks: [],
+        },
+      ],
     },
   },
   {
@@ -170,7 +166,7 @@ export const scenes: Scene[] = [
     now: '2027-01-19 20:00',
     path: SESSION_PATH,
     entities: {
-      Session: [buildReviewSession({ state: 'saved', clockInAt: parseTuesdayTime('07:12') })],
+      Session: [{ ...REVIEW_SESSION, state: 'saved', clockInAt: parseTuesdayTime('07:12') }],
     },
   },
   {
@@ -195,6 +191,6 @@ export const scenes: Scene[] = [
     name: 'session-still-running',
     now: '2027-01-19 11:24',
     path: SESSION_PATH,
-    entities: { Session: [buildRunningSession()] },
+    entities: { Session: [RUNNING_SESSION] },
   },
 ];

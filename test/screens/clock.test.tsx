@@ -2,6 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import type { EntitySet } from '../../src/domain/records/recordTypes';
 import type { Session } from '../../src/domain/records/session';
 import {
+  buildReviewSession,
+  buildRunningSession,
+  parseTuesdayTime,
+} from '../builders/clockedSessions';
+import {
   buildBreak,
   buildPayPolicy,
   buildSession,
@@ -23,26 +28,7 @@ import {
 
 type TestContext = Awaited<ReturnType<typeof renderApp>>;
 
-const parseTime = (time: string) => parseInstant(`2027-01-19 ${time}`);
 const DAY_SHIFT = buildShift({ id: 'shift', unpaidBreakMin: 30 });
-
-/** Clocked in at 09:00. */
-function buildRunningSession(overrides: Partial<Session> = {}) {
-  return buildSession({
-    id: 'session',
-    state: 'running',
-    source: 'clock',
-    endAt: null,
-    clockInAt: parseTime('09:00'),
-    ...overrides,
-  });
-}
-
-/** Clocked from 09:00 to 17:00. */
-function buildReviewSession(overrides: Partial<Session> = {}) {
-  const endAt = parseTime('17:00');
-  return buildRunningSession({ state: 'review', endAt, clockOutAt: endAt, ...overrides });
-}
 
 /** The workplace pays 20.00 an hour. */
 function renderAt(now: string, entities: EntitySet = {}, path = '/') {
@@ -185,7 +171,7 @@ describe('Home', () => {
   });
 
   test('of two running sessions the later is active, and the other awaits review', async () => {
-    const laterSession = buildRunningSession({ id: 'later', startAt: parseTime('11:00') });
+    const laterSession = buildRunningSession({ id: 'later', startAt: parseTuesdayTime('11:00') });
     await renderAt('2027-01-19 12:00', { Session: [buildRunningSession(), laterSession] });
 
     expect(screen.getByRole('button', { name: 'Clocked in at, 11:00' })).toBeOnTheScreen();
@@ -246,7 +232,7 @@ describe('missed punches', () => {
 describe('the session form', () => {
   test('a corrected time shows the original punch, and moves nothing else', async () => {
     const session = buildReviewSession({
-      endAt: parseTime('17:00') + 42_000,
+      endAt: parseTuesdayTime('17:00') + 42_000,
       breaks: [buildBreak()],
     });
     const context = await renderForm(session);
@@ -256,7 +242,7 @@ describe('the session form', () => {
     await press('Save');
 
     expect(await readEntities(context, 'Session')).toEqual([
-      { ...session, state: 'saved', startAt: parseTime('08:30') },
+      { ...session, state: 'saved', startAt: parseTuesdayTime('08:30') },
     ]);
   });
 
@@ -272,7 +258,7 @@ describe('the session form', () => {
     await press('Save');
 
     expect(await readEntities(context, 'Session')).toMatchObject([
-      { breaks: [{ startAt: parseTime('23:45'), endAt: parseInstant('2027-01-20 00:15') }] },
+      { breaks: [{ startAt: parseTuesdayTime('23:45'), endAt: parseInstant('2027-01-20 00:15') }] },
     ]);
   });
 
@@ -327,7 +313,10 @@ describe('the session form', () => {
   });
 
   test('an overlap error names the other session', async () => {
-    const other = buildSession({ startAt: parseTime('16:00'), endAt: parseTime('20:00') });
+    const other = buildSession({
+      startAt: parseTuesdayTime('16:00'),
+      endAt: parseTuesdayTime('20:00'),
+    });
     await renderForm(buildReviewSession(), { Session: [other] });
 
     expect(screen.getByRole('alert')).toHaveTextContent(

@@ -17,7 +17,7 @@ export function TodayTotals({ data }: { data: HomeData }) {
   const { today, activeSession, reviewSessions, payInput } = data;
   const { workplaces, payPolicies, defaultWorkplaceId } = useReferenceData();
   const { formatMoney } = useFormatter();
-  const { isNarrow, isLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   const now = useNow();
 
   const input = [...reviewSessions, ...(activeSession ? [activeSession] : [])].reduce(
@@ -47,7 +47,7 @@ export function TodayTotals({ data }: { data: HomeData }) {
       <FigureRow
         figures={[
           {
-            label: t(isNarrow || isLargeText ? 'common.figures.worked' : 'home.workedToday'),
+            label: t(isNarrow ? 'common.figures.worked' : 'home.workedToday'),
             value: formatHours(totals.workedMin),
           },
           { label: t('common.figures.paid'), value: formatHours(totals.paidMin) },

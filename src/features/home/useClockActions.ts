@@ -22,8 +22,10 @@ export function useClockActions() {
 
   function runPunch(command: (context: AppContext) => Promise<ClockResult>) {
     runCommand(command, (result) => {
-      if (!result.isApplied)
-        return showToast({ isError: true, message: t(`home.refusals.${result.code}`) });
+      if (!result.isApplied) {
+        showToast({ isError: true, message: t(`home.refusals.${result.code}`) });
+        return;
+      }
       haptics.play('impact');
       if (result.session.state === 'review') router.navigate(`/session/${result.session.id}`);
     });

@@ -1,30 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { t } from '../../i18n/translate';
 import { getSessionEditorData } from '../../queries/getSessionEditorData';
 import { useInitialData } from '../../state/useAppQuery';
-import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { EditorLoader } from '../../ui/layout/EditorLoader';
-import { StackScreen } from '../../ui/layout/StackScreen';
+import { MessageScreen } from '../../ui/layout/MessageScreen';
 import { SessionForm } from './SessionForm';
-
-function ActiveSessionScreen() {
-  return (
-    <StackScreen exit="close">
-      <EmptyState
-        icon="timer-outline"
-        title={t('session.stillRunning.title')}
-        message={t('session.stillRunning.message')}
-      >
-        <Button
-          variant="tonal"
-          label={t('common.errors.goHome')}
-          onPress={() => router.dismissTo('/')}
-        />
-      </EmptyState>
-    </StackScreen>
-  );
-}
 
 /** Session Review, and the editor of a saved session. */
 export function SessionScreen() {
@@ -34,7 +14,11 @@ export function SessionScreen() {
     <EditorLoader title="" exit="close" query={query}>
       {(data) =>
         data === 'active' ? (
-          <ActiveSessionScreen />
+          <MessageScreen
+            icon="timer-outline"
+            title={t('session.stillRunning.title')}
+            message={t('session.stillRunning.message')}
+          />
         ) : (
           <SessionForm key={data.draft.id} data={data} />
         )

@@ -28,7 +28,10 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
 
   const save = useCommand(saveSession, {
     onSuccess(result) {
-      if (!result.isSaved) return setWasRefused(true);
+      if (!result.isSaved) {
+        setWasRefused(true);
+        return;
+      }
       haptics.play('success');
       showToast({ message: t('session.saved', { count: result.sessions.length }) });
       finish();
@@ -45,14 +48,20 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
   });
   const resume = useCommand(resumeSession, {
     onSuccess(isResumed) {
-      if (!isResumed) return showToast({ isError: true, message: t('session.resumeRefused') });
+      if (!isResumed) {
+        showToast({ isError: true, message: t('session.resumeRefused') });
+        return;
+      }
       haptics.play('impact');
       finish(() => router.dismissTo('/'));
     },
   });
 
   function confirmResume() {
-    if (!form.isDirty) return resume.run(form.draft.id);
+    if (!form.isDirty) {
+      resume.run(form.draft.id);
+      return;
+    }
     confirm({
       title: t('common.discardChanges.title'),
       message: t('session.resumeMessage'),

@@ -18,12 +18,8 @@ export type SessionFormState = ReturnType<typeof useSessionForm>;
 /** The values of the form, and everything that follows from them and the nearby records. */
 export function useSessionForm(data: SessionEditorData) {
   const { timezone } = useFormatter();
-  const {
-    draft: values,
-    updateDraft,
-    submitForm,
-    ...form
-  } = useDraftForm(data.draft, data.draft.note);
+  const draftForm = useDraftForm(data.draft, data.draft.note);
+  const { draft: values, control, isDirty, leaveScreen } = draftForm;
   // A new session follows the shift that it overlaps, until the user chooses a link.
   const [isLinkAutomatic, setIsLinkAutomatic] = useState(
     data.mode === 'new' && values.shiftId === null,
@@ -55,11 +51,13 @@ export function useSessionForm(data: SessionEditorData) {
 
   function changeDraft(changes: Partial<SessionDraft>) {
     if ('shiftId' in changes) setIsLinkAutomatic(false);
-    updateDraft(changes);
+    draftForm.updateDraft(changes);
   }
 
   return {
-    ...form,
+    control,
+    isDirty,
+    leaveScreen,
     draft,
     shift,
     linkableShifts,
@@ -71,6 +69,6 @@ export function useSessionForm(data: SessionEditorData) {
     changeDraft,
     /** Calls `onValid` unless the note is invalid. */
     submitDraft: (onValid: (draft: SessionDraft) => void) =>
-      submitForm((note) => onValid({ ...draft, note })),
+      draftForm.submitForm((note) => onValid({ ...draft, note })),
   };
 }

@@ -1,6 +1,8 @@
+import { useCallback } from 'react';
 import { View } from 'react-native';
 import type { CalendarFilter } from '../../domain/calendar/calendarFilter';
 import { getPage, type CalendarView } from '../../domain/calendar/calendarPages';
+import type { LocalDate } from '../../domain/time/localDate';
 import { useReferenceData } from '../../state/useSharedData';
 import { QueryView } from '../../ui/QueryView';
 import { RADIUS } from '../../ui/theme/metrics';
@@ -16,11 +18,20 @@ interface GridPageProps extends Omit<GridProps, 'days'> {
   view: CalendarView;
   pageIndex: number;
   filter: CalendarFilter;
+  isSettled: () => boolean;
 }
 
-function GridPage({ view, pageIndex, filter, ...grid }: GridPageProps) {
+function GridPage({ view, pageIndex, filter, isSettled, onPressDate, ...rest }: GridPageProps) {
   const page = getPage(view, pageIndex, useReferenceData().settings.weekStart);
   const query = useCalendarRange(page, filter);
+  // A day moves with the pointer that drags it, so the end of a swipe can also arrive as a press.
+  const pressDate = useCallback(
+    (date: LocalDate) => {
+      if (isSettled()) onPressDate(date);
+    },
+    [isSettled, onPressDate],
+  );
+  const grid = { ...rest, onPressDate: pressDate };
   return (
     <QueryView query={query}>
       {({ days }) =>
@@ -51,8 +62,15 @@ export function CalendarGrid({ position, ...grid }: CalendarGridProps) {
         pageIndex={position.pageIndex}
         pageCount={position.pageCount}
         onChange={position.goToPage}
-        renderPage={(pageIndex, size) => (
-          <GridPage view={view} pageIndex={pageIndex} size={size} today={today} {...grid} />
+        renderPage={(pageIndex, size, isSettled) => (
+          <GridPage
+            view={view}
+            pageIndex={pageIndex}
+            size={size}
+            isSettled={isSettled}
+            today={today}
+            {...grid}
+          />
         )}
       />
     </View>

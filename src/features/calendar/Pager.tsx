@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -46,7 +46,8 @@ interface PagerProps {
   pageIndex: number;
   pageCount: number;
   onChange: (pageIndex: number) => void;
-  renderPage: (pageIndex: number, size: PageSize) => ReactNode;
+  /** `isSettled` keeps its identity, and returns false while the pages move. */
+  renderPage: (pageIndex: number, size: PageSize, isSettled: () => boolean) => ReactNode;
 }
 
 /**
@@ -62,6 +63,8 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
   const dragStartPosition = useSharedValue(pageIndex);
   const firstIndex = Math.max(0, pageIndex - 1);
   const lastIndex = Math.min(pageCount - 1, pageIndex + 1);
+
+  const isSettled = useCallback(() => Number.isInteger(position.get()), [position]);
 
   useLayoutEffect(() => {
     const isAdjacent = Math.abs(position.get() - pageIndex) <= 1;
@@ -115,7 +118,7 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
             width={width}
             position={position}
           >
-            {renderPage(index, size)}
+            {renderPage(index, size, isSettled)}
           </PageFrame>
         ))}
       </View>

@@ -110,7 +110,7 @@ export const scenes: Scene[] = [
     async steps(page) {
       await openLastYear(page);
       await page.getByText(/^Show all/).waitFor();
-      await scrollToText(page, /^Estimated gross/);
+      await scrollToText(page, /^From$/);
     },
   },
   {

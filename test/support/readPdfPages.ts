@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { pathToFileURL } from 'node:url';
 
 const SCRIPT = `
   import { buffer } from 'node:stream/consumers';
-  import { extractText } from 'unpdf';
+  import { extractText } from '${pathToFileURL(require.resolve('unpdf')).href}';
   const { text } = await extractText(new Uint8Array(await buffer(process.stdin)));
   process.stdout.write(JSON.stringify(text));`;
 

@@ -114,7 +114,7 @@ describe('the grid', () => {
     await openPath('/calendar');
     await pressLabel(/go to another month/);
     await pressLabel('Next year');
-    await pressLabel('June 2028');
+    await pressLabel('Jun 2028');
     expect(getDay(30, 'June')).toHaveAccessibleName('Friday, June 30, nothing planned');
 
     await pressLabel('Go to today');

@@ -36,5 +36,5 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
-  today: { backgroundColor: colors.primary },
+  today: { paddingHorizontal: 3, backgroundColor: colors.primary },
 }));

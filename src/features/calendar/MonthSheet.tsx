@@ -68,7 +68,7 @@ export function MonthSheet({ value, today, onChange, onClose }: MonthSheetProps)
               <Touchable
                 key={date}
                 role="radio"
-                label={formatDate(date, 'monthYear')}
+                label={`${formatDate(date, 'monthShort')} ${year}`}
                 aria-checked={isSelected}
                 onPress={() => selectMonth(date)}
                 style={[styles.month, isCurrent && styles.current, isSelected && styles.selected]}

@@ -46,7 +46,7 @@ interface PagerProps {
   pageIndex: number;
   pageCount: number;
   onChange: (pageIndex: number) => void;
-  /** `isSettled` keeps its identity, and returns false while the pages move. */
+  /** `isSettled` keeps its identity, and returns false during a swipe. */
   renderPage: (pageIndex: number, size: PageSize, isSettled: () => boolean) => ReactNode;
 }
 
@@ -64,7 +64,14 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
   const firstIndex = Math.max(0, pageIndex - 1);
   const lastIndex = Math.min(pageCount - 1, pageIndex + 1);
 
-  const isSettled = useCallback(() => Number.isInteger(position.get()), [position]);
+  const isSwiping = useSharedValue(false);
+  const isSettled = useCallback(() => !isSwiping.get(), [isSwiping]);
+
+  function finishSwipe(targetIndex: number) {
+    if (targetIndex !== pageIndex) onChange(targetIndex);
+    // The timeout runs after a press that the same release of the pointer causes.
+    setTimeout(() => isSwiping.set(false));
+  }
 
   useLayoutEffect(() => {
     const isAdjacent = Math.abs(position.get() - pageIndex) <= 1;
@@ -82,6 +89,7 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
     failOffsetY: [-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD],
     onActivate: () => {
       'worklet';
+      isSwiping.set(true);
       dragStartPosition.set(position.get());
     },
     onUpdate: ({ translationX }) => {
@@ -93,7 +101,7 @@ export function Pager({ pageIndex, pageCount, onChange, renderPage }: PagerProps
       const distance = canceled ? 0 : translationX + velocityX * PROJECTION_SECONDS;
       const targetIndex = limitToMountedPages(Math.round(pageIndex - distance / width));
       position.set(withTiming(targetIndex, TIMING));
-      if (targetIndex !== pageIndex) scheduleOnRN(onChange, targetIndex);
+      scheduleOnRN(finishSwipe, targetIndex);
     },
   });
 

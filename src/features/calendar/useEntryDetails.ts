@@ -3,6 +3,7 @@ import type { Instant } from '../../domain/time/instant';
 import { toLocalDate, toLocalTime } from '../../domain/time/zonedTime';
 import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
+import { listDurationTexts } from '../../ui/ShiftBlock';
 import { useFormatter } from '../../ui/useFormatter';
 
 /** Lines for a grid cell. Each is a list of forms, from the longest to the shortest. */
@@ -16,7 +17,13 @@ export function useEntryDetails() {
 
   function listDetailLines(entry: CalendarEntry): string[][] {
     if (entry.kind === 'worked') {
-      if (entry.minutes) return [[formatHours(entry.minutes.paidMin)]];
+      if (entry.minutes)
+        return [
+          [
+            ...listDurationTexts(entry.minutes.paidMin).slice(0, 1),
+            formatHours(entry.minutes.paidMin),
+          ],
+        ];
       return [
         [t(entry.state === 'review' ? 'calendar.cell.reviewMark' : 'calendar.cell.runningMark')],
       ];
@@ -31,9 +38,4 @@ export function useEntryDetails() {
   }
 
   return { listTimeForms, listDetailLines };
-}
-
-/** A name, and its first word for a narrower cell. */
-export function listNameForms(name: string): string[] {
-  return [name, name.replace(/\s.*/, '')];
 }

@@ -21,6 +21,7 @@ export function LeaveSummary({ draft, replacedShifts, isValid }: LeaveSummaryPro
   const { name, icon, colour } = getLeaveIdentity(draft.kind);
   const days = isValid ? listLeaveDays(draft, replacedShifts) : [];
   const paidMin = sumBy(days, (day) => day.paidMin);
+  const dates = formatDateRange(draft, today);
   const caption =
     replacedShifts.length > 0
       ? t('leave.replacesShifts', { count: replacedShifts.length })
@@ -29,12 +30,8 @@ export function LeaveSummary({ draft, replacedShifts, isValid }: LeaveSummaryPro
     <SummaryCard
       badge={<IconTile icon={icon} storedColour={colour} />}
       title={name}
-      subtitle={formatDateRange(draft, today)}
-      figure={
-        isValid
-          ? `${t('leave.dayCount', { count: days.length })} · ${formatLeavePay(paidMin)}`
-          : t('leave.checkDates')
-      }
+      subtitle={isValid ? `${dates} · ${t('leave.dayCount', { count: days.length })}` : dates}
+      figure={isValid ? formatLeavePay(paidMin) : t('leave.checkDates')}
       caption={isValid ? caption : undefined}
     />
   );

@@ -7,11 +7,11 @@ import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { fitText } from '../../../ui/fitText';
 import { Icon, toIconName } from '../../../ui/Icon';
-import { ShiftBlock } from '../../../ui/ShiftBlock';
+import { listNameTexts, ShiftBlock } from '../../../ui/ShiftBlock';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { FittedText } from '../FittedText';
 import { getBlockKind, useBlockPaint, type BlockKind } from '../useBlockPaint';
-import { listNameForms, useEntryDetails } from '../useEntryDetails';
+import { useEntryDetails } from '../useEntryDetails';
 import { BLOCK_HEIGHTS, type BlockSize } from './planCell';
 
 const TEXT_INSET = 6;
@@ -85,7 +85,7 @@ export function EntryBlock({ entry, size, width }: BlockFrame & { entry: Calenda
       width={width}
       kind={kind}
       identity={identity}
-      names={listNameForms(identity.name)}
+      names={listNameTexts(identity.name)}
       detailLines={listDetailLines(entry)}
     />
   );

@@ -10,15 +10,13 @@ import { getShiftIdentity } from '../../../i18n/shiftIdentity';
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { Icon } from '../../../ui/Icon';
-import { getTint } from '../../../ui/theme/colors';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../../ui/theme/theme';
-import { Touchable } from '../../../ui/Touchable';
+import { DayButton } from '../DayButton';
 import { DayNumber } from '../DayNumber';
 import { FITTED_LINE_HEIGHT, FittedText } from '../FittedText';
 import type { DayProps } from '../gridProps';
 import { OvertimeMark } from '../OvertimeMark';
-import { useDayLabel } from '../useDayLabel';
 import { useEntryDetails } from '../useEntryDetails';
 import { EntryBlock, LeaveBlock } from './CellBlock';
 import { BLOCK_GAP, planCell, type BlockSize } from './planCell';
@@ -60,7 +58,6 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
   const { day, width, height, isToday, isOutside, isHighlighted, isTablet, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const label = useDayLabel(day, isToday);
   const entries = day.entries.filter(isShownInMonth);
   const overtimeMin = sumOvertimeMin(day);
   const continuedEntry = listContinuedEntries(day).at(-1);
@@ -78,10 +75,12 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
   const hasContinuationLine = blockCount === 0;
 
   return (
-    <Touchable
-      label={label}
-      onPress={() => onPress(day.date)}
-      style={[styles.cell, { width, height }, isHighlighted && styles.highlighted]}
+    <DayButton
+      day={day}
+      isToday={isToday}
+      isHighlighted={isHighlighted}
+      onPress={onPress}
+      style={{ width, height }}
     >
       <View style={[styles.header, { height: header.height }]}>
         <View style={styles.headerMark}>
@@ -112,14 +111,11 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       {continuedEntry && hasContinuationLine && (
         <ContinuationMark entry={continuedEntry} width={frame.width} />
       )}
-    </Touchable>
+    </DayButton>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  // The next-day mark of a block can hang below a short cell.
-  cell: { alignItems: 'center', borderRadius: RADIUS.small, overflow: 'visible' },
-  highlighted: { backgroundColor: getTint(colors.outline) },
   header: { flexDirection: 'row', alignItems: 'center' },
   headerMark: { width: MARK_ICON_SIZE },
   // Shift colours have their contrast on `surface`, and not on the highlight.

@@ -7,15 +7,13 @@ import { MINUTES_PER_DAY } from '../../../domain/time/units';
 import { toLocalTime } from '../../../domain/time/zonedTime';
 import { useNow } from '../../../state/useNow';
 import { Text } from '../../../ui/Text';
-import { getTint } from '../../../ui/theme/colors';
 import { RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/theme';
-import { Touchable } from '../../../ui/Touchable';
 import { useFormatter } from '../../../ui/useFormatter';
+import { DayButton } from '../DayButton';
 import { DayNumber } from '../DayNumber';
 import type { DayProps } from '../gridProps';
 import { OvertimeMark } from '../OvertimeMark';
-import { useDayLabel } from '../useDayLabel';
 import { LeaveBar, SegmentGroupBars } from './TimelineBars';
 
 export const COLUMN_HEADER_HEIGHT = 62;
@@ -37,16 +35,17 @@ export const DayColumn = memo(function DayColumn(props: DayProps) {
   const { day, width, height, isToday, isHighlighted, onPress } = props;
   const styles = useStyles();
   const { formatDate } = useFormatter();
-  const label = useDayLabel(day, isToday);
   const overtimeMin = sumOvertimeMin(day);
   const timeline = { width: width - 2 * COLUMN_INSET, height };
   const [leave] = day.leaves;
 
   return (
-    <Touchable
-      label={label}
-      onPress={() => onPress(day.date)}
-      style={[styles.column, { width }, isHighlighted && styles.highlighted]}
+    <DayButton
+      day={day}
+      isToday={isToday}
+      isHighlighted={isHighlighted}
+      onPress={onPress}
+      style={{ width, paddingBottom: COLUMN_PADDING_BOTTOM }}
     >
       <View style={styles.header}>
         <Text variant="micro" color={isToday ? 'primary' : 'textSecondary'}>
@@ -62,17 +61,11 @@ export const DayColumn = memo(function DayColumn(props: DayProps) {
         ))}
         {isToday && <NowLine timelineHeight={height} />}
       </View>
-    </Touchable>
+    </DayButton>
   );
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  column: {
-    alignItems: 'center',
-    paddingBottom: COLUMN_PADDING_BOTTOM,
-    borderRadius: RADIUS.small,
-  },
-  highlighted: { backgroundColor: getTint(colors.outline) },
   header: { alignItems: 'center', height: COLUMN_HEADER_HEIGHT, paddingTop: SPACING.sm },
   nowLine: {
     position: 'absolute',

@@ -8,10 +8,11 @@ import { getShiftIdentity } from '../../../i18n/shiftIdentity';
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { Icon, toIconName } from '../../../ui/Icon';
+import { listNameTexts } from '../../../ui/ShiftBlock';
 import { FITTED_LINE_HEIGHT, FittedText } from '../FittedText';
 import type { PageSize } from '../Pager';
 import { getBlockKind, useBlockPaint, type BlockKind } from '../useBlockPaint';
-import { listNameForms, useEntryDetails } from '../useEntryDetails';
+import { useEntryDetails } from '../useEntryDetails';
 
 // In points.
 const MIN_BAR_HEIGHT = 6;
@@ -65,7 +66,7 @@ function SegmentBar({ segment, frame }: { segment: DaySegment; frame: BarFrame }
   const { name, colour, icon } = getShiftIdentity(entry, useReferenceData());
   const { listDetailLines, listTimeForms } = useEntryDetails();
   const details = listDetailLines(entry);
-  const names = listNameForms(name);
+  const names = listNameTexts(name);
   const startLines = entry.kind === 'worked' ? [...details, names] : [names, ...details];
   return (
     <Bar

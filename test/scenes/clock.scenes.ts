@@ -87,7 +87,7 @@ export const scenes: Scene[] = [
     scenario: 'empty',
     async steps(page) {
       await press(page, 'Clock In');
-      await enterTime(page, 'Clocked in at', '7:30');
+      await enterTime(page, 'Clocked in', '7:30');
     },
   },
   {

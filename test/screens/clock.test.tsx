@@ -132,7 +132,7 @@ describe('Home', () => {
   test('the start of a running session can be corrected', async () => {
     await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
 
-    await enterTime('Clocked in at', '830');
+    await enterTime('Clocked in', '830');
 
     expect(screen.getByText('1:30:00')).toBeOnTheScreen();
   });
@@ -174,7 +174,7 @@ describe('Home', () => {
     const laterSession = buildRunningSession({ id: 'later', startAt: parseTuesdayTime('11:00') });
     await renderAt('2027-01-19 12:00', { Session: [buildRunningSession(), laterSession] });
 
-    expect(screen.getByRole('button', { name: 'Clocked in at, 11:00' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Clocked in, 11:00' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Today, 09:00 – 11:00/ })).toBeOnTheScreen();
   });
 

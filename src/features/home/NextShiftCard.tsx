@@ -72,7 +72,7 @@ function NextShift({ shift, now }: { shift: Shift; now: Instant }) {
 
   return (
     <Touchable
-      label={[title, times, description, countdown].join(', ')}
+      label={[title, countdown, times, description].join(', ')}
       onPress={() => router.navigate(`/shift/${shift.id}`)}
       style={styles.summary}
     >

@@ -9,12 +9,13 @@ import { t } from '../../i18n/translate';
 import { describeWeekDay } from '../../i18n/weekDayText';
 import type { HomeData } from '../../queries/getHomeData';
 import { useReferenceData } from '../../state/useSharedData';
+import { Card } from '../../ui/Card';
 import { toIconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
 import { useLayout } from '../../ui/layout/useLayout';
 import { ShiftBadge } from '../../ui/ShiftBadge';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
@@ -62,20 +63,15 @@ export function WeekCard({ data }: { data: HomeData }) {
     scheduledMin > 0
       ? t('home.week.paidOf', { hours: formatHours(scheduledMin) })
       : t('home.week.paid');
-  const label = [
-    t('home.week.title'),
-    `${paidHours} ${suffix}`,
-    ...days.map((day) => describeWeekDay(day, formatDate(day.date, 'weekday'), referenceData)),
-  ].join('. ');
 
   return (
-    <Touchable
-      label={label}
-      accessibilityHint={t('home.week.hint')}
-      onPress={() => router.navigate('/calendar')}
-      style={styles.card}
-    >
-      <View style={styles.header}>
+    <Card style={styles.card}>
+      <Touchable
+        label={`${t('home.week.title')}. ${paidHours} ${suffix}`}
+        accessibilityHint={t('home.week.hint')}
+        onPress={() => router.navigate('/calendar')}
+        style={styles.header}
+      >
         <Text variant="heading">{t('home.week.title')}</Text>
         <Text variant="caption" color="textSecondary">
           <Text variant="caption" weight="bold">
@@ -83,10 +79,16 @@ export function WeekCard({ data }: { data: HomeData }) {
           </Text>{' '}
           {suffix}
         </Text>
-      </View>
+      </Touchable>
       <View style={styles.days}>
         {days.map((day) => (
-          <View key={day.date} style={styles.day}>
+          <View
+            key={day.date}
+            accessible
+            role="img"
+            aria-label={describeWeekDay(day, formatDate(day.date, 'weekday'), referenceData)}
+            style={styles.day}
+          >
             <Text
               variant="micro"
               weight={day.date === today ? 'bold' : 'medium'}
@@ -98,21 +100,18 @@ export function WeekCard({ data }: { data: HomeData }) {
           </View>
         ))}
       </View>
-    </Touchable>
+    </Card>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
+  card: { gap: 0, paddingTop: SPACING.xs },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    alignContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },

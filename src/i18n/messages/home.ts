@@ -22,7 +22,7 @@ export const home = {
   recentlyWorked: 'Recently worked',
   start: {
     button: 'In {{time}}',
-    label: 'Clocked in at',
+    label: 'Clocked in',
     title: 'When did you start?',
     message: 'Your original punch stays on record.',
     errors: {

@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
     async steps(page) {
       await press(page, /^Days, nights and café/);
       await press(page, 'More options');
-      await press(page, 'Remove future');
+      await press(page, /^Remove future/);
       await page.getByRole('button', { name: 'Undo' }).waitFor();
     },
   },

@@ -99,7 +99,7 @@ export const scenes: Scene[] = [
     path: `/workplaces/${CAFE_ID}`,
     async steps(page) {
       await press(page, 'More options');
-      await press(page, 'Archive workplace');
+      await press(page, /^Archive workplace/);
     },
   },
   { name: 'workplace-currency', path: HOSPITAL_PATH, steps: (page) => press(page, /^Currency/) },

@@ -72,7 +72,7 @@ describe('rotations', () => {
     const context = await launchWithGeneratedWeek('/rotations');
     await press(/^Ward rotation/);
     await press('More options');
-    await press('Remove future');
+    await press(/^Remove future/);
     expect(await readShifts(context)).toHaveLength(0);
 
     await press('Undo');

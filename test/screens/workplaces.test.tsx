@@ -152,8 +152,8 @@ test('deleting a workplace that has a shift offers to archive it', async () => {
   const context = await renderWorkplace({ Shift: [buildShift()] });
 
   await press('More options');
-  await press('Delete workplace');
-  await press('Archive workplace');
+  await press(/^Delete workplace/);
+  await press(/^Archive workplace/);
 
   expect(await readEntities(context, 'Workplace')).toMatchObject([{ archived: true }]);
 });
@@ -207,7 +207,7 @@ test('Undo restores a deleted workplace with its rate', async () => {
   const context = await renderWorkplace();
 
   await press('More options');
-  await press('Delete workplace');
+  await press(/^Delete workplace/);
   expect(await readEntities(context, 'Workplace')).toEqual([]);
   await press('Undo');
 

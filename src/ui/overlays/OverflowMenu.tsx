@@ -29,7 +29,6 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
           <ListRow
             key={label}
             title={label}
-            accessibilityLabel={label}
             titleColor={isDestructive ? 'error' : 'text'}
             subtitle={description}
             leading={<IconTile icon={icon} color={isDestructive ? 'error' : 'primary'} />}

@@ -313,7 +313,7 @@ test('Undo restores every day of a deleted leave', async () => {
   const leaves = ['2027-01-20', '2027-01-21'].map((date) => buildLeave({ id: date, date }));
   const context = await openPath('/leave/2027-01-21', { Leave: leaves });
   await press('Delete leave');
-  await press('Delete all 2 days');
+  await press(/^Delete all 2 days/);
   expect(await readEntities(context, 'Leave')).toEqual([]);
 
   await press('Undo');

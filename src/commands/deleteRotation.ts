@@ -8,7 +8,7 @@ export function deleteRotation(
   rotationId: string,
 ): Promise<RotationRemoval> {
   return database.write(async (writer) => ({
-    Rotation: await deleteEntities(writer, 'Rotation', [rotationId]),
-    Shift: await deleteUneditedFutureShifts(writer, rotationId),
+    previousRotations: await deleteEntities(writer, 'Rotation', [rotationId]),
+    ...(await deleteUneditedFutureShifts(writer, rotationId)),
   }));
 }

@@ -18,6 +18,7 @@ import { deleteRotation } from './deleteRotation';
 import { deleteShift } from './deleteShift';
 import { removeFutureShifts } from './removeFutureShifts';
 import { restoreEntities } from './restoreEntities';
+import { undoRotationRemoval } from './undoRotationRemoval';
 
 const FIRST_WEEK = ['2027-01-18', '2027-01-19', '2027-01-20', '2027-01-21'];
 
@@ -214,7 +215,7 @@ describe('with a generated week', () => {
 
   test.each([removeFutureShifts, deleteRotation])('Undo reverses %p', async (remove) => {
     const context = await createGeneratedWeek();
-    await restoreEntities(context, await remove(context, 'rotation'));
+    await undoRotationRemoval(context, await remove(context, 'rotation'));
     expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
     expect(await readEntities(context, 'Rotation')).toMatchObject([
       { lastGeneratedDate: '2027-01-24' },
@@ -225,6 +226,49 @@ describe('with a generated week', () => {
     const context = await createGeneratedWeek();
     await removeFutureShifts(context, 'rotation');
     await generateWeeklyRotation(context, { count: 1 });
+    expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
+  });
+});
+
+describe('with a second rotation that shares Monday and Tuesday', () => {
+  async function createOverlappingRotations() {
+    const context = await createRosterContext();
+    await generateWeeklyRotation(context, { count: 1 });
+    await generateWeeklyRotation(context, { id: 'second', count: 1, days: [DAY.id, DAY.id] });
+    return context;
+  }
+
+  test.each([removeFutureShifts, deleteRotation])(
+    '%p leaves the shared dates to the second rotation',
+    async (remove) => {
+      const context = await createOverlappingRotations();
+      await remove(context, 'rotation');
+      expect(await readShifts(context)).toMatchObject([
+        { date: '2027-01-18', rotationId: 'second' },
+        { date: '2027-01-19', rotationId: 'second' },
+      ]);
+    },
+  );
+
+  test('an earlier end leaves the later shared dates to the second rotation', async () => {
+    const context = await createOverlappingRotations();
+    await generateWeeklyRotation(context, { endDate: '2027-01-18' });
+    expect(await readShifts(context)).toMatchObject([
+      { date: '2027-01-18', rotationId: 'rotation' },
+      { date: '2027-01-19', rotationId: 'second' },
+    ]);
+  });
+
+  test('a shared date that the user emptied stays empty', async () => {
+    const context = await createOverlappingRotations();
+    await deleteShift(context, (await readShiftOn(context, '2027-01-19')).id);
+    await deleteRotation(context, 'rotation');
+    expect(await readShiftDates(context)).toEqual(['2027-01-18']);
+  });
+
+  test('Undo leaves no duplicate', async () => {
+    const context = await createOverlappingRotations();
+    await undoRotationRemoval(context, await deleteRotation(context, 'rotation'));
     expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
   });
 });

@@ -1,10 +1,12 @@
 import type { Writer } from '../database/database';
 import { deleteEntities, saveEntities } from '../database/entities';
+import { listUneditedFutureShifts } from '../database/rosterShifts';
 import type { Template } from '../domain/records/template';
 import { validateCycle, type CycleErrorCode } from '../domain/roster/rotationCycle';
 import { readGenerationPlan, type GenerationRequest } from '../queries/getGenerationPlan';
 import type { AppContext } from '../services/services';
 import { ensureWorkplace } from './ensureWorkplace';
+import { fillVacatedDates } from './fillVacatedDates';
 
 type GenerationResult =
   | { isValid: true; savedCount: number; deletedCount: number }
@@ -36,9 +38,13 @@ export function generateRotation(
       { ...request, newTemplates: [] },
       writer.now,
     );
+    const previousShifts = await listUneditedFutureShifts(writer, writer.now, {
+      rotationId: request.rotation.id,
+    });
     await saveEntities(writer, 'Rotation', [{ ...request.rotation, name, lastGeneratedDate }]);
     await saveEntities(writer, 'Shift', shiftsToSave);
     await deleteEntities(writer, 'Shift', shiftIdsToDelete);
+    await fillVacatedDates(writer, previousShifts);
     return {
       isValid: true,
       savedCount: shiftsToSave.length,

@@ -1,19 +1,27 @@
 import type { Writer } from '../database/database';
 import { deleteEntities, findEntities, saveEntities } from '../database/entities';
 import { listUneditedFutureShifts } from '../database/rosterShifts';
-import type { EntitySet } from '../domain/records/recordTypes';
+import type { Rotation } from '../domain/records/rotation';
+import type { ShiftChange } from '../domain/shifts/shiftChange';
 import type { AppContext } from '../services/services';
+import { fillVacatedDates } from './fillVacatedDates';
 
-/** The rotation and its deleted shifts as they were, for Undo. */
-export type RotationRemoval = Required<Pick<EntitySet, 'Rotation' | 'Shift'>>;
+/** What `undoRotationRemoval` reverses. `addedShifts` belong to other rotations. */
+export interface RotationRemoval extends ShiftChange {
+  previousRotations: Rotation[];
+}
 
-export async function deleteUneditedFutureShifts(writer: Writer, rotationId: string) {
-  const shifts = await listUneditedFutureShifts(writer, writer.now, { rotationId });
-  return deleteEntities(
+export async function deleteUneditedFutureShifts(
+  writer: Writer,
+  rotationId: string,
+): Promise<ShiftChange> {
+  const removedShifts = await listUneditedFutureShifts(writer, writer.now, { rotationId });
+  await deleteEntities(
     writer,
     'Shift',
-    shifts.map(({ id }) => id),
+    removedShifts.map(({ id }) => id),
   );
+  return { removedShifts, addedShifts: await fillVacatedDates(writer, removedShifts) };
 }
 
 /** Also stops the rotation from extending itself, until the user generates again. */
@@ -28,6 +36,9 @@ export function removeFutureShifts(
       'Rotation',
       rotations.map((rotation) => ({ ...rotation, lastGeneratedDate: null })),
     );
-    return { Rotation: rotations, Shift: await deleteUneditedFutureShifts(writer, rotationId) };
+    return {
+      previousRotations: rotations,
+      ...(await deleteUneditedFutureShifts(writer, rotationId)),
+    };
   });
 }

@@ -1,5 +1,6 @@
 import { findEntity, saveEntities } from '../database/entities';
 import type { Shift } from '../domain/records/shift';
+import { hasSameFields } from '../domain/roster/templateShift';
 import {
   resolveShiftTimes,
   validateShift,
@@ -16,10 +17,6 @@ interface SaveShiftInput {
 }
 
 type SaveShiftResult = { error: ShiftErrorCode } | { error: null; shift: Shift };
-
-function hasChanges(stored: Shift, fields: Partial<Shift>): boolean {
-  return (Object.keys(fields) as (keyof Shift)[]).some((key) => fields[key] !== stored[key]);
-}
 
 /** A shift that a sync deleted during the edit is stored again, so that the edit is not lost. */
 export function saveShift(
@@ -39,7 +36,7 @@ export function saveShift(
 
     const workplaceId = draft.workplaceId ?? (await ensureWorkplace(context, writer));
     const fields = { ...details, ...times, workplaceId };
-    if (stored && !hasChanges(stored, fields)) return { error: null, shift: stored };
+    if (stored && hasSameFields(stored, fields)) return { error: null, shift: stored };
 
     const shift: Shift = stored
       ? { ...stored, ...fields, editedAfterGenerate: true }

@@ -185,3 +185,14 @@ test('a clash is an overlap with a shift that is neither skipped nor the edited 
 
   expect(conflicts.overlappingShifts).toEqual([overnight]);
 });
+
+test('both halves of a double shift that was clocked as one session are worked', async () => {
+  const early = buildShift(buildTimes('19 07:00', '19 15:00'));
+  const late = buildShift(buildTimes('19 15:00', '19 23:00'));
+  const session = buildSession({ ...buildTimes('19 07:00', '19 23:00'), shiftId: early.id });
+  const { getDay } = await loadPage({ Shift: [early, late], Session: [session] });
+  expect(getDay('2027-01-19')?.entries.filter(({ kind }) => kind === 'planned')).toMatchObject([
+    { status: 'worked' },
+    { status: 'worked' },
+  ]);
+});

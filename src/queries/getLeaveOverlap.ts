@@ -1,5 +1,6 @@
 import type { Reader } from '../database/database';
 import { listLeaves } from '../database/leaves';
+import { listLinkedSessions } from '../database/sessions';
 import { listShiftsByDate } from '../database/shifts';
 import type { LeaveDraft } from '../domain/leave/leaveDraft';
 import type { Leave } from '../domain/records/leave';
@@ -12,6 +13,8 @@ type LeaveOverlapParams = Pick<LeaveDraft, 'fromDate' | 'toDate' | 'workplaceId'
 export interface LeaveOverlap {
   shifts: Shift[];
   leaves: Leave[];
+  /** The number of `shifts` that have a session, whose pay the leave does not replace. */
+  workedShiftCount: number;
 }
 
 export async function readLeaveOverlap(
@@ -19,9 +22,15 @@ export async function readLeaveOverlap(
   params: LeaveOverlapParams,
 ): Promise<LeaveOverlap> {
   const isAtWorkplace = ({ workplaceId }: Shift | Leave) => workplaceId === params.workplaceId;
+  const shifts = (await listShiftsByDate(reader, params)).filter(isAtWorkplace);
+  const sessions = await listLinkedSessions(
+    reader,
+    shifts.map(({ id }) => id),
+  );
   return {
-    shifts: (await listShiftsByDate(reader, params)).filter(isAtWorkplace),
+    shifts,
     leaves: (await listLeaves(reader, params)).filter(isAtWorkplace),
+    workedShiftCount: new Set(sessions.map(({ shiftId }) => shiftId)).size,
   };
 }
 

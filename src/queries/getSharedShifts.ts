@@ -1,10 +1,10 @@
+import { listCalendarShifts } from '../database/calendarShifts';
 import { listLeaves } from '../database/leaves';
-import { listShifts } from '../database/shifts';
-import { matchesFilter, type CalendarFilter } from '../domain/calendar/calendarFilter';
+import type { CalendarFilter } from '../domain/calendar/calendarFilter';
 import { excludeShiftsOnLeave } from '../domain/pay/scheduledTime';
 import type { InstantRange } from '../domain/time/instant';
 import { addDays, type DateRange, type LocalDate } from '../domain/time/localDate';
-import { toInstantRange, toLocalDate } from '../domain/time/zonedTime';
+import { toLocalDate } from '../domain/time/zonedTime';
 import { getShiftIdentity, type ShiftIdentity } from '../i18n/shiftIdentity';
 import type { AppContext } from '../services/services';
 import { readReferenceData } from './getReferenceData';
@@ -34,16 +34,14 @@ export function getSharedShifts(
   { range, filter, includesNotes }: ShareParams,
 ): Promise<SharedShift[]> {
   const timezone = time.getTimezone();
-  const instants = toInstantRange(range, timezone);
   return database.read(async (reader) => {
     const referenceData = await readReferenceData(reader);
     const leaves = await listLeaves(reader, {
       fromDate: addDays(range.fromDate, -LEAVE_MARGIN_DAYS),
       toDate: addDays(range.toDate, LEAVE_MARGIN_DAYS),
     });
-    return excludeShiftsOnLeave(await listShifts(reader, instants), leaves)
-      .filter(({ startAt, isSkipped }) => startAt >= instants.startAt && !isSkipped)
-      .filter((shift) => matchesFilter(shift, filter))
+    return excludeShiftsOnLeave(await listCalendarShifts(reader, range, timezone, filter), leaves)
+      .filter(({ isSkipped }) => !isSkipped)
       .map((shift) => ({
         id: shift.id,
         date: toLocalDate(shift.startAt, timezone),

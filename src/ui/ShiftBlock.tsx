@@ -3,9 +3,11 @@ import { getDaysBetween } from '../domain/time/localDate';
 import type { InstantRange } from '../domain/time/instant';
 import { MINUTES_PER_HOUR } from '../domain/time/units';
 import { toLocalDate, toLocalTime } from '../domain/time/zonedTime';
+import { formatHours } from '../i18n/durations';
 import type { ShiftIdentity } from '../i18n/shiftIdentity';
 import { t } from '../i18n/translate';
 import { fitText } from './fitText';
+import { FittedText } from './FittedText';
 import { Icon, toIconName } from './Icon';
 import { Text } from './Text';
 import { RADIUS } from './theme/metrics';
@@ -17,7 +19,6 @@ const BORDER_WIDTH = 1.25;
 /** The borders and the least space between them and the text, in points. */
 const HORIZONTAL_INSET = 6;
 const NAME_FONT_SIZE = 12;
-const DETAIL_FONT_SIZE = 11;
 const NEXT_DAY_MARK = '+1';
 
 type ShiftBlockProps = {
@@ -31,15 +32,14 @@ export function listNameTexts(name: string): string[] {
   return [name, name.replace(/\s.*/, '')];
 }
 
-/** From the longest form to the shortest: `7h 30`, `7h`. */
+/** From the longest form to the shortest: `7h 30`, `7:30`. */
 export function listDurationTexts(paidMin: number): string[] {
   const hours = Math.floor(paidMin / MINUTES_PER_HOUR);
   const minutes = paidMin % MINUTES_PER_HOUR;
   const hoursText = t('templates.block.hours', { hours });
   if (hours === 0) return [t('templates.block.minutes', { minutes })];
-  return minutes === 0
-    ? [hoursText]
-    : [`${hoursText} ${String(minutes).padStart(2, '0')}`, hoursText];
+  if (minutes === 0) return [hoursText];
+  return [`${hoursText} ${String(minutes).padStart(2, '0')}`, formatHours(paidMin)];
 }
 
 /**
@@ -52,7 +52,7 @@ export function ShiftBlock(props: ShiftBlockProps) {
   const { formatCompactTime, timezone } = useFormatter();
   const shiftColor = getShiftColor(identity.colour);
   const color = props.kind === 'worked' ? colors.onAccent : shiftColor;
-  const textWidth = width - HORIZONTAL_INSET;
+  const text = { width: width - HORIZONTAL_INSET, color };
 
   function listTimeTexts({ startAt, endAt }: InstantRange): string[] {
     const startText = formatCompactTime(toLocalTime(startAt, timezone));
@@ -65,12 +65,9 @@ export function ShiftBlock(props: ShiftBlockProps) {
       toLocalDate(props.range.startAt, timezone),
       toLocalDate(props.range.endAt, timezone),
     ) > 0;
-  const name = fitText(listNameTexts(identity.name), textWidth, NAME_FONT_SIZE);
-  const detail = fitText(
-    props.kind === 'planned' ? listTimeTexts(props.range) : listDurationTexts(props.paidMin),
-    textWidth,
-    DETAIL_FONT_SIZE,
-  );
+  const names = listNameTexts(identity.name);
+  const details =
+    props.kind === 'planned' ? listTimeTexts(props.range) : listDurationTexts(props.paidMin);
 
   return (
     <View
@@ -81,29 +78,12 @@ export function ShiftBlock(props: ShiftBlockProps) {
         props.kind === 'worked' && { backgroundColor: shiftColor },
       ]}
     >
-      {name ? (
-        <Text
-          variant="micro"
-          weight="semibold"
-          maxScale={1}
-          numberOfLines={1}
-          style={[styles.text, { color, fontSize: name.fontSize }]}
-        >
-          {name.text}
-        </Text>
+      {fitText(names, text.width, NAME_FONT_SIZE) ? (
+        <FittedText {...text} candidates={names} weight="semibold" maxFontSize={NAME_FONT_SIZE} />
       ) : (
         <Icon name={toIconName(identity.icon)} size={14} tint={color} />
       )}
-      {detail && (
-        <Text
-          variant="micro"
-          maxScale={1}
-          numberOfLines={1}
-          style={[styles.text, { color, fontSize: detail.fontSize }]}
-        >
-          {detail.text}
-        </Text>
-      )}
+      <FittedText {...text} candidates={details} />
       {isOvernight && (
         <View style={[styles.mark, { backgroundColor: shiftColor }]}>
           <Text variant="micro" weight="bold" color="onAccent" maxScale={1} style={styles.markText}>
@@ -123,8 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
     borderWidth: BORDER_WIDTH,
   },
-  // Tabular digits are too wide for a seventh of a 320-point screen.
-  text: { fontVariant: ['proportional-nums'] },
   mark: {
     position: 'absolute',
     right: -2,

@@ -206,6 +206,13 @@ export const COMMAND_CASES: Record<string, CommandCase> = {
   toggleTemplateShift: {
     input: { templateId: template.id, date: '2027-01-21', filter: NO_FILTER },
   },
+  undoRotationRemoval: {
+    input: {
+      previousRotations: [rotation],
+      addedShifts: [futureShift],
+      removedShifts: [buildShift()],
+    },
+  },
   unlockPro: { fileName: 'acquirePro' },
   updateDeviceState: { input: { appearance: 'dark', crashReportsEnabled: true } },
   updateSettings: { input: { weekStart: 7 } },

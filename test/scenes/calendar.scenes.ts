@@ -106,6 +106,7 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'calendar-day', path: '/calendar?date=2027-01-12' },
+  { name: 'calendar-day-missed', path: '/calendar?date=2027-05-16', ...BUSY_MAY },
   { name: 'calendar-day-busy', path: '/calendar?date=2027-05-20', ...BUSY_MAY },
   { name: 'calendar-day-leave', path: '/calendar?date=2027-05-25', ...BUSY_MAY },
   { name: 'calendar-day-empty', path: '/calendar?date=2027-01-21', scenario: 'empty' },

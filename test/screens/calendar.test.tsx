@@ -15,7 +15,7 @@ import {
   parseInstant,
 } from '../builders/entities';
 import { readEntities } from '../support/createTestContext';
-import { enterTime, flushUpdates, press, renderApp } from '../support/renderApp';
+import { enterTime, flushUpdates, press, renderApp, typeText } from '../support/renderApp';
 
 const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, /;
 
@@ -204,6 +204,21 @@ describe('quick add', () => {
     expect(await readEntities(context, 'Shift')).toEqual([shift]);
   });
 
+  test('a template created under a workplace filter is the one that a tap adds', async () => {
+    const context = await openPath('/calendar', {
+      Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Café' })],
+      Template: [buildTemplate({ workplaceId: 'cafe' })],
+    });
+    for (const label of [/^Filter/, 'Café', 'Add shifts', 'New template']) await pressLabel(label);
+    await typeText('Name', 'Brunch');
+    await pressLabel('Save');
+
+    await pressLabel(/^Saturday, January 23/);
+
+    expect(getDay(23)).toHaveAccessibleName(/planned Brunch/);
+    expect(await readEntities(context, 'Shift')).toMatchObject([{ workplaceId: 'cafe' }]);
+  });
+
   test('the tab bar is hidden until Done', async () => {
     await openPath('/calendar', { Template: [buildTemplate()] });
 
@@ -234,6 +249,37 @@ describe('the Day sheet', () => {
     await pressLabel('Save leave');
 
     expect(getDay(21)).toHaveAccessibleName('Thursday, January 21, Sick leave');
+  });
+
+  test('leave starts at the workplace of the day’s shift', async () => {
+    const context = await openPath('/calendar', {
+      Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Café' })],
+      Shift: [buildShift({ date: '2027-01-23', workplaceId: 'cafe' })],
+      Session: [buildSession()],
+    });
+
+    for (const label of [/^Saturday, January 23/, 'Add leave', 'Save leave'])
+      await pressLabel(label);
+
+    expect(await readEntities(context, 'Leave')).toMatchObject([{ workplaceId: 'cafe' }]);
+  });
+
+  test('a missed shift is recorded as planned with one tap', async () => {
+    await openPath('/calendar', { Shift: [buildShift({ date: '2027-01-18' })] });
+    await pressLabel(/^Monday, January 18/);
+
+    await pressLabel(/^Worked as planned/);
+
+    expect(screen.getByLabelText(/^Worked, 09:00 – 17:00/)).toBeOnTheScreen();
+  });
+
+  test('hours added to a day are linked to its missed shift', async () => {
+    const shift = buildShift({ date: '2027-01-18' });
+    const context = await openPath('/calendar', { Shift: [shift] });
+
+    for (const label of [/^Monday, January 18/, 'Add hours', 'Save']) await pressLabel(label);
+
+    expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: shift.id }]);
   });
 
   test('Undo restores a deleted shift', async () => {
@@ -307,6 +353,13 @@ describe('the Shift Editor', () => {
 
     expect(await readEntities(context, 'Shift')).toMatchObject([{ isSkipped: false }]);
   });
+});
+
+test('paid leave over a worked shift warns that both are paid', async () => {
+  const shift = buildShift();
+  await openPath('/leave/new', { Shift: [shift], Session: [buildSession({ shiftId: shift.id })] });
+
+  expect(await screen.findByText('A shift in this leave has hours recorded')).toBeOnTheScreen();
 });
 
 test('Undo restores every day of a deleted leave', async () => {

@@ -1,6 +1,12 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { getDeviceState } from '../../src/queries/getDeviceState';
-import { buildSession, buildShift, buildWorkplace, parseInstant } from '../builders/entities';
+import {
+  buildSession,
+  buildShift,
+  buildWorkplace,
+  WORKPLACE_ID,
+  parseInstant,
+} from '../builders/entities';
 import { createTestContext } from '../support/createTestContext';
 import { layOutChart } from '../support/layOutChart';
 import { flushUpdates, launchApp, press, renderApp } from '../support/renderApp';
@@ -128,6 +134,15 @@ describe('Share', () => {
     expect(screen.queryByText(/Bring lunch/)).not.toBeOnTheScreen();
     await press('Include notes', 'switch');
     expect(screen.getByText(/Bring lunch/)).toBeOnTheScreen();
+  });
+
+  test('it starts with the filter that the Calendar passes', async () => {
+    await renderApp({
+      path: `/share?filterId=${WORKPLACE_ID}`,
+      entities: ROSTER,
+      deviceState: PRO,
+    });
+    expect(screen.getByRole('button', { name: 'Shifts, Riverside Hospital' })).toBeOnTheScreen();
   });
 
   test('a picture of 43 days is refused with the limit', async () => {

@@ -58,6 +58,13 @@ describe('rotations', () => {
     ]);
   });
 
+  test('the end of a 24-hour shift follows its start', async () => {
+    await renderApp({ path: '/rotations/new?pattern=twentyFourFortyEight' });
+    await chooseToday('Day 1, 24 h');
+    await enterTime('24 h start', '8');
+    expect(screen.getByRole('button', { name: /^24 h end, 08:00/ })).toBeOnTheScreen();
+  });
+
   test('a higher cycle count adds the shifts of the new cycles', async () => {
     const context = await launchWithGeneratedWeek('/rotations/rotation');
     await press('Ends, After 1 cycle');

@@ -31,6 +31,13 @@ export interface CalendarSource {
   now: Instant;
 }
 
+/** A session links to one shift, so this is how a double shift's second half counts as worked. */
+function coversShiftMiddle({ state, workplaceId, startAt, endAt }: Session, shift: Shift): boolean {
+  const middleAt = (shift.startAt + shift.endAt) / 2;
+  const isSavedAtWorkplace = state === 'saved' && workplaceId === shift.workplaceId;
+  return isSavedAtWorkplace && endAt !== null && startAt <= middleAt && middleAt < endAt;
+}
+
 function listPlannedEntries(source: CalendarSource, shifts: readonly Shift[]): PlannedEntry[] {
   const workedShiftIds = new Set(source.sessions.map(({ shiftId }) => shiftId));
   const shiftsNotOnLeave = new Set(excludeShiftsOnLeave(shifts, source.leaves));
@@ -38,7 +45,8 @@ function listPlannedEntries(source: CalendarSource, shifts: readonly Shift[]): P
   function getStatus(shift: Shift): PlannedEntry['status'] {
     if (!shiftsNotOnLeave.has(shift)) return 'onLeave';
     if (workedShiftIds.has(shift.id)) return 'worked';
-    return shift.isSkipped ? 'skipped' : 'open';
+    if (shift.isSkipped) return 'skipped';
+    return source.sessions.some((session) => coversShiftMiddle(session, shift)) ? 'worked' : 'open';
   }
 
   return shifts.map((shift) => ({
@@ -50,7 +58,7 @@ function listPlannedEntries(source: CalendarSource, shifts: readonly Shift[]): P
     workplaceId: shift.workplaceId,
     templateId: shift.templateId,
     status: getStatus(shift),
-    note: shift.note,
+    shift,
   }));
 }
 

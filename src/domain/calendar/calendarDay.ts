@@ -13,9 +13,9 @@ interface EntryFields extends InstantRange, Pick<Shift, 'id' | 'workplaceId' | '
 
 export interface PlannedEntry extends EntryFields {
   kind: 'planned';
-  /** `worked` has a linked session, and `onLeave` is replaced by leave. */
+  /** `worked` has a session, and `onLeave` is replaced by leave. */
   status: 'open' | 'worked' | 'skipped' | 'onLeave';
-  note: string;
+  shift: Shift;
 }
 
 /** A running session's `endAt` is the time of the query. */
@@ -60,6 +60,13 @@ export function listContinuedEntries(day: CalendarDay): CalendarEntry[] {
     .filter(
       (entry) => entry.date < day.date && (entry.kind === 'worked' || entry.status === 'open'),
     );
+}
+
+/** The shifts of `day` that are not worked, skipped or replaced by leave, earliest first. */
+export function listOpenShiftsOfDay({ entries }: CalendarDay): Shift[] {
+  return entries.flatMap((entry) =>
+    entry.kind === 'planned' && entry.status === 'open' ? entry.shift : [],
+  );
 }
 
 export function sumOvertimeMin({ entries }: CalendarDay): number {

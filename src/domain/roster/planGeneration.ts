@@ -56,7 +56,10 @@ export interface GenerationPlan {
   skippedCount: number;
 }
 
-const getDuplicateKey = ({ templateId, date }: Shift) => `${date}/${templateId ?? ''}`;
+/** A date gets at most one generated shift of each template. */
+export function getDuplicateKey({ templateId, date }: Shift): string {
+  return `${date}/${templateId ?? ''}`;
+}
 
 export function planGeneration(input: GenerationInput): GenerationPlan {
   const replaceableById = new Map(input.replaceableShifts.map((shift) => [shift.id, shift]));

@@ -1,7 +1,7 @@
 import type { Shift } from '../records/shift';
 import type { Template } from '../records/template';
 import type { LocalDate } from '../time/localDate';
-import { toMinuteOfDay } from '../time/localTime';
+import { toMinuteOfDay, type LocalTime } from '../time/localTime';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { toShiftRange } from '../time/zonedTime';
 
@@ -9,6 +9,11 @@ type TemplateTimes = Pick<Template, 'startTime' | 'endTime'>;
 
 export function isOvernight({ startTime, endTime }: TemplateTimes): boolean {
   return endTime <= startTime;
+}
+
+/** The end of a 24-hour shift follows its start. Any other end stays. */
+export function changeStartTime(times: TemplateTimes, startTime: LocalTime): TemplateTimes {
+  return { startTime, endTime: times.endTime === times.startTime ? startTime : times.endTime };
 }
 
 /** The length on a day without a clock change, breaks included. */

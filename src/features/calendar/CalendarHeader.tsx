@@ -63,13 +63,15 @@ function PageTitle({ position, onPress }: { position: CalendarPosition; onPress:
 
 interface CalendarHeaderProps {
   position: CalendarPosition;
+  /** The workplace or calendar that Share starts with. */
+  filterId: string | null;
   hasRotations: boolean;
 }
 
-export function CalendarHeader({ position, hasRotations }: CalendarHeaderProps) {
+export function CalendarHeader({ position, filterId, hasRotations }: CalendarHeaderProps) {
   const { weekStart } = useReferenceData().settings;
   const [isJumping, setIsJumping] = useState(false);
-  const { fromDate, toDate } = position.page.range;
+  const shareParams = { ...position.page.range, ...(filterId && { filterId }) };
   return (
     <View style={styles.header}>
       <PageTitle position={position} onPress={() => setIsJumping(true)} />
@@ -87,7 +89,7 @@ export function CalendarHeader({ position, hasRotations }: CalendarHeaderProps) 
         <IconButton
           icon="export-variant"
           label={t('calendar.share')}
-          onPress={() => router.navigate({ pathname: '/share', params: { fromDate, toDate } })}
+          onPress={() => router.navigate({ pathname: '/share', params: shareParams })}
         />
       </View>
       {isJumping && (

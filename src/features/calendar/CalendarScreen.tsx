@@ -30,7 +30,11 @@ function Calendar({ status }: { status: CalendarStatus }) {
 
   const header = (
     <View style={styles.header}>
-      <CalendarHeader position={position} hasRotations={status.hasRotations} />
+      <CalendarHeader
+        position={position}
+        filterId={filterState.selectedId}
+        hasRotations={status.hasRotations}
+      />
       <CalendarToolbar position={position} filterState={filterState} />
     </View>
   );

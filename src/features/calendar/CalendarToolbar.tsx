@@ -36,13 +36,7 @@ function FilterButton({ filterState }: { filterState: FilterState }) {
       ) : (
         <Chip icon={icon} label={value} accessibilityLabel={label} onPress={openSheet} />
       )}
-      {isOpen && (
-        <FilterSheet
-          value={filterState.selectedId}
-          onChange={filterState.selectId}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <FilterSheet filterState={filterState} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -6,15 +6,15 @@ import { OptionList } from '../../ui/overlays/OptionSheet';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Section } from '../../ui/Section';
 import { toCalendarGroupOption } from '../shift/CalendarGroupRow';
+import type { FilterState } from './useCalendarFilter';
 
 interface FilterSheetProps {
-  /** The id of a workplace or a calendar. Null shows everything. */
-  value: string | null;
-  onChange: (id: string | null) => void;
+  filterState: FilterState;
   onClose: () => void;
 }
 
-export function FilterSheet({ value, onChange, onClose }: FilterSheetProps) {
+export function FilterSheet({ filterState, onClose }: FilterSheetProps) {
+  const value = filterState.selectedId;
   const { workplaces, calendarGroups } = useReferenceData();
   const allLabel = t('calendar.filter.all');
   const sections = [
@@ -24,7 +24,7 @@ export function FilterSheet({ value, onChange, onClose }: FilterSheetProps) {
 
   function selectId(id: string | null) {
     onClose();
-    onChange(id);
+    filterState.selectId(id);
   }
 
   return (

@@ -1,6 +1,6 @@
 import { formatHours } from '../../i18n/durations';
+import { FittedText } from '../../ui/FittedText';
 import { useTheme } from '../../ui/theme/theme';
-import { FittedText } from './FittedText';
 
 export function OvertimeMark({ overtimeMin, width }: { overtimeMin: number; width: number }) {
   const { colors } = useTheme();

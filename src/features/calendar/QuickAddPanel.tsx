@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { StarterTemplatesOffer } from '../templates/StarterTemplatesOffer';
+import { toFilterParams } from './toFilterParams';
 import { TemplatePalette } from './TemplatePalette';
 import type { QuickAdd } from './useQuickAdd';
 
@@ -53,7 +54,8 @@ export function QuickAddPanel({ quickAdd }: { quickAdd: QuickAdd }) {
   const { isTablet, isNarrow, isLargeText } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const { template, history } = quickAdd;
-  const openNewTemplate = () => router.navigate('/templates/new');
+  const openNewTemplate = () =>
+    router.navigate({ pathname: '/templates/new', params: toFilterParams(quickAdd.filter) });
   useQuickAddNavigation(isTablet, quickAdd.finish);
 
   return (

@@ -4,9 +4,9 @@ import { findById } from '../../domain/referenceData';
 import { useReferenceData } from '../../state/useSharedData';
 
 /** A filter on one workplace or one calendar. It ends when that record is deleted. */
-export function useCalendarFilter() {
+export function useCalendarFilter(initialId: string | null = null) {
   const { workplaces, calendarGroups } = useReferenceData();
-  const [chosenId, selectId] = useState<string | null>(null);
+  const [chosenId, selectId] = useState(initialId);
   const workplace = findById(workplaces, chosenId);
   const calendarGroup = findById(calendarGroups, chosenId);
   const workplaceId = workplace?.id ?? null;

@@ -1,7 +1,6 @@
 import type { CalendarEntry } from '../../domain/calendar/calendarDay';
 import type { Instant } from '../../domain/time/instant';
 import { toLocalDate, toLocalTime } from '../../domain/time/zonedTime';
-import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import { listDurationTexts } from '../../ui/ShiftBlock';
 import { useFormatter } from '../../ui/useFormatter';
@@ -17,13 +16,7 @@ export function useEntryDetails() {
 
   function listDetailLines(entry: CalendarEntry): string[][] {
     if (entry.kind === 'worked') {
-      if (entry.minutes)
-        return [
-          [
-            ...listDurationTexts(entry.minutes.paidMin).slice(0, 1),
-            formatHours(entry.minutes.paidMin),
-          ],
-        ];
+      if (entry.minutes) return [listDurationTexts(entry.minutes.paidMin)];
       return [
         [t(entry.state === 'review' ? 'calendar.cell.reviewMark' : 'calendar.cell.runningMark')],
       ];

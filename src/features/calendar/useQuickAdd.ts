@@ -6,13 +6,13 @@ import {
   type ToggleTemplateShiftInput,
 } from '../../commands/toggleTemplateShift';
 import type { CalendarFilter } from '../../domain/calendar/calendarFilter';
-import { findById } from '../../domain/referenceData';
 import type { ShiftChange } from '../../domain/shifts/shiftChange';
 import type { LocalDate } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
 import { useToast } from '../../ui/overlays/ToastProvider';
+import { useTemplateSelection } from '../templates/useTemplateSelection';
 import { useOfferedTemplates } from './useOfferedTemplates';
 
 /**
@@ -57,9 +57,8 @@ export function useQuickAdd(filter: CalendarFilter) {
   const { templates, hasAnyTemplate } = useOfferedTemplates(filter);
   const { history, toggle, undo, clear } = useToggleHistory();
   const [isActive, setIsActive] = useState(false);
-  const [chosenTemplateId, selectTemplate] = useState<string | null>(null);
+  const { template, selectTemplate } = useTemplateSelection(templates);
   const [lastTappedDate, setLastTappedDate] = useState<LocalDate | null>(null);
-  const template = findById(templates, chosenTemplateId) ?? templates[0];
   const templateId = template?.id;
 
   const toggleDate = useCallback(
@@ -74,6 +73,7 @@ export function useQuickAdd(filter: CalendarFilter) {
 
   return {
     isActive,
+    filter,
     templates,
     hasAnyTemplate,
     template,

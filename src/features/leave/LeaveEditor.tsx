@@ -10,8 +10,7 @@ import { useCommand } from '../../state/useCommand';
 import { useDraftForm } from '../../state/useDraftForm';
 import { useUndoToast } from '../../state/useUndoToast';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { FormTextField } from '../../ui/fields/FormTextField';
+import { NoteCard } from '../../ui/fields/NoteCard';
 import { EditorLoader } from '../../ui/layout/EditorLoader';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
@@ -58,7 +57,7 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
 
   return (
     <EditorLoader title={title} query={overlapQuery}>
-      {({ shifts, leaves }) => {
+      {({ shifts, leaves, workedShiftCount }) => {
         const pay = resolveLeavePay(values, shifts);
         const draft: LeaveDraft = { fromDate, toDate, workplaceId, kind, pay, note: '' };
         const existingCount = leaves.filter((leave) => leave.id !== id).length;
@@ -82,6 +81,13 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
                       message={t('leave.existingLeaveMessage')}
                     />
                   )}
+                  {pay && workedShiftCount > 0 && (
+                    <Notice
+                      tone="warning"
+                      title={t('leave.workedShifts', { count: workedShiftCount })}
+                      message={t('leave.workedShiftsMessage')}
+                    />
+                  )}
                   <SegmentedControl
                     label={t('leave.kind')}
                     options={LEAVE_KINDS.map((value) => ({
@@ -102,14 +108,7 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
               secondary={
                 <>
                   <LeavePayFields values={values} pay={pay} onChange={updateDraft} />
-                  <Card>
-                    <FormTextField
-                      multiline
-                      control={form.control}
-                      name="note"
-                      label={t('common.note')}
-                    />
-                  </Card>
+                  <NoteCard control={form.control} placeholder={t('leave.notePlaceholder')} />
                 </>
               }
             />

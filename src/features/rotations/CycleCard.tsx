@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../domain/records/limits';
 import type { Template } from '../../domain/records/template';
-import { findById } from '../../domain/referenceData';
 import { getCycleIndex } from '../../domain/roster/rotationCycle';
 import type { LocalDate } from '../../domain/time/localDate';
 import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
@@ -18,6 +17,7 @@ import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+import { useTemplateSelection } from '../templates/useTemplateSelection';
 import { CycleGrid } from './CycleGrid';
 import { resizeCycle, type DraftProps } from './rotationDraft';
 import { WholeNumberDialog } from './WholeNumberDialog';
@@ -31,10 +31,10 @@ interface CycleCardProps extends DraftProps {
 /** Tapping a day gives it the chosen template, or makes it a day off when it already has that one. */
 export function CycleCard({ draft, onChange, templates, today, hasError }: CycleCardProps) {
   const { haptics } = useAppContext();
-  const [chosenId, setChosenId] = useState<string>();
+  const { template, selectTemplate } = useTemplateSelection(templates);
   const [isTypingLength, setIsTypingLength] = useState(false);
   const { days } = draft;
-  const selectedId = (findById(templates, chosenId) ?? templates[0])?.id ?? null;
+  const selectedId = template?.id ?? null;
   const title = t('rotations.cycle.title', { count: days.length });
 
   function setLength(length: number) {
@@ -92,7 +92,7 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
               icon={toIconName(icon ?? DEFAULT_SHIFT_ICON)}
               iconColour={colour}
               isSelected={id === selectedId}
-              onPress={() => setChosenId(id)}
+              onPress={() => selectTemplate(id)}
             />
           ))}
           <IconButton

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import type { Template } from '../../domain/records/template';
 import { STARTER_KINDS } from '../../domain/roster/starterTemplates';
-import { isOvernight } from '../../domain/roster/templateShift';
+import { changeStartTime, isOvernight } from '../../domain/roster/templateShift';
 import { formatTemplateTimes } from '../../i18n/templateText';
 import { t } from '../../i18n/translate';
 import { FieldRow } from '../../ui/fields/FieldRow';
@@ -27,7 +27,7 @@ function StarterTimesRow({ starter, onChange }: StarterTimesRowProps) {
       <TimeField
         label={t('rotations.shifts.startTime', { name })}
         value={starter.startTime}
-        onChange={(startTime) => onChange({ ...starter, startTime })}
+        onChange={(startTime) => onChange({ ...starter, ...changeStartTime(starter, startTime) })}
       />
       <TimeField
         label={t('rotations.shifts.endTime', { name })}

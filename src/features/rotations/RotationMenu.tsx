@@ -1,10 +1,11 @@
 import { deleteRotation } from '../../commands/deleteRotation';
 import { removeFutureShifts, type RotationRemoval } from '../../commands/removeFutureShifts';
+import { undoRotationRemoval } from '../../commands/undoRotationRemoval';
 import type { Rotation } from '../../domain/records/rotation';
 import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
-import { useUndoToast } from '../../state/useUndoToast';
 import { OverflowMenu } from '../../ui/overlays/OverflowMenu';
+import { useToast } from '../../ui/overlays/ToastProvider';
 
 interface RotationMenuProps {
   rotation: Rotation;
@@ -12,10 +13,15 @@ interface RotationMenuProps {
 }
 
 export function RotationMenu({ rotation, onRemoved }: RotationMenuProps) {
-  const showUndoToast = useUndoToast();
+  const showToast = useToast();
+  const undo = useCommand(undoRotationRemoval);
 
   function finishRemoval(messageKey: 'removedFuture' | 'deleted', removal: RotationRemoval) {
-    showUndoToast(t(`rotations.${messageKey}`, { count: removal.Shift.length }), removal);
+    const count = removal.removedShifts.length - removal.addedShifts.length;
+    showToast({
+      message: t(`rotations.${messageKey}`, { count }),
+      action: { label: t('common.undo'), onPress: () => undo.run(removal) },
+    });
     onRemoved();
   }
   const removeFuture = useCommand(removeFutureShifts, {

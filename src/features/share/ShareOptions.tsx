@@ -1,6 +1,5 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { NO_FILTER, type CalendarFilter } from '../../domain/calendar/calendarFilter';
-import { findById } from '../../domain/referenceData';
 import {
   addMonths,
   getMonthRange,
@@ -14,11 +13,12 @@ import { useReferenceData } from '../../state/useSharedData';
 import { Chip } from '../../ui/Chip';
 import { DateField } from '../../ui/fields/DateField';
 import { FieldRow } from '../../ui/fields/FieldRow';
-import { SelectRow } from '../../ui/fields/SelectRow';
 import { SwitchRow } from '../../ui/fields/Switch';
-import { IconTile } from '../../ui/IconTile';
 import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
 import { SPACING } from '../../ui/theme/metrics';
+import { FilterSheet } from '../calendar/FilterSheet';
+import type { FilterState } from '../calendar/useCalendarFilter';
 
 interface FieldProps<Value> {
   value: Value;
@@ -55,44 +55,26 @@ function RangeShortcuts({ value, onChange }: FieldProps<DateRange>) {
   );
 }
 
-function FilterRow({ value, onChange }: FieldProps<CalendarFilter>) {
-  const { workplaces, calendarGroups } = useReferenceData();
-  const options = [
-    {
-      value: null,
-      label: t('share.allShifts'),
-      leading: <IconTile icon="calendar-month-outline" />,
-    },
-    ...workplaces.map(({ id, name, colour }) => ({
-      value: id,
-      label: name,
-      description: t('common.workplace'),
-      leading: <IconTile icon="briefcase-outline" storedColour={colour} />,
-    })),
-    ...calendarGroups.map(({ id, name, colour }) => ({
-      value: id,
-      label: name,
-      description: t('share.calendar'),
-      leading: <IconTile icon="calendar-multiple" storedColour={colour} />,
-    })),
-  ];
+function FilterRow({ filterState }: { filterState: FilterState }) {
+  const [isOpen, setIsOpen] = useState(false);
   return (
-    <SelectRow
-      label={t('share.filter')}
-      options={options}
-      value={value.workplaceId ?? value.calendarId}
-      onChange={(id) =>
-        onChange({ ...NO_FILTER, [findById(workplaces, id) ? 'workplaceId' : 'calendarId']: id })
-      }
-    />
+    <>
+      <ListRow
+        title={t('share.filter')}
+        value={filterState.name ?? t('calendar.filter.all')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <FilterSheet filterState={filterState} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }
 
-interface ShareOptionsProps extends FieldProps<ShareParams> {
+interface ShareOptionsProps extends FieldProps<Omit<ShareParams, 'filter'>> {
+  filterState: FilterState;
   rangeError: string | undefined;
 }
 
-export function ShareOptions({ value, rangeError, onChange }: ShareOptionsProps) {
+export function ShareOptions({ value, filterState, rangeError, onChange }: ShareOptionsProps) {
   const { fromDate, toDate } = value.range;
   const setRange = (range: DateRange) => onChange({ ...value, range });
   return (
@@ -115,7 +97,7 @@ export function ShareOptions({ value, rangeError, onChange }: ShareOptionsProps)
             onChange={(date) => setRange({ fromDate, toDate: date })}
           />
         </FieldRow>
-        <FilterRow value={value.filter} onChange={(filter) => onChange({ ...value, filter })} />
+        <FilterRow filterState={filterState} />
         <SwitchRow
           label={t('share.includeNotes')}
           isOn={value.includesNotes}

@@ -3,7 +3,6 @@ import { useRef, useState, type ComponentRef } from 'react';
 import type { View } from 'react-native';
 import { z } from 'zod';
 import { shareCalendarFile, sharePicture } from '../../commands/shareRoster';
-import { NO_FILTER } from '../../domain/calendar/calendarFilter';
 import { dateField } from '../../domain/records/fields';
 import {
   isShareRangeTooLong,
@@ -23,6 +22,7 @@ import { TwoPane } from '../../ui/layout/TwoPane';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useCalendarFilter } from '../calendar/useCalendarFilter';
 import { ProGate } from '../upgrade/ProGate';
 import { CalendarFilePreview } from './CalendarFilePreview';
 import { RosterPicture } from './RosterPicture';
@@ -32,13 +32,16 @@ const rangeSchema = z
   .object({ fromDate: dateField, toDate: dateField })
   .refine(({ fromDate, toDate }) => fromDate <= toDate);
 
-function ShareForm({ initialRange }: { initialRange: DateRange }) {
+interface ShareFormProps {
+  initialRange: DateRange;
+  initialFilterId: string;
+}
+
+function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
   const [format, setFormat] = useState<ShareFormat>('picture');
-  const [params, setParams] = useState<ShareParams>({
-    range: initialRange,
-    filter: NO_FILTER,
-    includesNotes: false,
-  });
+  const [options, setOptions] = useState({ range: initialRange, includesNotes: false });
+  const filterState = useCalendarFilter(initialFilterId);
+  const params: ShareParams = { ...options, filter: filterState.filter };
   const isTooLong = isShareRangeTooLong(params.range, format);
   // The result carries its `params`, because the previous one stays on screen while the next loads.
   const query = useAppQuery(['sharedShifts', params, isTooLong], async (context) =>
@@ -102,9 +105,10 @@ function ShareForm({ initialRange }: { initialRange: DateRange }) {
             />
             <Section footnote={t('share.privacy')}>
               <ShareOptions
-                value={params}
+                value={options}
+                filterState={filterState}
                 rangeError={isTooLong ? t(`share.tooLong.${format}`) : undefined}
-                onChange={setParams}
+                onChange={setOptions}
               />
             </Section>
           </>
@@ -117,10 +121,14 @@ function ShareForm({ initialRange }: { initialRange: DateRange }) {
 
 export function ShareScreen() {
   const today = useToday();
-  const range = rangeSchema.safeParse(useLocalSearchParams()).data ?? getMonthRange(today);
+  const routeParams = useLocalSearchParams();
+  const range = rangeSchema.safeParse(routeParams).data ?? getMonthRange(today);
+  const filterId = z.string().catch('').parse(routeParams.filterId);
   return (
-    <ProGate path={`/share?fromDate=${range.fromDate}&toDate=${range.toDate}`}>
-      <ShareForm initialRange={range} />
+    <ProGate
+      path={`/share?fromDate=${range.fromDate}&toDate=${range.toDate}&filterId=${encodeURIComponent(filterId)}`}
+    >
+      <ShareForm initialRange={range} initialFilterId={filterId} />
     </ProGate>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { CalendarGroup } from '../../domain/records/calendarGroup';
+import { findById } from '../../domain/referenceData';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
 import { SelectRow } from '../../ui/fields/SelectRow';
@@ -29,7 +30,7 @@ export function CalendarGroupRow({ value, onChange }: CalendarGroupRowProps) {
       <ListRow
         title={label}
         value={t('common.none')}
-        onPress={() => router.navigate('/calendars')}
+        onPress={() => router.navigate('/calendars/new')}
       />
     );
   }
@@ -41,5 +42,12 @@ export function CalendarGroupRow({ value, onChange }: CalendarGroupRowProps) {
     },
     ...calendarGroups.map(toCalendarGroupOption),
   ];
-  return <SelectRow label={label} options={options} value={value} onChange={onChange} />;
+  return (
+    <SelectRow
+      label={label}
+      options={options}
+      value={findById(calendarGroups, value)?.id ?? null}
+      onChange={onChange}
+    />
+  );
 }

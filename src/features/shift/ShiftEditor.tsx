@@ -8,8 +8,7 @@ import { useCommand } from '../../state/useCommand';
 import { useDraftForm } from '../../state/useDraftForm';
 import { useUndoToast } from '../../state/useUndoToast';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { FormTextField } from '../../ui/fields/FormTextField';
+import { NoteCard } from '../../ui/fields/NoteCard';
 import { IconButton } from '../../ui/IconButton';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
@@ -80,7 +79,6 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
             {draft.isSkipped && (
               <SkippedNotice onRestore={() => submitDraft({ isSkipped: false })} />
             )}
-
             <TemplateChoice templateId={draft.templateId} onChange={updateDraft} />
             <ShiftTimeFields draft={draft} error={error} onChange={updateDraft} />
             <ShiftConflictNotices {...times} id={id} workplaceId={draft.workplaceId} />
@@ -89,15 +87,7 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
         secondary={
           <>
             <ShiftDetailFields draft={draft} onChange={updateDraft} />
-            <Card>
-              <FormTextField
-                multiline
-                control={form.control}
-                name="note"
-                label={t('common.note')}
-                placeholder={t('shift.notePlaceholder')}
-              />
-            </Card>
+            <NoteCard control={form.control} placeholder={t('shift.notePlaceholder')} />
             {details && (
               <ShiftActions
                 details={details}

@@ -1,4 +1,4 @@
-import { isOvernight } from '../../domain/roster/templateShift';
+import { changeStartTime, isOvernight } from '../../domain/roster/templateShift';
 import type { ShiftDraft, ShiftErrorCode } from '../../domain/shifts/shiftDraft';
 import { addDays } from '../../domain/time/localDate';
 import { MINUTES_PER_DAY } from '../../domain/time/units';
@@ -41,7 +41,7 @@ export function ShiftTimeFields({
         <TimeField
           label={t('shift.startTime')}
           value={draft.startTime}
-          onChange={(startTime) => onChange({ startTime })}
+          onChange={(startTime) => onChange(changeStartTime(draft, startTime))}
         />
       </FieldRow>
       <FieldRow

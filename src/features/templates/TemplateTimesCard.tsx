@@ -1,4 +1,4 @@
-import { isBreakTooLong, isOvernight } from '../../domain/roster/templateShift';
+import { changeStartTime, isBreakTooLong, isOvernight } from '../../domain/roster/templateShift';
 import { MINUTES_PER_DAY } from '../../domain/time/units';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
@@ -23,7 +23,7 @@ export function TemplateTimesCard({ draft, onChange }: TemplateTimesCardProps) {
         <TimeField
           label={t('templates.startTime')}
           value={draft.startTime}
-          onChange={(startTime) => onChange({ startTime })}
+          onChange={(startTime) => onChange(changeStartTime(draft, startTime))}
         />
       </FieldRow>
       <FieldRow label={t('templates.endTime')}>

@@ -10,6 +10,7 @@ import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
+import { useNewRecordParams } from '../../state/useNewRecordParams';
 import { useReferenceData } from '../../state/useSharedData';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
 import { useToast } from '../../ui/overlays/ToastProvider';
@@ -21,7 +22,8 @@ const formSchema = z.object({ name: nameInput, draft: z.custom<TemplateDraft>() 
 
 export function useTemplateForm(stored: Template | undefined) {
   const { createId } = useAppContext();
-  const { templates, defaultWorkplaceId } = useReferenceData();
+  const { templates } = useReferenceData();
+  const { workplaceId } = useNewRecordParams();
   const showToast = useToast();
   const [defaultValues] = useState((): z.input<typeof formSchema> => ({
     name: stored?.name ?? '',
@@ -30,7 +32,7 @@ export function useTemplateForm(stored: Template | undefined) {
       startTime: '09:00',
       endTime: '17:00',
       unpaidBreakMin: 0,
-      workplaceId: defaultWorkplaceId,
+      workplaceId,
       colour: pickUnusedColour(templates),
       icon: DEFAULT_SHIFT_ICON,
       archived: false,

@@ -34,11 +34,14 @@ export const leave = {
   replacesNoShift: 'No planned shift is affected.',
   existingLeave: 'You already have leave on {{count}} of these days',
   existingLeaveMessage: 'Saving replaces it with this leave.',
+  workedShifts_one: 'A shift in this leave has hours recorded',
+  workedShifts_other: '{{count}} shifts in this leave have hours recorded',
+  workedShiftsMessage: 'Leave is paid on top of them. Check that no hour is paid twice.',
+  notePlaceholder: 'Who approved it, a reference…',
   save: 'Save leave',
   delete: 'Delete leave',
   deleteDay: 'Delete this day only',
   deleteRun: 'Delete all {{count}} days',
-
   deleted_one: 'Leave deleted',
   deleted_other: '{{count}} days of leave deleted',
   errors: {

@@ -17,8 +17,6 @@ export const share = {
     calendarFile: 'A calendar file holds up to 2 years. Choose fewer days.',
   },
   filter: 'Shifts',
-  allShifts: 'All shifts',
-  calendar: 'Calendar',
   includeNotes: 'Include notes',
   privacy: 'Your pay is never shared.',
   shiftCount_one: '{{count}} shift',

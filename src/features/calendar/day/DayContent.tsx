@@ -1,42 +1,33 @@
-import type { Href } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
-import { listContinuedEntries, type CalendarDay } from '../../../domain/calendar/calendarDay';
-import type { CalendarFilter } from '../../../domain/calendar/calendarFilter';
-import type { Instant } from '../../../domain/time/instant';
+import { View } from 'react-native';
+import { listContinuedEntries, type CalendarEntry } from '../../../domain/calendar/calendarDay';
+import { findById } from '../../../domain/referenceData';
 import { t } from '../../../i18n/translate';
-import { Button } from '../../../ui/Button';
-import { ButtonRow } from '../../../ui/ButtonRow';
 import { IconTile } from '../../../ui/IconTile';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
-import { SPACING } from '../../../ui/theme/metrics';
+import { MissedShiftButtons } from '../../missedPunches/MissedShiftButtons';
+import type { MissedShifts } from '../../missedPunches/useMissedShifts';
+import { DayActions, type DayActionsProps } from './DayActions';
 import { EntryRow, LeaveRow } from './DayRows';
 import { DayTemplates } from './DayTemplates';
 
-interface DayContentProps {
-  day: CalendarDay;
-  filter: CalendarFilter;
-  now: Instant;
-  onNavigate: (href: Href) => void;
-}
-
 /** The body of the Day sheet on a phone, and of the day pane on a tablet. */
-export function DayContent({ day, filter, now, onNavigate }: DayContentProps) {
+export function DayContent({ missed, ...props }: DayActionsProps & { missed: MissedShifts }) {
+  const { day, filter, now, onNavigate } = props;
   const entries = [...listContinuedEntries(day), ...day.entries];
   const sections = (['planned', 'worked'] as const)
     .map((kind) => ({ kind, members: entries.filter((entry) => entry.kind === kind) }))
     .filter(({ members }) => members.length > 0);
 
-  /** A new record starts on this day, and inside the filter so that it shows afterwards. */
-  function openEditor(pathname: string) {
-    const { workplaceId, calendarId } = filter;
-    const params = {
-      date: day.date,
-      ...(workplaceId && { workplaceId }),
-      ...(calendarId && { calendarId }),
-    };
-    onNavigate({ pathname, params });
+  function renderEntry(entry: CalendarEntry) {
+    const missedShift = findById(missed.shifts, entry.id);
+    return (
+      <View key={entry.id}>
+        <EntryRow entry={entry} date={day.date} now={now} onNavigate={onNavigate} />
+        {missedShift && <MissedShiftButtons shift={missedShift} missed={missed} />}
+      </View>
+    );
   }
 
   return (
@@ -61,45 +52,11 @@ export function DayContent({ day, filter, now, onNavigate }: DayContentProps) {
       )}
       {sections.map(({ kind, members }) => (
         <Section key={kind} title={t(`calendar.${kind}`)}>
-          <ListCard>
-            {members.map((entry) => (
-              <EntryRow
-                key={entry.id}
-                entry={entry}
-                date={day.date}
-                now={now}
-                onNavigate={onNavigate}
-              />
-            ))}
-          </ListCard>
+          <ListCard>{members.map(renderEntry)}</ListCard>
         </Section>
       ))}
       <DayTemplates day={day} filter={filter} />
-      <View style={styles.actions}>
-        <ButtonRow>
-          <Button
-            variant="tonal"
-            icon="calendar-plus"
-            label={t('calendar.day.addShift')}
-            onPress={() => openEditor('/shift/new')}
-          />
-          <Button
-            variant="tonal"
-            icon="clock-plus-outline"
-            label={t('calendar.day.addHours')}
-            onPress={() => openEditor('/session/new')}
-          />
-        </ButtonRow>
-        <Button
-          variant="text"
-          size="small"
-          icon="beach"
-          label={t('calendar.day.addLeave')}
-          onPress={() => openEditor('/leave/new')}
-        />
-      </View>
+      <DayActions {...props} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: SPACING.xs, paddingTop: SPACING.xs } });

@@ -64,7 +64,7 @@ export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
   const title = isRunning
     ? t('calendar.day.since', { time: formatTime(entry.startAt) })
     : formatTimeRange(entry);
-  const note = entry.kind === 'planned' ? entry.note : '';
+  const note = entry.kind === 'planned' ? entry.shift.note : '';
   const lines = [
     entry.date < date ? t('calendar.day.startedOn', { date: formatDate(entry.date) }) : '',
     identity.description,

@@ -1,5 +1,6 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { listOpenShiftsOfDay } from '../../../domain/calendar/calendarDay';
 import type { CalendarFilter } from '../../../domain/calendar/calendarFilter';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { t } from '../../../i18n/translate';
@@ -12,6 +13,7 @@ import { QueryView } from '../../../ui/QueryView';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
+import { useMissedShifts } from '../../missedPunches/useMissedShifts';
 import { DayContent } from './DayContent';
 import { FollowingDays } from './FollowingDays';
 
@@ -40,13 +42,16 @@ function useDay({ date, filter }: DayViewProps, onNavigate: (href: Href) => void
   const query = useAppQuery(['dayDetails', date, filter], (context) =>
     getDayDetails(context, { date, filter }),
   );
+  const missed = useMissedShifts(query.data ? listOpenShiftsOfDay(query.data.day) : []);
   return {
     isPending: query.isPending,
     title: useFormatter().formatDate(query.data?.day.date ?? date, 'long'),
     pay: <DayPay pay={query.data?.pay ?? []} />,
     content: (
       <QueryView query={query}>
-        {({ day }) => <DayContent day={day} filter={filter} now={now} onNavigate={onNavigate} />}
+        {({ day }) => (
+          <DayContent day={day} filter={filter} now={now} missed={missed} onNavigate={onNavigate} />
+        )}
       </QueryView>
     ),
   };

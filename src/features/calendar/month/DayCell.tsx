@@ -9,12 +9,12 @@ import {
 import { getShiftIdentity } from '../../../i18n/shiftIdentity';
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
+import { FITTED_LINE_HEIGHT, FittedText } from '../../../ui/FittedText';
 import { Icon } from '../../../ui/Icon';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../../ui/theme/theme';
 import { DayButton } from '../DayButton';
 import { DayNumber } from '../DayNumber';
-import { FITTED_LINE_HEIGHT, FittedText } from '../FittedText';
 import type { DayProps } from '../gridProps';
 import { OvertimeMark } from '../OvertimeMark';
 import { useEntryDetails } from '../useEntryDetails';

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { fitText } from '../../ui/fitText';
-import { Text } from '../../ui/Text';
-import type { FontWeight } from '../../ui/theme/typography';
+import { fitText } from './fitText';
+import { Text } from './Text';
+import type { FontWeight } from './theme/typography';
 
 export const FITTED_LINE_HEIGHT = 13;
 
@@ -38,5 +38,6 @@ export function FittedText({
 }
 
 const styles = StyleSheet.create({
+  // Tabular digits are too wide for a seventh of a 320-point screen.
   text: { lineHeight: FITTED_LINE_HEIGHT, fontVariant: ['proportional-nums'] },
 });

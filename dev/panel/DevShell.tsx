@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useAppContext } from '../../src/state/useAppContext';
@@ -10,6 +11,7 @@ import { DevPanel } from './DevPanel';
 /** Adds the dev panel, and gives browser tests its controls as `globalThis.devTools`. */
 export function DevShell({ children }: { children: ReactNode }) {
   const { database } = useAppContext();
+  const queryClient = useQueryClient();
   const [textScale, setTextScale] = useState(1);
 
   const { showBoundary } = useErrorBoundary();
@@ -22,9 +24,16 @@ export function DevShell({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     Object.assign(globalThis, {
-      devTools: { ...fakeServices, database, localeOverrides, setTextScale, showBoundary },
+      devTools: {
+        ...fakeServices,
+        database,
+        queryClient,
+        localeOverrides,
+        setTextScale,
+        showBoundary,
+      },
     });
-  }, [database, showBoundary]);
+  }, [database, queryClient, showBoundary]);
 
   return (
     <>

@@ -51,6 +51,16 @@ export function waitForIdle(page: Page) {
   );
 }
 
+/** Resolves when no query is fetching, or after 10 s in a scene that shows a loading state. */
+function waitForQueries(page: Page) {
+  return page.evaluate(async () => {
+    const deadline = performance.now() + 10_000;
+    while (globalThis.devTools?.queryClient.isFetching() > 0 && performance.now() < deadline) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
 /** Opens `scene` with a stopped clock, runs its steps, and returns the page's uncaught errors. */
 export async function openScene(page: Page, scene: Omit<Scene, 'name'>, device = PHONE) {
   const {
@@ -80,6 +90,7 @@ export async function openScene(page: Page, scene: Omit<Scene, 'name'>, device =
     .waitFor({ state: 'attached', timeout: 60_000 });
   await emulateDevice(page, device);
   await scene.steps?.(page, { isTablet: device.width >= 768 });
+  await waitForQueries(page);
   await waitForIdle(page);
   return pageErrors;
 }

@@ -15,8 +15,12 @@ export default defineConfig({
     timezoneId: 'UTC',
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },
-    // Phones draw text without hinting, which on Linux changes its width.
-    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+    // Phones draw text without hinting, which on Linux changes its width. Without a GPU,
+    // software compositing is cheaper than an emulated one.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--font-render-hinting=none', '--disable-gpu'],
+    },
   },
   projects: [
     { name: 'browser', testMatch: '*.spec.ts', testIgnore: 'screenshots.spec.ts' },

@@ -7,8 +7,8 @@ import type { TimeProvider } from '../services/timeProvider';
 import { migrateDatabase } from './migrateDatabase';
 import { runTransaction } from './runTransaction';
 
-/** What a transaction changed: any record, one device state key, or another local table. */
-export type ChangeTopic = 'records' | keyof DeviceState | 'localTables';
+/** What a transaction changed: any record, one device state key, or a local table. */
+export type ChangeTopic = 'records' | keyof DeviceState | 'syncState' | 'watchCommands';
 
 export interface Reader {
   orm: SqliteRemoteDatabase;
@@ -31,7 +31,7 @@ export interface Database {
   read<Result>(callback: (reader: Reader) => Promise<Result>): Promise<Result>;
   /** Runs `callback` in one transaction, and resolves after the change listeners have. */
   write<Result>(callback: (writer: Writer) => Promise<Result>): Promise<Result>;
-  /** Returns a function that unsubscribes `listener`. */
+  /** Listeners run one at a time, oldest first. Returns a function that unsubscribes `listener`. */
   subscribe(listener: ChangeListener): () => void;
 }
 
@@ -58,7 +58,7 @@ export async function openDatabase(driver: SqlDriver, time: TimeProvider): Promi
       const writer: Writer = { orm, now: time.getNow(), changedTopics: new Set() };
       const result = await mutex.runExclusive(() => runTransaction(driver, () => callback(writer)));
       if (writer.changedTopics.size > 0) {
-        await Promise.all([...listeners].map(async (listener) => listener(writer.changedTopics)));
+        for (const listener of listeners) await listener(writer.changedTopics);
       }
       return result;
     },

@@ -1,4 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
+import { getOrInsert } from '../domain/collections';
 import { encodeEntity } from '../domain/records/envelope';
 import {
   RECORD_TYPES,
@@ -10,6 +11,7 @@ import type { Instant } from '../domain/time/instant';
 import { splitIntoBatches } from './batches';
 import type { Reader, Writer } from './database';
 import { deleteEntityRows, upsertEntityRows } from './entityRows';
+import { prepareRowQuery } from './prepareRowQuery';
 import { ENTITY_TABLES } from './schema/entities';
 import { recordVersions } from './schema/recordVersions';
 
@@ -37,16 +39,34 @@ async function stampVersions(writer: Writer, changes: VersionChange[], updatedAt
   }
 }
 
+function prepareEntityQueries(type: RecordType) {
+  const table = ENTITY_TABLES[type];
+  const ids = sql`(select value from json_each(${sql.placeholder('idsJson')}))`;
+  return {
+    selectAll: prepareRowQuery(table, (orm) =>
+      orm
+        .select()
+        .from(table)
+        .orderBy(sql`rowid`),
+    ),
+    selectByIds: prepareRowQuery(table, (orm) =>
+      orm.select().from(table).where(inArray(table.id, ids)),
+    ),
+  };
+}
+
+const queriesByType = new Map<RecordType, ReturnType<typeof prepareEntityQueries>>();
+
+function getEntityQueries(type: RecordType) {
+  return getOrInsert(queriesByType, type, () => prepareEntityQueries(type));
+}
+
 /** Reads a whole table, in insertion order: only for types that do not grow with history. */
 export async function listEntities<Type extends RecordType>(
   reader: Reader,
   type: Type,
 ): Promise<EntityOf<Type>[]> {
-  const table: (typeof ENTITY_TABLES)[RecordType] = ENTITY_TABLES[type];
-  return (await reader.orm
-    .select()
-    .from(table)
-    .orderBy(sql`rowid`)) as EntityOf<Type>[];
+  return (await getEntityQueries(type).selectAll(reader)) as EntityOf<Type>[];
 }
 
 /** Ids without a live entity are left out. */
@@ -55,11 +75,9 @@ export async function findEntities<Type extends RecordType>(
   type: Type,
   ids: readonly string[],
 ): Promise<EntityOf<Type>[]> {
-  const table: (typeof ENTITY_TABLES)[RecordType] = ENTITY_TABLES[type];
-  const batches = splitIntoBatches(ids).map((batch) =>
-    reader.orm.select().from(table).where(inArray(table.id, batch)),
-  );
-  return (await Promise.all(batches)).flat() as EntityOf<Type>[];
+  if (ids.length === 0) return [];
+  const { selectByIds } = getEntityQueries(type);
+  return (await selectByIds(reader, { idsJson: JSON.stringify(ids) })) as EntityOf<Type>[];
 }
 
 export async function findEntity<Type extends RecordType>(

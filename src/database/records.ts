@@ -1,10 +1,13 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { groupBy } from '../domain/collections';
+import { processInChunks, type ProgressListener } from '../domain/progress';
 import type { DecodedRecord } from '../domain/records/envelope';
 import { RECORD_TYPES, type RecordType } from '../domain/records/recordTypes';
 import { splitIntoBatches } from './batches';
 import type { Reader, Writer } from './database';
 import { findEntities } from './entities';
 import { createReplaceClause, deleteEntityRows, upsertEntityRows } from './entityRows';
+import { prepareRowQuery } from './prepareRowQuery';
 import { recordVersions } from './schema/recordVersions';
 
 // Whole records, with their `updatedAt` and tombstones, for backup and sync.
@@ -47,13 +50,27 @@ export async function loadRecords(
   return records;
 }
 
-export async function loadLiveRecords(reader: Reader): Promise<DecodedRecord[]> {
-  const versions = await reader.orm
+const selectLiveVersions = prepareRowQuery(recordVersions, (orm) =>
+  orm
     .select()
     .from(recordVersions)
     .where(eq(recordVersions.isDeleted, false))
-    .orderBy(sql`rowid`);
-  return loadRecords(reader, versions);
+    .orderBy(sql`rowid`),
+);
+
+/** Grouped by type, each in insertion order. */
+export async function loadLiveRecords(
+  reader: Reader,
+  onProgress?: ProgressListener,
+): Promise<DecodedRecord[]> {
+  const versionsByType = groupBy(await selectLiveVersions(reader), ({ type }) => type);
+  const records: DecodedRecord[] = [];
+  await processInChunks(
+    RECORD_TYPES.flatMap((type) => versionsByType.get(type) ?? []),
+    async (chunk) => void records.push(...(await loadRecords(reader, chunk))),
+    onProgress,
+  );
+  return records;
 }
 
 /** Stores `records` as they are, `updatedAt` included. Each type and id must occur at most once. */

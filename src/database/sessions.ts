@@ -1,54 +1,98 @@
-import { and, asc, desc, eq, gt, gte, inArray, lt } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, gt, gte, inArray, lt, ne, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 import { LIMITS } from '../domain/records/limits';
 import type { Session } from '../domain/records/session';
 import type { InstantRange } from '../domain/time/instant';
 import { MS_PER_MINUTE } from '../domain/time/units';
 import { splitIntoBatches } from './batches';
 import type { Reader } from './database';
-import { readRows } from './readRows';
+import { prepareRowQuery } from './prepareRowQuery';
 import { sessions } from './schema/entities';
 
 /** Bounds the index scan. The extra minute covers the seconds that the session limit ignores. */
 const MAX_SESSION_MS = (LIMITS.sessionMin + 1) * MS_PER_MINUTE;
 
+/** The placeholders `startAt` and `endAt` are those of the range. */
+function prepareSavedSessionsQuery(createCondition?: (orm: Reader['orm']) => SQL) {
+  return prepareRowQuery(sessions, (orm) =>
+    orm
+      .select()
+      .from(sessions)
+      .where(
+        and(
+          eq(sessions.state, 'saved'),
+          gte(sessions.startAt, sql`${sql.placeholder('startAt')} - ${MAX_SESSION_MS}`),
+          lt(sessions.startAt, sql.placeholder('endAt')),
+          gt(sessions.endAt, sql.placeholder('startAt')),
+          createCondition?.(orm),
+        ),
+      )
+      .orderBy(asc(sessions.startAt)),
+  );
+}
+
+const selectSavedSessions = prepareSavedSessionsQuery();
+
+const selectWorkplaceSessions = prepareSavedSessionsQuery(() =>
+  eq(sessions.workplaceId, sql.placeholder('workplaceId')),
+);
+
 /** The saved sessions that intersect `range`, oldest first. */
 export function listSavedSessions(
   reader: Reader,
-  range: InstantRange,
+  { startAt, endAt }: InstantRange,
   workplaceId?: string,
 ): Promise<Session[]> {
-  const query = reader.orm
-    .select()
-    .from(sessions)
-    .where(
-      and(
-        eq(sessions.state, 'saved'),
-        workplaceId === undefined ? undefined : eq(sessions.workplaceId, workplaceId),
-        gte(sessions.startAt, range.startAt - MAX_SESSION_MS),
-        lt(sessions.startAt, range.endAt),
-        gt(sessions.endAt, range.startAt),
-      ),
-    )
-    .orderBy(asc(sessions.startAt));
-  return readRows(sessions, query);
+  return workplaceId === undefined
+    ? selectSavedSessions(reader, { startAt, endAt })
+    : selectWorkplaceSessions(reader, { startAt, endAt, workplaceId });
 }
 
-/** The sessions that are running, on break or awaiting review, newest first. */
-export function listUnsavedSessions(reader: Reader): Promise<Session[]> {
-  return reader.orm
+const selectIntersectingSessions = prepareSavedSessionsQuery((orm) => {
+  const other = alias(sessions, 'other');
+  const isIntersecting = and(
+    eq(other.workplaceId, sessions.workplaceId),
+    eq(other.state, 'saved'),
+    gte(other.startAt, sql`${sessions.startAt} - ${MAX_SESSION_MS}`),
+    lt(other.startAt, sessions.endAt),
+    gt(other.endAt, sessions.startAt),
+    ne(other.id, sessions.id),
+  );
+  return exists(orm.select({ id: other.id }).from(other).where(isIntersecting));
+});
+
+/** Of `listSavedSessions`, those that intersect another saved session at their workplace. */
+export function listIntersectingSessions(
+  reader: Reader,
+  { startAt, endAt }: InstantRange,
+): Promise<Session[]> {
+  return selectIntersectingSessions(reader, { startAt, endAt });
+}
+
+const selectUnsavedSessions = prepareRowQuery(sessions, (orm) =>
+  orm
     .select()
     .from(sessions)
     .where(inArray(sessions.state, ['running', 'onBreak', 'review']))
-    .orderBy(desc(sessions.startAt));
+    .orderBy(desc(sessions.startAt)),
+);
+
+/** The sessions that are running, on break or awaiting review, newest first. */
+export function listUnsavedSessions(reader: Reader): Promise<Session[]> {
+  return selectUnsavedSessions(reader);
 }
 
-export async function findLatestSavedSession(reader: Reader): Promise<Session | null> {
-  const [session] = await reader.orm
+const selectLatestSession = prepareRowQuery(sessions, (orm) =>
+  orm
     .select()
     .from(sessions)
     .where(eq(sessions.state, 'saved'))
     .orderBy(desc(sessions.startAt))
-    .limit(1);
+    .limit(1),
+);
+
+export async function findLatestSavedSession(reader: Reader): Promise<Session | null> {
+  const [session] = await selectLatestSession(reader);
   return session ?? null;
 }
 

@@ -1,22 +1,28 @@
-import { and, asc, between, eq, gt, gte, lt, notExists } from 'drizzle-orm';
+import { and, asc, between, eq, gt, gte, lt, notExists, sql } from 'drizzle-orm';
 import { LIMITS } from '../domain/records/limits';
 import type { Shift } from '../domain/records/shift';
 import type { Instant, InstantRange } from '../domain/time/instant';
 import type { DateRange } from '../domain/time/localDate';
 import { MS_PER_MINUTE } from '../domain/time/units';
 import type { Reader } from './database';
-import { readRows } from './readRows';
+import { prepareRowQuery } from './prepareRowQuery';
 import { leaves, sessions, shifts } from './schema/entities';
 
 /** Bounds the index scan. The extra minute covers the seconds that the shift limit ignores. */
 const MAX_SHIFT_MS = (LIMITS.shiftMin + 1) * MS_PER_MINUTE;
 
-function createEndsAfterCondition(instant: Instant) {
-  return and(gte(shifts.startAt, instant - MAX_SHIFT_MS), gt(shifts.endAt, instant));
-}
+/** The shift intersects the range from the placeholder `startAt` to the placeholder `endAt`. */
+const IS_IN_RANGE = and(
+  gte(shifts.startAt, sql`${sql.placeholder('startAt')} - ${MAX_SHIFT_MS}`),
+  lt(shifts.startAt, sql.placeholder('endAt')),
+  gt(shifts.endAt, sql.placeholder('startAt')),
+);
+
+/** SQLite reads a negative limit as none. */
+const NO_LIMIT = -1;
 
 /** A shift is open while it is not skipped, not replaced by leave, and linked to no session. */
-function createIsOpenCondition({ orm }: Reader) {
+function createIsOpenCondition(orm: Reader['orm']) {
   const isSameDay = and(eq(leaves.date, shifts.date), eq(leaves.workplaceId, shifts.workplaceId));
   return and(
     eq(shifts.isSkipped, false),
@@ -27,38 +33,43 @@ function createIsOpenCondition({ orm }: Reader) {
   );
 }
 
-/** The shifts whose `date` is in `range`, earliest first. */
-export function listShiftsByDate(reader: Reader, range: DateRange): Promise<Shift[]> {
-  const query = reader.orm
+const selectShiftsByDate = prepareRowQuery(shifts, (orm) =>
+  orm
     .select()
     .from(shifts)
-    .where(between(shifts.date, range.fromDate, range.toDate))
-    .orderBy(asc(shifts.date), asc(shifts.startAt));
-  return readRows(shifts, query);
+    .where(between(shifts.date, sql.placeholder('fromDate'), sql.placeholder('toDate')))
+    .orderBy(asc(shifts.date), asc(shifts.startAt)),
+);
+
+/** The shifts whose `date` is in `range`, earliest first. */
+export function listShiftsByDate(
+  reader: Reader,
+  { fromDate, toDate }: DateRange,
+): Promise<Shift[]> {
+  return selectShiftsByDate(reader, { fromDate, toDate });
 }
+
+const selectShifts = prepareRowQuery(shifts, (orm) =>
+  orm.select().from(shifts).where(IS_IN_RANGE).orderBy(asc(shifts.startAt)),
+);
 
 /** The shifts that intersect `range`, earliest first. */
-export function listShifts(reader: Reader, range: InstantRange): Promise<Shift[]> {
-  return reader.orm
-    .select()
-    .from(shifts)
-    .where(and(createEndsAfterCondition(range.startAt), lt(shifts.startAt, range.endAt)))
-    .orderBy(asc(shifts.startAt));
+export function listShifts(reader: Reader, { startAt, endAt }: InstantRange): Promise<Shift[]> {
+  return selectShifts(reader, { startAt, endAt });
 }
 
-/** The open shifts that intersect `range`, earliest first. One that has ended is a missed punch. */
-export function listOpenShifts(reader: Reader, range: InstantRange): Promise<Shift[]> {
-  return reader.orm
+const selectOpenShifts = prepareRowQuery(shifts, (orm) =>
+  orm
     .select()
     .from(shifts)
-    .where(
-      and(
-        createEndsAfterCondition(range.startAt),
-        lt(shifts.startAt, range.endAt),
-        createIsOpenCondition(reader),
-      ),
-    )
-    .orderBy(asc(shifts.startAt));
+    .where(and(IS_IN_RANGE, createIsOpenCondition(orm)))
+    .orderBy(asc(shifts.startAt))
+    .limit(sql.placeholder('maxCount')),
+);
+
+/** The open shifts that intersect `range`, earliest first. One that has ended is a missed punch. */
+export function listOpenShifts(reader: Reader, { startAt, endAt }: InstantRange): Promise<Shift[]> {
+  return selectOpenShifts(reader, { startAt, endAt, maxCount: NO_LIMIT });
 }
 
 /** The first `maxCount` open shifts that end after `now`, one in progress included. */
@@ -67,10 +78,5 @@ export function listUpcomingShifts(
   now: Instant,
   maxCount: number,
 ): Promise<Shift[]> {
-  return reader.orm
-    .select()
-    .from(shifts)
-    .where(and(createEndsAfterCondition(now), createIsOpenCondition(reader)))
-    .orderBy(asc(shifts.startAt))
-    .limit(maxCount);
+  return selectOpenShifts(reader, { startAt: now, endAt: Number.MAX_SAFE_INTEGER, maxCount });
 }

@@ -16,7 +16,7 @@ export async function writeSyncState(writer: Writer, changes: Partial<SyncState>
     .insert(syncStates)
     .values({ id: ROW_ID, state })
     .onConflictDoUpdate({ target: syncStates.id, set: { state } });
-  writer.changedTopics.add('localTables');
+  writer.changedTopics.add('syncState');
 }
 
 /**
@@ -28,5 +28,5 @@ export async function resetCursor(writer: Writer): Promise<void> {
     await writer.orm.delete(table);
   }
   await writer.orm.update(recordVersions).set({ isDirty: true });
-  writer.changedTopics.add('localTables');
+  writer.changedTopics.add('syncState');
 }

@@ -21,7 +21,7 @@ export async function storeWatchCommand(
       set: { updatedAt: writer.now },
       setWhere: ne(watchCommands.status, 'waiting'),
     });
-  writer.changedTopics.add('localTables');
+  writer.changedTopics.add('watchCommands');
 }
 
 export async function setWatchCommandStatus(
@@ -33,7 +33,7 @@ export async function setWatchCommandStatus(
     .update(watchCommands)
     .set({ status, updatedAt: writer.now })
     .where(eq(watchCommands.id, id));
-  writer.changedTopics.add('localTables');
+  writer.changedTopics.add('watchCommands');
 }
 
 export async function findWatchCommand(

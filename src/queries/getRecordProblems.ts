@@ -1,5 +1,5 @@
 import type { Reader } from '../database/database';
-import { listSavedSessions } from '../database/sessions';
+import { listIntersectingSessions } from '../database/sessions';
 import { listOpenShifts } from '../database/shifts';
 import { hasEnded } from '../domain/pay/payInput';
 import { findOverlappingPairs } from '../domain/session/validateSession';
@@ -23,17 +23,12 @@ export async function readRecordProblems(
   // A shift's date is in its own zone, which can be a day away from `timezone`.
   const widenedRange = { fromDate: addDays(range.fromDate, -1), toDate: addDays(range.toDate, 1) };
   const shifts = await listOpenShifts(reader, toInstantRange(widenedRange, timezone));
-  const sessions = await listSavedSessions(
-    reader,
-    toInstantRange(range, timezone),
-    workplaceId ?? undefined,
-  );
+  const sessions = await listIntersectingSessions(reader, toInstantRange(range, timezone));
+  const isAtWorkplace = (record: { workplaceId: string }) =>
+    !workplaceId || record.workplaceId === workplaceId;
   return {
-    openShifts: shifts.filter(
-      (shift) =>
-        isDateInRange(shift.date, range) && (!workplaceId || shift.workplaceId === workplaceId),
-    ),
-    overlappingPairs: findOverlappingPairs(sessions.filter(hasEnded)),
+    openShifts: shifts.filter((shift) => isDateInRange(shift.date, range) && isAtWorkplace(shift)),
+    overlappingPairs: findOverlappingPairs(sessions.filter(hasEnded).filter(isAtWorkplace)),
   };
 }
 

@@ -11,6 +11,9 @@ export type SyncStatus =
   | { kind: 'synced'; lastSyncedAt: Instant }
   | { kind: 'waiting' | SyncFailure; pendingCount: number };
 
+/** The one query that is refreshed when only the sync state has changed. */
+export const SYNC_STATUS_QUERY_KEY = ['syncStatus'];
+
 export function getSyncStatus({ database }: AppContext): Promise<SyncStatus> {
   return database.read(async (reader) => {
     const { syncEnabled, proUnlocked } = await readDeviceState(reader);

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { openDatabase } from '../database/database';
+import { openDatabase, type ChangeTopic } from '../database/database';
+import { SYNC_STATUS_QUERY_KEY } from '../queries/getSyncStatus';
 import type { AppContext, Services } from '../services/services';
 import { createQueryClient, refreshQueries } from '../state/queryClient';
 import { APP_TASKS } from '../tasks/appTasks';
@@ -25,6 +26,12 @@ async function runStartup(services: Services): Promise<Startup> {
   }
 }
 
+/** Each sync commits its state several times, which concerns no query but its own status. */
+function refreshChangedQueries(queryClient: QueryClient, topics: ReadonlySet<ChangeTopic>) {
+  const isOnlySyncState = topics.size === 1 && topics.has('syncState');
+  return refreshQueries(queryClient, isOnlySyncState ? SYNC_STATUS_QUERY_KEY : undefined);
+}
+
 /** Opens the database, then keeps the queries fresh and the tasks running while it is mounted. */
 export function useStartup(services: Services) {
   const [startup, setStartup] = useState<Startup>({ status: 'pending' });
@@ -37,7 +44,8 @@ export function useStartup(services: Services) {
     if (startup.status !== 'ready') return;
     const { context, queryClient } = startup;
     const stopFunctions = [
-      context.database.subscribe(() => refreshQueries(queryClient)),
+      // It subscribes before the tasks do, so that the screen does not wait behind their queries.
+      context.database.subscribe((topics) => refreshChangedQueries(queryClient, topics)),
       context.lifecycle.subscribeToForeground(() => void refreshQueries(queryClient)),
       startTasks(context, APP_TASKS),
     ];

@@ -1,4 +1,4 @@
-import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
 import type { AppContext } from '../services/services';
 
 export function createQueryClient({ crashReporter }: AppContext): QueryClient {
@@ -14,9 +14,12 @@ export function createQueryClient({ crashReporter }: AppContext): QueryClient {
   });
 }
 
-/** Resolves when the visible screens have their new data. Hidden ones refetch when they are shown. */
-export async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  const filters = { predicate: (query: Query) => !query.isStatic() };
+/**
+ * Resolves when the visible screens have their new data. Hidden ones refetch when they are shown.
+ * `queryKey` limits the refresh to one query.
+ */
+export async function refreshQueries(queryClient: QueryClient, queryKey?: QueryKey): Promise<void> {
+  const filters = { queryKey, predicate: (query: Query) => !query.isStatic() };
   // Invalidation alone would let a first fetch that began before the change complete as fresh.
   await queryClient.cancelQueries(filters);
   await queryClient.invalidateQueries(filters);

@@ -15,8 +15,8 @@ function parseCommand({ crashReporter }: AppContext, json: string): WatchCommand
 
 /** Runs without Pro too: a punch that was made before Pro lapsed is still the user's record. */
 export const applyWatchCommandsTask: Task = {
-  // Dismissing a command, a change of `localTables`, releases the one that waits for it.
-  triggers: ['foreground', 'localTables'],
+  // Dismissing a command releases the one that waits for it.
+  triggers: ['foreground', 'watchCommands'],
   subscribe: ({ watch }, requestRun) => watch.subscribeToCommands(requestRun),
   async run(context) {
     const pendingJson = await context.watch.readPendingCommands();

@@ -2,7 +2,7 @@ import { getSnapshot } from '../queries/getSnapshot';
 import type { Task } from './task';
 
 export const publishSnapshotTask: Task = {
-  triggers: ['records', 'localTables', 'proUnlocked', 'foreground'],
+  triggers: ['records', 'watchCommands', 'proUnlocked', 'foreground'],
   async run(context) {
     const snapshot = await getSnapshot(context);
     await Promise.all([

@@ -9,7 +9,7 @@ function subscribeToNextRun({ database, time }: AppContext, requestRun: () => vo
   let isSubscribed = true;
 
   const unsubscribe = database.subscribe(async (topics) => {
-    if (!topics.has('localTables')) return;
+    if (!topics.has('syncState')) return;
     const { nextRunAt } = await database.read(readSyncState);
     clearTimeout(timer);
     if (isSubscribed && nextRunAt !== null) {

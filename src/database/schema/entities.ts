@@ -135,7 +135,10 @@ export const leaves = sqliteTable(
     paidMin: integer().notNull(),
     note: text().notNull(),
   },
-  (table) => [index('leavesByDate').on(table.date, table.workplaceId)],
+  (table) => [
+    index('leavesByDate').on(table.date, table.workplaceId),
+    index('leavesByWorkplace').on(table.workplaceId, table.paidMin),
+  ],
 );
 
 export const payslips = sqliteTable(

@@ -42,7 +42,7 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
       isWide
       title={t('rotations.editorTitle')}
       action={stored && <RotationMenu rotation={stored} onRemoved={() => form.leave()} />}
-      footer={<Button label={form.submitLabel} onPress={form.submit} />}
+      footer={<Button label={form.submitLabel} isLoading={form.isGenerating} onPress={form.submit} />}
     >
       <PatternChips
         firstPattern={initialPattern}

@@ -82,6 +82,7 @@ export function useRotationForm(stored?: Rotation, initialPattern?: PatternName)
     changeDraft: (changes: Partial<RotationDraft>) => setDraft({ ...draft, ...changes }),
     defaultName,
     isGenerated,
+    isGenerating: generate.isPending,
     isSubmitted: formState.isSubmitted,
     errorCode: validateCycle(draft),
     skippedNote: plan && describeSkippedDays(plan.skippedCount, isGenerated),

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { eraseServerCopy } from '../../commands/eraseServerCopy';
 import { setSyncEnabled } from '../../commands/setSyncEnabled';
 import { t } from '../../i18n/translate';
-import { getSyncStatus } from '../../queries/getSyncStatus';
+import { getSyncStatus, SYNC_STATUS_QUERY_KEY } from '../../queries/getSyncStatus';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
 import { ListCard } from '../../ui/ListCard';
@@ -17,7 +17,7 @@ import { SyncToggleRow } from './SyncToggleRow';
 import { TurnOffSyncDialog } from './TurnOffSyncDialog';
 
 export function SyncSettingsSection() {
-  const query = useAppQuery(['syncStatus'], getSyncStatus);
+  const query = useAppQuery(SYNC_STATUS_QUERY_KEY, getSyncStatus);
   const requirePro = useRequirePro();
   const confirm = useConfirm();
   const showToast = useToast();

@@ -19,6 +19,7 @@ CREATE TABLE `leaves` (
 );
 --> statement-breakpoint
 CREATE INDEX `leavesByDate` ON `leaves` (`date`,`workplaceId`);--> statement-breakpoint
+CREATE INDEX `leavesByWorkplace` ON `leaves` (`workplaceId`,`paidMin`);--> statement-breakpoint
 CREATE TABLE `payPolicies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`workplaceId` text NOT NULL,

@@ -49,7 +49,10 @@ export function shareByLargestRemainder<Item extends { amount: bigint }>(
   const inexactShares = shares.filter(({ remainder }) => remainder > 0n);
   const remainderSum = inexactShares.reduce((sum, { remainder }) => sum + remainder, 0n);
   const roundedUpCount = Number(divideHalfUp(remainderSum, divisor));
-  inexactShares.sort((a, b) => Number(b.remainder - a.remainder) || a.index - b.index);
+  inexactShares.sort((a, b) => {
+    if (a.remainder === b.remainder) return a.index - b.index;
+    return a.remainder > b.remainder ? -1 : 1;
+  });
   for (const entry of inexactShares.slice(0, roundedUpCount)) entry.share += 1n;
   return shares;
 }

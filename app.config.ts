@@ -41,7 +41,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-sqlite',
-    'expo-localization',
+    // The text is English in every locale, so the layout is never mirrored.
+    ['expo-localization', { supportsRTL: false }],
     'expo-iap',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     `${__dirname}/plugins/withBackupRules.ts`,

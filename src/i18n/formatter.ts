@@ -1,4 +1,6 @@
+import { getOrInsert } from '../domain/collections';
 import type { Decimal } from '../domain/records/fields';
+import { LIMITS } from '../domain/records/limits';
 import type { Instant, InstantRange } from '../domain/time/instant';
 import {
   addDays,
@@ -10,7 +12,6 @@ import {
 import type { LocalTime } from '../domain/time/localTime';
 import { toLocalDate, toLocalTime } from '../domain/time/zonedTime';
 import type { DeviceLocale } from '../services/localeProvider';
-import { LIMITS } from '../domain/records/limits';
 import { t } from './translate';
 
 const DATE_STYLES = {
@@ -37,21 +38,24 @@ const REFERENCE_SUNDAY = '2023-12-31';
 
 function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? createValue(key);
-    cache.set(key, value);
-    return value;
-  };
+  return (key) => getOrInsert(cache, key, () => createValue(key));
+}
+
+/**
+ * The app's grids and inputs use the Gregorian calendar and Latin digits, which are not the default
+ * of a locale such as `fa-IR`. Android's own extensions, such as `-u-fw-mon`, are removed.
+ */
+function toGregorianTag(languageTag: string): string {
+  return `${languageTag.replace(/-[a-z]-.*/, '')}-u-ca-gregory-nu-latn`;
 }
 
 /**
  * Formats values for one locale, and instants for `timezone`. Constructing an `Intl` formatter
  * costs about 2 ms on Hermes, so each is created once, on first use.
  */
-export function createFormatter(
-  { languageTag, uses24HourClock }: Omit<DeviceLocale, 'currency'>,
-  timezone: string,
-) {
+export function createFormatter(locale: Omit<DeviceLocale, 'currency'>, timezone: string) {
+  const { uses24HourClock } = locale;
+  const languageTag = toGregorianTag(locale.languageTag);
   const getDateFormat = memoize(
     (style: DateStyle) =>
       new Intl.DateTimeFormat(languageTag, { ...DATE_STYLES[style], timeZone: 'UTC' }),

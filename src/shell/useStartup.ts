@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { openDatabase, type ChangeTopic } from '../database/database';
+import { openDatabase, type ChangeTopic, type Database } from '../database/database';
 import { SYNC_STATUS_QUERY_KEY } from '../queries/getSyncStatus';
 import type { AppContext, Services } from '../services/services';
 import { createQueryClient, refreshQueries } from '../state/queryClient';
@@ -13,9 +13,18 @@ type Startup =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; context: AppContext; queryClient: QueryClient };
 
+/**
+ * Android mounts the app again in the same JavaScript runtime when it recreates the activity. A
+ * second `Database` would share the connection with a running task, but not its mutex.
+ */
+const databasesByServices = new WeakMap<Services, Database>();
+
 async function runStartup(services: Services): Promise<Startup> {
   try {
-    const database = await openDatabase(await services.openSqlDriver(), services.time);
+    const database =
+      databasesByServices.get(services) ??
+      (await openDatabase(await services.openSqlDriver(), services.time));
+    databasesByServices.set(services, database);
     const context = { ...services, database };
     const queryClient = createQueryClient(context);
     const { deviceState, referenceData } = createSharedQueries(context);

@@ -38,6 +38,6 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { minWidth: '29%', maxWidth: '100%' },
+  figure: { flexGrow: 1, minWidth: '29%', maxWidth: '100%' },
   wideFigure: { minWidth: '47%' },
 });

@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme/metrics';
 import { createThemedStyles } from './theme/theme';
@@ -9,7 +9,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
+  /** Required in a row: unlike CSS, Yoga gives a view with growing children the row's whole width. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value>({
@@ -17,11 +18,11 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
-  style,
+  isCompact = false,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -31,7 +32,7 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isCompact && styles.growingSegment]}
           >
             <View style={[styles.fill, isSelected && styles.selectedFill]}>
               <Text
@@ -61,13 +62,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   segment: {
-    flexGrow: 1,
-    minHeight: MIN_TOUCH_SIZE,
     padding: TRACK_PADDING,
     borderRadius: RADIUS.control + TRACK_PADDING,
   },
+  growingSegment: { flexGrow: 1 },
   fill: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,

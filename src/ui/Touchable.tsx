@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import type { AccessibilityProps, Insets, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { getTint } from './theme/colors';
@@ -28,6 +28,18 @@ export function Touchable({
   ...props
 }: TouchableProps) {
   const { colors } = useTheme();
+  const isPressHandledRef = useRef(false);
+
+  // A busy JavaScript thread receives both taps of a double tap in one task, before React renders.
+  function handlePress() {
+    if (isPressHandledRef.current) return;
+    isPressHandledRef.current = true;
+    void Promise.resolve().then(() => {
+      isPressHandledRef.current = false;
+    });
+    onPress();
+  }
+
   return (
     <TouchableRipple
       borderless
@@ -35,7 +47,7 @@ export function Touchable({
       aria-label={label}
       disabled={isDisabled}
       rippleColor={getTint(colors.textSecondary)}
-      onPress={() => onPress()}
+      onPress={handlePress}
       {...props}
     >
       <>{children}</>

@@ -53,6 +53,7 @@ export function CalendarToolbar({ position, filterState }: CalendarToolbarProps)
   return (
     <View style={styles.toolbar}>
       <SegmentedControl
+        isCompact
         label={t('calendar.view')}
         options={CALENDAR_VIEWS.map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
         value={view}

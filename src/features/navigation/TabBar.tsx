@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { Icon } from '../../ui/Icon';
 import { useLayout } from '../../ui/layout/useLayout';
@@ -17,6 +17,9 @@ export const TABS = [
   { routeName: 'settings', href: '/settings', name: 'settings', icon: 'cog-outline' },
 ] as const;
 
+/** Points of the bottom inset that a tab may cover. Android's system buttons fill their inset. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : SPACING.sm;
+
 /** The bottom bar of a phone, and the navigation rail of a tablet. */
 export function TabBar({ state, descriptors, insets }: BottomTabBarProps) {
   const styles = useStyles();
@@ -24,7 +27,7 @@ export function TabBar({ state, descriptors, insets }: BottomTabBarProps) {
   const activeRoute = state.routes[state.index];
   const barStyle = isTablet
     ? [styles.rail, { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left }]
-    : [styles.bar, { paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) }];
+    : [styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }];
 
   return (
     <Animated.View

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { t } from '../../i18n/translate';
 import { ListRow } from '../ListRow';
 import { OptionSheet, type Option } from '../overlays/OptionSheet';
@@ -9,6 +9,8 @@ interface SelectRowProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Shown in the sheet, under the options. */
+  children?: ReactNode;
 }
 
 /** A row of a `ListCard` that shows the chosen option, and opens all of them in a sheet. */

@@ -1,7 +1,8 @@
 import { use, useState, type ComponentProps } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { TextScaleContext } from '../layout/useLayout';
 import { Text } from '../Text';
+import { getTint } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles, useTheme } from '../theme/theme';
 import { getTextStyle, TEXT_VARIANTS } from '../theme/typography';
@@ -52,7 +53,10 @@ export function TextField({
           aria-label={label}
           accessibilityHint={hint}
           placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.primary}
+          // Android fills a selection with this colour as it is, while iOS adds the transparency.
+          selectionColor={Platform.OS === 'android' ? getTint(colors.primary) : colors.primary}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
           onFocus={() => setIsFocused(true)}

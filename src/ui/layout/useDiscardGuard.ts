@@ -1,5 +1,5 @@
 import { usePreventRemove } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { t } from '../../i18n/translate';
 import { useConfirm } from '../overlays/ConfirmProvider';
 import { goBack } from './goBack';
@@ -11,6 +11,7 @@ import { goBack } from './goBack';
 export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) => void {
   const confirm = useConfirm();
   const [isLeaving, setIsLeaving] = useState(false);
+  const hasNavigatedRef = useRef(false);
 
   const disablePrevention = usePreventRemove(hasChanges && !isLeaving, ({ repeat }) => {
     confirm({
@@ -27,6 +28,9 @@ export function useDiscardGuard(hasChanges: boolean): (navigate?: () => void) =>
   });
 
   return (navigate = goBack) => {
+    // The router applies an action after a render, so a second call would leave a second screen.
+    if (hasNavigatedRef.current) return;
+    hasNavigatedRef.current = true;
     setIsLeaving(true);
     disablePrevention();
     navigate();

@@ -1,4 +1,5 @@
-import { createContext, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { t } from '../../i18n/translate';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
@@ -22,9 +23,13 @@ export function useConfirm() {
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const openDialog = useCallback((request: Confirmation) => {
+    Keyboard.dismiss();
+    setConfirmation(request);
+  }, []);
   const closeDialog = () => setConfirmation(null);
   return (
-    <ConfirmContext value={setConfirmation}>
+    <ConfirmContext value={openDialog}>
       {children}
       {confirmation && (
         <Dialog title={confirmation.title} message={confirmation.message} onClose={closeDialog}>

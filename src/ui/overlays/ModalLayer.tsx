@@ -1,27 +1,33 @@
-import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Pressable, StyleSheet } from 'react-native';
+import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import { useBackButton } from '../layout/useBackButton';
 import { MOTION_DURATION_MS } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { PathnameContext } from './OverlayHost';
 
 interface ModalLayerProps {
   label: string;
-  /** Called by the backdrop, the Android back button and the screen reader's escape gesture. */
+  /** Called by the backdrop, the Android back button, the escape gesture and a change of route. */
   onDismiss: () => void;
   children: ReactNode;
+}
+
+/** A link or a tapped notification can navigate while an overlay covers the screen. */
+function useRouteChange(onChange: () => void) {
+  const pathname = use(PathnameContext);
+  const [initialPathname] = useState(pathname);
+  const handleChange = useEffectEvent(onChange);
+  useEffect(() => {
+    if (pathname !== initialPathname) handleChange();
+  }, [pathname, initialPathname]);
 }
 
 /** The backdrop and dismissal behaviour that sheets and dialogs share. */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
   const { colors } = useTheme();
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  useBackButton(onDismiss);
+  useRouteChange(onDismiss);
 
   return (
     <Animated.View

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import {
   createContext,
   use,
@@ -12,16 +13,23 @@ import { Portal } from 'react-native-paper';
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
+/** Null for an overlay outside the router, such as one on a failure screen. */
+export const PathnameContext = createContext<string | null>(null);
+
 /** Renders sheets and dialogs above `children`, and hides `children` from screen readers meanwhile. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlayCount, setOverlayCount] = useState(0);
+  const pathname = usePathname();
   return (
     <SetOverlayCountContext value={setOverlayCount}>
-      <Portal.Host>
-        <View aria-hidden={overlayCount > 0} style={styles.content}>
-          {children}
-        </View>
-      </Portal.Host>
+      <PathnameContext value={pathname}>
+        <Portal.Host>
+          {/* A collapsable view would become native with `aria-hidden`, which reattaches every screen. */}
+          <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
+            {children}
+          </View>
+        </Portal.Host>
+      </PathnameContext>
     </SetOverlayCountContext>
   );
 }

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, BottomSheetView } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +16,7 @@ interface SheetProps {
   /** Beside the title. */
   trailing?: ReactNode;
   onClose: () => void;
-  /** True when `children` scroll or swipe by themselves; only the handle then drags the sheet. */
+  /** True when `children` scroll or swipe by themselves; the sheet then drags only by its handle. */
   hasOwnGestures?: boolean;
   children: ReactNode;
 }
@@ -37,6 +37,8 @@ export function Sheet({ title, trailing, onClose, hasOwnGestures = false, childr
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useLayout();
+  // A vertical scroll view would compete with a list in `children` for its drags.
+  const Container = hasOwnGestures ? BottomSheetView : BottomSheetScrollView;
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -54,7 +56,7 @@ export function Sheet({ title, trailing, onClose, hasOwnGestures = false, childr
           handleComponent={SheetHandle}
           style={{ marginHorizontal: Math.max(0, (width - MAX_COLUMN_WIDTH) / 2) }}
         >
-          <BottomSheetScrollView>
+          <Container>
             <View style={[styles.content, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
               <View style={styles.header}>
                 <Text role="heading" variant="figure" weight="bold" style={styles.title}>
@@ -71,7 +73,7 @@ export function Sheet({ title, trailing, onClose, hasOwnGestures = false, childr
               </View>
               {children}
             </View>
-          </BottomSheetScrollView>
+          </Container>
         </BottomSheet>
       </ModalLayer>
     </Overlay>

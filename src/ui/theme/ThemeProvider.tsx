@@ -1,7 +1,7 @@
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { DeviceState } from '../../domain/deviceState';
@@ -23,6 +23,11 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
     [theme, isMotionReduced],
   );
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  // The share sheet, the file picker and the text selection menu follow the native setting.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
 
   return (
     <ThemeContext value={theme}>

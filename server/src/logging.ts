@@ -8,12 +8,13 @@ function getRootCause(error: Error): Error {
  */
 export function serializeError(error: Error) {
   const cause = getRootCause(error);
-  const stack = cause.stack ?? '';
+  // A library may replace `message` after the stack was captured, so frames are matched by form.
+  const frames = (cause.stack ?? '').replace(cause.message, '').match(/^ {4}at .*$/gm) ?? [];
   return {
     type: cause.constructor.name,
     code: 'code' in cause ? cause.code : undefined,
     status: 'status' in cause ? cause.status : undefined,
     message: '',
-    stack: stack.slice(stack.indexOf(cause.message) + cause.message.length),
+    stack: frames.join('\n'),
   };
 }

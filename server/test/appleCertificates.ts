@@ -36,14 +36,21 @@ function encodeSegment(value: object): string {
 }
 
 /** A new certificate chain in Apple's shape, which signs payloads as the App Store does. */
-export function createCertificateAuthority() {
+export function createCertificateAuthority(ocspUrl?: string) {
+  const ocspExtensions = ocspUrl
+    ? [{ extname: 'authorityInfoAccess', array: [{ ocsp: ocspUrl }] }]
+    : [];
   const root = issueCertificate('Test Root', [CA_EXTENSION]);
   const intermediate = issueCertificate(
     'Test Intermediate',
-    [CA_EXTENSION, { extname: INTERMEDIATE_OID, extn: '0500' }],
+    [CA_EXTENSION, { extname: INTERMEDIATE_OID, extn: '0500' }, ...ocspExtensions],
     root,
   );
-  const leaf = issueCertificate('Test Leaf', [{ extname: LEAF_OID, extn: '0500' }], intermediate);
+  const leaf = issueCertificate(
+    'Test Leaf',
+    [{ extname: LEAF_OID, extn: '0500' }, ...ocspExtensions],
+    intermediate,
+  );
   const x5c = [leaf, intermediate, root].map(({ der }) => der.toString('base64'));
 
   return {

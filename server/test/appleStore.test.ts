@@ -1,3 +1,4 @@
+import fastify from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { createFakeStores } from '../../dev/server/fakeStores';
 import {
@@ -17,13 +18,17 @@ const REVERSAL_DATE = Date.parse('2027-01-14T00:00:00Z');
 const authority = createCertificateAuthority();
 let server: TestServer;
 
-beforeAll(async () => {
-  const apple = createAppleStore({
-    rootCertificates: [authority.rootCertificate],
+function createStore({ rootCertificate }: typeof authority, enableOnlineChecks: boolean) {
+  return createAppleStore({
+    rootCertificates: [rootCertificate],
     bundleId: BUNDLE_ID,
     appAppleId: APP_APPLE_ID,
-    enableOnlineChecks: false,
+    enableOnlineChecks,
   });
+}
+
+beforeAll(async () => {
+  const apple = createStore(authority, false);
   server = await startTestServer({ stores: { ...createFakeStores(), apple } });
 });
 afterAll(() => server.stop());
@@ -178,4 +183,22 @@ describe('a notification', () => {
     expect(await response.json()).toMatchObject({ code: 'invalidNotification' });
     expect(await fetchCurrentEntitlement(client)).toMatchObject({ owned: true });
   });
+});
+
+test.each([
+  ['status 503', 503, Buffer.alloc(0)],
+  ['tryLater', 200, Buffer.from('30030a0103', 'hex')],
+  ['an HTML page', 200, Buffer.from('<html></html>')],
+])('an OCSP responder that answers with %s is retryable', async (_, statusCode, body) => {
+  const responder = fastify({ forceCloseConnections: true });
+  responder.addHook('onRequest', async (_request, reply) => reply.code(statusCode).send(body));
+  const signer = createCertificateAuthority(await responder.listen({ host: '127.0.0.1', port: 0 }));
+  try {
+    const verification = createStore(signer, true).verifyProof(
+      signer.signPayload(buildTransaction()),
+    );
+    await expect(verification).rejects.toMatchObject({ code: 'storeUnavailable' });
+  } finally {
+    await responder.close();
+  }
 });

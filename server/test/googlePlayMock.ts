@@ -3,22 +3,28 @@ import fastify from 'fastify';
 export const PACKAGE_NAME = 'com.example.shiftplanner';
 const BASE_PATH = `/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
 
-/** The three Android Publisher routes that the server calls, on loopback. */
+/** The sign-in and the three Android Publisher routes that the server calls, on loopback. */
 export async function startGooglePlayMock() {
   const state = {
     purchases: new Map<string, object>(),
     acknowledgedTokens: [] as string[],
     voidedPurchases: [] as object[],
     /** While set, each request whose URL contains `urlPart` fails with `statusCode`. */
-    failure: null as { urlPart: string; statusCode: number } | null,
+    failure: null as { urlPart: string; statusCode: number; body?: object } | null,
+    authorizationHeaders: [] as (string | undefined)[],
   };
   const app = fastify();
 
   app.addHook('onRequest', async (request, reply) => {
+    state.authorizationHeaders.push(request.headers.authorization);
     if (!state.failure || !request.url.includes(state.failure.urlPart)) return;
-    const code = state.failure.statusCode;
-    return reply.code(code).send({ error: { code, message: `Failed: ${request.url}` } });
+    const { statusCode: code, body } = state.failure;
+    return reply.code(code).send(body ?? { error: { code, message: `Failed: ${request.url}` } });
   });
+  app.addContentTypeParser('application/x-www-form-urlencoded', (_request, _body, done) =>
+    done(null),
+  );
+  app.post('/token', () => ({ access_token: 'issued-token', expires_in: 3600 }));
   app.get<{ Params: { token: string } }>(
     `${BASE_PATH}/productsv2/tokens/:token`,
     async ({ params }, reply) =>
@@ -43,5 +49,10 @@ export async function startGooglePlayMock() {
   });
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  return { state, url, stop: () => app.close() };
+  /** Sends a request for any host to this mock instead. */
+  const fetchFromMock: typeof fetch = (input, options) => {
+    const { pathname, search } = new URL(input instanceof Request ? input.url : input);
+    return fetch(url + pathname + search, options);
+  };
+  return { state, url, fetchFromMock, stop: () => app.close() };
 }

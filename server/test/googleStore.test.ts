@@ -92,6 +92,12 @@ test.each([
   await expect(verifyToken(addPurchase())).rejects.toMatchObject({ code: 'storeUnavailable' });
 });
 
+test('the 404 for a wrong package name is retryable', async () => {
+  const body = { error: { code: 404, errors: [{ reason: 'applicationNotFound' }] } };
+  googlePlay.state.failure = { urlPart: 'productsv2', statusCode: 404, body };
+  await expect(verifyToken(addPurchase())).rejects.toMatchObject({ code: 'storeUnavailable' });
+});
+
 test('the log of a store failure holds no purchase token', async () => {
   const purchaseToken = addPurchase();
   googlePlay.state.failure = { urlPart: 'productsv2', statusCode: 502 };

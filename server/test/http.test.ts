@@ -6,6 +6,8 @@ import type { SyncService } from '../../src/services/syncService';
 import { buildEnvelope, buildEnvelopes } from '../../test/builders/envelopes';
 import { startTestServer, type TestServer } from '../../test/support/startTestServer';
 import { pushToServer, readServerRecords } from '../../test/support/syncRequests';
+import { parseConfig, serverConfigSchema } from '../src/config';
+import { serializeError } from '../src/logging';
 
 let server: TestServer;
 let buyer: string;
@@ -175,6 +177,49 @@ describe('limits', () => {
   });
 });
 
+describe('behind a proxy', () => {
+  /** Sends one verification for each of `addresses`, with a limit of one a minute. */
+  async function listVerificationStatuses(addresses: string[], environment = {}) {
+    const limitedServer = await startTestServer({
+      environment: { VERIFICATIONS_PER_MINUTE: '1', ...environment },
+    });
+    const statuses: number[] = [];
+    try {
+      for (const address of addresses) {
+        const response = await fetch(`${limitedServer.url}/v1/entitlements/verify`, {
+          method: 'POST',
+          headers: { 'content-type': 'application/json', 'x-forwarded-for': address },
+          body: JSON.stringify({ store: 'apple', proof: 'unsigned' }),
+        });
+        statuses.push(response.status);
+      }
+    } finally {
+      await limitedServer.stop();
+    }
+    return statuses;
+  }
+
+  test('each client of a loopback proxy has its own verification limit', async () => {
+    expect(await listVerificationStatuses(['192.0.2.1', '192.0.2.2', '192.0.2.1'])).toEqual([
+      200, 200, 429,
+    ]);
+  });
+
+  test('X-Forwarded-For is ignored unless its sender is in TRUSTED_PROXIES', async () => {
+    const environment = { TRUSTED_PROXIES: '198.51.100.0/24, 203.0.113.7' };
+    expect(await listVerificationStatuses(['192.0.2.1', '192.0.2.2'], environment)).toEqual([
+      200, 429,
+    ]);
+  });
+
+  test('an invalid TRUSTED_PROXIES is named', () => {
+    const environment = { DATABASE_URL: server.databaseUrl, TRUSTED_PROXIES: 'true' };
+    expect(() => parseConfig(serverConfigSchema, environment)).toThrow(
+      'TRUSTED_PROXIES: must be comma-separated IP addresses or CIDR ranges',
+    );
+  });
+});
+
 describe('operation', () => {
   test('a cursor ahead of a restored database is refused', async () => {
     const response = await service.push([buildEnvelope()], cursor);
@@ -191,6 +236,13 @@ describe('operation', () => {
     for (const secret of [buyer, await client.tokenStore.readToken(), 'private note']) {
       expect(log).not.toContain(secret);
     }
+  });
+
+  test('the log omits an error message that a library has since replaced', () => {
+    const error = Object.assign(new Error('new'), {
+      stack: 'Error: secret\n    at run (a.js:1:1)',
+    });
+    expect(serializeError(error).stack).toBe('    at run (a.js:1:1)');
   });
 
   test('health reports a reachable database', async () => {

@@ -1,10 +1,16 @@
 import { getRecordKey } from '@shift-planner/protocol';
 import type { Writer } from '../database/database';
-import { findRecordVersions, storeRecords, type RecordVersion } from '../database/records';
+import {
+  findRecordVersions,
+  loadRecords,
+  storeRecords,
+  type RecordVersion,
+} from '../database/records';
 import type { Backup } from '../domain/backup/backupFile';
 import { groupBy } from '../domain/collections';
 import { processInChunks, type ProgressListener } from '../domain/progress';
 import type { DecodedRecord } from '../domain/records/envelope';
+import { hasSavePrecedence } from '../domain/sync/resolveConflict';
 import type { AppContext } from '../services/services';
 
 async function selectRestoredRecords(
@@ -20,12 +26,22 @@ async function selectRestoredRecords(
     );
     for (const version of versions) localVersions.set(getRecordKey(version), version);
   }
+  const sessionVersions = [...localVersions.values()].filter(({ type }) => type === 'Session');
+  const localSessions = new Map(
+    (await loadRecords(writer, sessionVersions)).map((session) => [getRecordKey(session), session]),
+  );
+
   return records.flatMap((record) => {
-    const local = localVersions.get(getRecordKey(record));
-    // A deleted record returns as a new edit, so that its tombstone on the server does not win.
-    if (local?.isDeleted)
+    const key = getRecordKey(record);
+    const local = localVersions.get(key);
+    if (!local) return record;
+    const localSession = localSessions.get(key);
+    // The record returns as a new edit, so that the server's copy of `local` does not win.
+    if (local.isDeleted || (localSession && hasSavePrecedence(record, localSession))) {
       return { ...record, updatedAt: Math.max(writer.now, local.updatedAt + 1) };
-    return !local || record.updatedAt > local.updatedAt ? record : [];
+    }
+    if (localSession && hasSavePrecedence(localSession, record)) return [];
+    return record.updatedAt > local.updatedAt ? record : [];
   });
 }
 
@@ -43,7 +59,7 @@ export function restoreBackup(
     let restoredCount = 0;
     async function restoreChunk(chunk: DecodedRecord[]) {
       const records = await selectRestoredRecords(writer, chunk);
-      await storeRecords(writer, records, { isDirty: true });
+      await storeRecords(writer, records, { isDirty: true, restoredAt: writer.now });
       restoredCount += records.length;
     }
     await processInChunks(backup.records, restoreChunk, onProgress);

@@ -3,6 +3,7 @@ import { groupBy } from '../domain/collections';
 import { processInChunks, type ProgressListener } from '../domain/progress';
 import type { DecodedRecord } from '../domain/records/envelope';
 import { RECORD_TYPES, type RecordType } from '../domain/records/recordTypes';
+import type { Instant } from '../domain/time/instant';
 import { splitIntoBatches } from './batches';
 import type { Reader, Writer } from './database';
 import { findEntities } from './entities';
@@ -77,7 +78,7 @@ export async function loadLiveRecords(
 export async function storeRecords(
   writer: Writer,
   records: readonly DecodedRecord[],
-  { isDirty }: { isDirty: boolean },
+  { isDirty, restoredAt = null }: { isDirty: boolean; restoredAt?: Instant | null },
 ): Promise<void> {
   for (const type of RECORD_TYPES) {
     const typeRecords = records.filter((record) => record.type === type);
@@ -92,7 +93,14 @@ export async function storeRecords(
   for (const batch of splitIntoBatches(records)) {
     await writer.orm
       .insert(recordVersions)
-      .values(batch.map(({ entity, ...version }) => ({ ...version, isDeleted: !entity, isDirty })))
+      .values(
+        batch.map(({ entity, ...version }) => ({
+          ...version,
+          isDeleted: !entity,
+          isDirty,
+          restoredAt,
+        })),
+      )
       .onConflictDoUpdate({
         target: [recordVersions.type, recordVersions.id],
         set: createReplaceClause(recordVersions),

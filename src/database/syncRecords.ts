@@ -33,7 +33,10 @@ function matchKeys(
 }
 
 /** Keys that have neither a live record nor a tombstone are left out. */
-export function findVersionsByKey(reader: Reader, keys: readonly RecordKey[]): Promise<RecordVersion[]> {
+export function findVersionsByKey(
+  reader: Reader,
+  keys: readonly RecordKey[],
+): Promise<RecordVersion[]> {
   return reader.orm.select().from(recordVersions).where(matchKeys(recordVersions, keys));
 }
 
@@ -52,7 +55,10 @@ export function listDirtyKeys(reader: Reader): Promise<RecordKey[]> {
 export async function markRecordsPushed(writer: Writer, records: readonly Envelope[]) {
   const columns = [recordVersions.type, recordVersions.id, recordVersions.updatedAt];
   const rows = records.map(({ type, id, updatedAt }) => [type, id, Date.parse(updatedAt)]);
-  await writer.orm.update(recordVersions).set({ isDirty: false }).where(matchRows(columns, rows));
+  await writer.orm
+    .update(recordVersions)
+    .set({ isDirty: false, restoredAt: null })
+    .where(matchRows(columns, rows));
 }
 
 export async function deleteTombstones(

@@ -25,7 +25,9 @@ export async function mergeRecords(writer: Writer, envelopes: readonly Envelope[
   await addToQuarantine(writer, invalidEnvelopes);
 
   const localVersions = await findVersionsByKey(writer, remoteRecords);
-  const dirtyKeys = new Set(localVersions.filter(({ isDirty }) => isDirty).map(getRecordKey));
+  const localVersionsByKey = new Map(
+    localVersions.map((version) => [getRecordKey(version), version]),
+  );
   const localRecords = await loadRecords(writer, localVersions);
   const localRecordsByKey = new Map(localRecords.map((record) => [getRecordKey(record), record]));
   const remoteWinners: DecodedRecord[] = [];
@@ -33,7 +35,8 @@ export async function mergeRecords(writer: Writer, envelopes: readonly Envelope[
   for (const remote of remoteRecords) {
     const key = getRecordKey(remote);
     const local = localRecordsByKey.get(key);
-    const winner = local ? resolveConflict(local, remote, dirtyKeys.has(key)) : remote;
+    const version = localVersionsByKey.get(key);
+    const winner = local && version ? resolveConflict(local, remote, version) : remote;
     (winner === remote ? remoteWinners : localWinners).push(winner);
   }
   await storeRecords(writer, remoteWinners, { isDirty: false });

@@ -48,9 +48,10 @@ async function pushBatch(
   );
   const response = await run.service.push(batch, cursor, { requiresCurrentCursor });
   await run.write(async (writer) => {
-    await markRecordsPushed(writer, batch);
     await removeFromQuarantine(writer, batch);
+    // The merge reads `restoredAt`, which `markRecordsPushed` clears.
     await mergeRecords(writer, response.records);
+    await markRecordsPushed(writer, batch);
     await writeSyncState(writer, { cursor: response.cursor, progress });
   });
   return response.cursor;

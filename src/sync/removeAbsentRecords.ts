@@ -15,11 +15,14 @@ export async function removeAbsentRecords(writer: Writer): Promise<void> {
     absentVersions.filter(({ isDirty }) => !isDirty),
   );
 
-  // A dirty rotation stamped before the last sync has only extended itself, which is not an edit.
-  // Its new tombstone makes this device remove the shifts that the extension generated.
+  // Unless a backup restored it, a dirty rotation stamped before the last sync has only extended
+  // itself, which is not an edit. Its new tombstone makes this device remove the extension's shifts.
   const lastSyncedAt = (await readSyncState(writer)).lastSyncedAt ?? 0;
   const extendedRotationIds = absentVersions
-    .filter(({ type, updatedAt }) => type === 'Rotation' && updatedAt < lastSyncedAt)
+    .filter(
+      ({ type, updatedAt, restoredAt }) =>
+        type === 'Rotation' && updatedAt < lastSyncedAt && restoredAt === null,
+    )
     .map(({ id }) => id);
   await deleteEntities(writer, 'Rotation', extendedRotationIds);
 }

@@ -30,14 +30,15 @@ async function verifyEntitlement(
   return { productId, owned: true, accessToken: await issueAccessToken(database, accountId) };
 }
 
-/** The routes that a store's signature authenticates. */
-export function addStoreRoutes(scope: FastifyInstance, context: ServerContext): void {
+export function addVerifyRoute(scope: FastifyInstance, context: ServerContext): void {
   const app = scope.withTypeProvider<ZodTypeProvider>();
-
   app.post(ROUTES.verifyEntitlement, { schema: { body: verifyRequestSchema } }, ({ body }) =>
     verifyEntitlement(context, body),
   );
+}
 
+export function addAppleNotificationRoute(scope: FastifyInstance, context: ServerContext): void {
+  const app = scope.withTypeProvider<ZodTypeProvider>();
   app.post(
     ROUTES.appleNotifications,
     { schema: { body: appleNotificationSchema } },

@@ -5,7 +5,11 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { ServerConfig } from '../config';
 import type { ServerContext } from '../context';
-import { addCurrentEntitlementRoute, addStoreRoutes } from '../entitlements/routes';
+import {
+  addAppleNotificationRoute,
+  addCurrentEntitlementRoute,
+  addVerifyRoute,
+} from '../entitlements/routes';
 import { serializeError } from '../logging';
 import { addSyncRoutes } from '../sync/routes';
 import { addAuthentication } from './authentication';
@@ -50,7 +54,16 @@ export function createApp(
   app.register(async (api) => {
     const requestsPerMinute = config.ADDRESS_REQUESTS_PER_MINUTE;
     addRateLimit(api, { code: 'addressRateLimited', requestsPerMinute });
-    addStoreRoutes(api, context);
+    addAppleNotificationRoute(api, context);
+
+    await api.register((verifyApi, _options, done) => {
+      addRateLimit(verifyApi, {
+        code: 'addressRateLimited',
+        requestsPerMinute: config.VERIFICATIONS_PER_MINUTE,
+      });
+      addVerifyRoute(verifyApi, context);
+      done();
+    });
 
     await api.register((authenticatedApi, _options, done) => {
       addAuthentication(authenticatedApi, context.database, config.TOKEN_REQUESTS_PER_MINUTE);

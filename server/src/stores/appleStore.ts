@@ -7,6 +7,7 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import { ApiError, PRO_PRODUCT_ID } from '@shift-planner/protocol';
+import type { X509Certificate } from 'node:crypto';
 import type { AppleStore, PurchaseStatement } from './stores';
 
 interface AppleStoreOptions {
@@ -28,6 +29,24 @@ const ENVIRONMENT_MISMATCHES = [
 
 const REVOCATION_TYPES: string[] = [NotificationTypeV2.REFUND, NotificationTypeV2.REVOKE];
 const HANDLED_TYPES: string[] = [...REVOCATION_TYPES, NotificationTypeV2.REFUND_REVERSED];
+
+/**
+ * The library throws a plain error for an OCSP response that it cannot read, such as `tryLater` or
+ * a truncated body, and then reports a failed signature. That is an outage, and no verdict.
+ */
+class OutageAwareVerifier extends SignedDataVerifier {
+  protected override async checkOCSPStatus(certificate: X509Certificate, issuer: X509Certificate) {
+    try {
+      await super.checkOCSPStatus(certificate, issuer);
+    } catch (error) {
+      if (error instanceof VerificationException) throw error;
+      throw new VerificationException(
+        VerificationStatus.RETRYABLE_VERIFICATION_FAILURE,
+        error as Error,
+      );
+    }
+  }
+}
 
 /** The library checks neither the product nor the revocation date. */
 function createStatement(transaction: JWSTransactionDecodedPayload): PurchaseStatement | null {
@@ -62,7 +81,7 @@ export function createAppleStore(options: AppleStoreOptions): AppleStore {
   const { rootCertificates, enableOnlineChecks, bundleId, appAppleId } = options;
   const verifiers = ENVIRONMENTS.map(
     (environment) =>
-      new SignedDataVerifier(
+      new OutageAwareVerifier(
         rootCertificates,
         enableOnlineChecks,
         environment,

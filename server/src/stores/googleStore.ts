@@ -8,13 +8,28 @@ interface GoogleStoreOptions extends Pick<androidpublisher_v3.Options, 'auth' | 
 }
 
 /** Two requests in sequence stay below the app's 30 s timeout. */
-const REQUEST_TIMEOUT_MS = 10_000;
+export const GOOGLE_TIMEOUT_MS = 10_000;
 
 /** The token is a URL path segment, in which "." and ".." would address another resource. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]{0,2047}$/;
 
-/** Google's answers to an unknown token. 401 and 403 concern the server's credentials instead. */
-const invalidTokenErrorSchema = z.object({ status: z.literal([400, 404, 410]) });
+const apiErrorSchema = z.object({
+  code: z.int(),
+  errors: z.array(z.object({ reason: z.string().optional() })).optional(),
+});
+const apiFailureSchema = z.object({
+  response: z.object({ data: z.object({ error: apiErrorSchema }) }),
+});
+
+/**
+ * The API's answers to an unknown purchase token. These concern the server's settings instead: 401,
+ * 403, `applicationNotFound`, and the 400 of a refused sign-in, whose `error` is a string.
+ */
+function isUnknownTokenError(error: unknown): boolean {
+  const apiError = apiFailureSchema.safeParse(error).data?.response.data.error;
+  if (!apiError || ![400, 404, 410].includes(apiError.code)) return false;
+  return !apiError.errors?.some(({ reason }) => reason === 'applicationNotFound');
+}
 
 function createStatement(purchaseToken: string, revokedAt: Date | null): PurchaseStatement {
   const key = `google/${purchaseToken}`;
@@ -30,17 +45,16 @@ export function createGoogleStore({ packageName, ...options }: GoogleStoreOption
   const { purchases } = androidpublisher({
     ...options,
     version: 'v3',
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: GOOGLE_TIMEOUT_MS,
     // The app and the next daily poll are the retries.
     retry: false,
-    fetchImplementation: fetch,
   });
 
   async function findPurchase(token: string) {
     try {
       return (await purchases.productsv2.getproductpurchasev2({ packageName, token })).data;
     } catch (error) {
-      return invalidTokenErrorSchema.safeParse(error).success ? null : throwStoreUnavailable(error);
+      return isUnknownTokenError(error) ? null : throwStoreUnavailable(error);
     }
   }
 

@@ -1,14 +1,17 @@
 import { auth } from '@googleapis/androidpublisher';
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { createAppleStore } from './appleStore';
-import { createGoogleStore } from './googleStore';
+import { createGoogleStore, GOOGLE_TIMEOUT_MS } from './googleStore';
 import type { Stores } from './stores';
 
 const PUBLISHER_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
-const serviceAccountSchema = z.object({ client_email: z.string(), private_key: z.string() });
+const serviceAccountSchema = z.object({
+  client_email: z.string(),
+  private_key: z.string().refine((key) => createPrivateKey(key).asymmetricKeyType === 'rsa'),
+});
 
 /** A variable that names files. If `readValue` throws, the variable is invalid. */
 function createFileField<Value>(expectation: string, readValue: (variable: string) => Value) {
@@ -37,7 +40,8 @@ export const storeConfigShape = {
 
 type StoreConfig = z.output<z.ZodObject<typeof storeConfigShape>>;
 
-export function createProductionStores(config: StoreConfig): Stores {
+/** `fetchImplementation` sends every request to Google, the service account's sign-in included. */
+export function createProductionStores(config: StoreConfig, fetchImplementation = fetch): Stores {
   const { client_email: email, private_key: key } = config.GOOGLE_SERVICE_ACCOUNT_KEY;
   return {
     apple: createAppleStore({
@@ -48,7 +52,12 @@ export function createProductionStores(config: StoreConfig): Stores {
     }),
     google: createGoogleStore({
       packageName: config.GOOGLE_PACKAGE_NAME,
-      auth: new auth.JWT({ email, key, scopes: [PUBLISHER_SCOPE] }),
+      auth: new auth.JWT({
+        email,
+        key,
+        scopes: [PUBLISHER_SCOPE],
+        transporterOptions: { fetchImplementation, timeout: GOOGLE_TIMEOUT_MS },
+      }),
     }),
   };
 }

@@ -1,7 +1,8 @@
 import { secureTokenStore } from './secureTokenStore';
 import { createServerClient } from './serverClient';
+import { parseServerUrl } from './serverUrl';
 
 export const deviceServerClient = createServerClient({
-  baseUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+  baseUrl: parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL),
   tokenStore: secureTokenStore,
 });

@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createFakeTokenStore } from '../../../dev/fakes/fakeTokenStore';
 import { fetchCurrentEntitlement } from './entitlementRequests';
 import { createServerClient } from './serverClient';
+import { parseServerUrl } from './serverUrl';
 
 const server: Server = createServer();
 
@@ -39,3 +40,14 @@ test('a build without a server address is serverUnavailable', async () => {
     code: 'serverUnavailable',
   });
 });
+
+test('a production build does not use a plain HTTP address', () => {
+  expect(parseServerUrl('http://sync.example.com')).toBeUndefined();
+});
+
+test.each(['https://sync.example.com', 'https://sync.example.com/'])(
+  'the address %s gives a baseUrl without a trailing slash',
+  (serverUrl) => {
+    expect(parseServerUrl(serverUrl)).toBe('https://sync.example.com');
+  },
+);

@@ -136,6 +136,7 @@ CREATE TABLE `recordVersions` (
 	`updatedAt` integer NOT NULL,
 	`isDeleted` integer NOT NULL,
 	`isDirty` integer NOT NULL,
+	`restoredAt` integer,
 	`extraData` text,
 	PRIMARY KEY(`type`, `id`)
 );

@@ -12,6 +12,8 @@ export const recordVersions = sqliteTable(
     isDeleted: integer({ mode: 'boolean' }).notNull(),
     /** True until the server has acknowledged this `updatedAt`. */
     isDirty: integer({ mode: 'boolean' }).notNull(),
+    /** When a backup restored the record. Null otherwise, and once that version has synced. */
+    restoredAt: integer(),
     extraData: text({ mode: 'json' }).$type<DecodedRecord['extraData']>(),
   },
   (table) => [

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Appearance, BackHandler } from 'react-native';
+import { buildWorkplace } from '../builders/entities';
 import { flushUpdates, press, renderApp } from '../support/renderApp';
 
 async function navigateTo(path: string) {
@@ -52,6 +53,15 @@ test('a tapped reminder closes the sheet of the previous tab', async () => {
   await flushUpdates();
 
   expect(screen.getByRole('button', { name: 'Clock In' })).toBeOnTheScreen();
+});
+
+test("an editor's workplace sheet opens a new workplace", async () => {
+  await renderApp({ path: '/templates/new', entities: { Workplace: [buildWorkplace()] } });
+  await press(/^Workplace, /);
+
+  await press('Add workplace');
+
+  expect(screen.getByRole('heading', { name: 'New workplace' })).toBeOnTheScreen();
 });
 
 test('the Android back button closes a sheet and stays on its screen', async () => {

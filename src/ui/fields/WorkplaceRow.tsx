@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { Workplace } from '../../domain/records/workplace';
 import { t } from '../../i18n/translate';
 import { IconTile } from '../IconTile';
-import { ListRow } from '../ListRow';
+import { ListCard } from '../ListCard';
+import { ActionRow, ListRow } from '../ListRow';
 import type { Option } from '../overlays/OptionSheet';
 import { SelectRow } from './SelectRow';
 
@@ -28,6 +30,10 @@ export function WorkplaceRow({ workplaces, value, onChange }: WorkplaceRowProps)
     .filter(({ id, archived }) => !archived || id === value)
     .map(toWorkplaceOption);
   return (
-    <SelectRow label={t('common.workplace')} options={options} value={value} onChange={onChange} />
+    <SelectRow label={t('common.workplace')} options={options} value={value} onChange={onChange}>
+      <ListCard>
+        <ActionRow label={t('workplaces.add')} onPress={() => router.navigate('/workplaces/new')} />
+      </ListCard>
+    </SelectRow>
   );
 }

@@ -1,4 +1,4 @@
-import { KEYUTIL, KJUR } from 'jsrsasign';
+import { KJUR } from 'jsrsasign';
 import { generateKeyPairSync, sign, X509Certificate } from 'node:crypto';
 
 /** Apple's verifier requires these extensions on the intermediate and the leaf certificate. */
@@ -17,7 +17,7 @@ function issueCertificate(name: string, extensions: object[], issuer?: Issuer) {
     publicKeyEncoding: { type: 'spki', format: 'pem' },
     privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
   });
-  const certificate = new KJUR.asn1.x509.Certificate({
+  const fields = {
     serial: { int: 1 },
     issuer: { str: `/CN=${issuer?.name ?? name}` },
     subject: { str: `/CN=${name}` },
@@ -26,8 +26,11 @@ function issueCertificate(name: string, extensions: object[], issuer?: Issuer) {
     sbjpubkey: publicKey,
     ext: extensions,
     sigalg: 'SHA256withECDSA',
-    cakey: KEYUTIL.getKey(issuer?.privateKey ?? privateKey),
-  });
+  };
+  // jsrsasign's own ECDSA takes seconds inside Jest's sandbox.
+  const content = Buffer.from(new KJUR.asn1.x509.TBSCertificate(fields).getEncodedHex(), 'hex');
+  const sighex = sign('sha256', content, issuer?.privateKey ?? privateKey).toString('hex');
+  const certificate = new KJUR.asn1.x509.Certificate({ ...fields, sighex });
   return { name, privateKey, der: new X509Certificate(certificate.getPEM()).raw };
 }
 

@@ -54,14 +54,6 @@ const config: ExpoConfig = {
         color: BRAND_BACKGROUND,
       },
     ],
-    [
-      '@sentry/react-native/expo',
-      {
-        disableAutoUpload: true,
-        organization: process.env.SENTRY_ORG ?? '',
-        project: process.env.SENTRY_PROJECT ?? '',
-      },
-    ],
     `${__dirname}/plugins/withWearables.ts`,
     [
       'expo-splash-screen',

@@ -33,6 +33,6 @@ export function createProductionServices(): Services {
     sync: createSyncService(deviceServerClient),
     widgets: createWidgetService(),
     watch: createWatchService(),
-    crashReporter: createCrashReporter({ dsn: process.env.EXPO_PUBLIC_SENTRY_DSN }),
+    crashReporter: createCrashReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
   };
 }

@@ -1,33 +1,39 @@
+import { flush } from '@sentry/core';
 import { createCrashReporter } from './createCrashReporter';
 
-/** A reporter on the real SDK, whose transport keeps each envelope as JSON. */
+/** A reporter on the real SDK, whose requests are recorded and not sent. */
 function createRecordedReporter() {
   const envelopes: string[] = [];
-  const reporter = createCrashReporter({
-    dsn: 'https://key@127.0.0.1/1',
-    transport: () => ({
-      send: async (envelope) => ({ statusCode: envelopes.push(JSON.stringify(envelope)) && 200 }),
-      flush: async () => true,
-    }),
+  const reporter = createCrashReporter('https://key@127.0.0.1/1', async (_url, request) => {
+    envelopes.push(String(request?.body));
+    return new Response();
   });
   async function reportError(error: Error) {
     reporter.reportError(error);
-    await jest.requireActual('@sentry/react-native').flush();
+    await flush();
   }
   return { reporter, reportError, envelopes };
 }
 
-function buildPrivateError() {
+function buildPrivateError(bundlePath = '/private/var/ShiftPlanner.app/main.jsbundle') {
   const error = new TypeError('Failed query\nparams: Riverside Hospital,38.57');
-  error.stack = `${error.message}\n    at handover with Ward 9 (Ward 9:1:1)\n    at saveSession (address at main.jsbundle:1:4096)`;
+  error.stack = `${error.message}\n    at handover with Ward 9 (Ward 9:1:1)\n    at saveSession (address at ${bundlePath}:1:4096)`;
   return error;
 }
 
-beforeAll(() => {
-  // The SDK starts intervals that would keep the process alive.
-  jest.useFakeTimers({ advanceTimers: true });
-  // In development the SDK sends each stack to Metro for symbolication.
-  globalThis.__DEV__ = false;
+/** An envelope's lines are its header, the item's header and the event. */
+function parseEvent(envelope: string) {
+  return JSON.parse(envelope.split('\n')[2]);
+}
+
+const defaultErrorHandler = jest.fn();
+
+beforeEach(() => {
+  ErrorUtils.setGlobalHandler(defaultErrorHandler.mockReset());
+});
+
+afterEach(() => {
+  delete globalThis.HermesInternal;
 });
 
 test('a crash event holds no workplace name, note or rate', async () => {
@@ -39,23 +45,41 @@ test('a crash event holds no workplace name, note or rate', async () => {
   expect(envelopes).toEqual([expect.not.stringMatching(/Riverside|Ward 9|38\.57/)]);
 });
 
-test('a crash event holds the error type and the position in the bundle', async () => {
+test.each([
+  ['/private/var/ShiftPlanner.app/main.jsbundle', 'app:///main.jsbundle'],
+  ['index.android.bundle', 'app:///index.android.bundle'],
+])('a crash event holds the error type and the position in %s', async (bundlePath, filename) => {
   const { reporter, reportError, envelopes } = createRecordedReporter();
   await reporter.setEnabled(true);
 
-  await reportError(buildPrivateError());
+  await reportError(buildPrivateError(bundlePath));
 
-  const [, [[, event]]] = JSON.parse(envelopes[0]);
-  expect(event.exception.values).toMatchObject([
-    {
-      type: 'TypeError',
-      stacktrace: {
-        frames: expect.arrayContaining([
-          { filename: 'app:///main.jsbundle', lineno: 1, colno: 4096 },
-        ]),
-      },
-    },
+  expect(parseEvent(envelopes[0]).exception.values).toEqual([
+    { type: 'TypeError', stacktrace: { frames: [{ filename, lineno: 1, colno: 4096 }] } },
   ]);
+});
+
+test('an uncaught error is sent before the default handler ends the app', async () => {
+  const { reporter, envelopes } = createRecordedReporter();
+  defaultErrorHandler.mockImplementation(() => envelopes.length);
+  await reporter.setEnabled(true);
+
+  await ErrorUtils.getGlobalHandler()(buildPrivateError(), true);
+
+  expect(defaultErrorHandler).toHaveReturnedWith(1);
+});
+
+test('an unhandled promise rejection is sent', async () => {
+  const enablePromiseRejectionTracker = jest.fn();
+  globalThis.HermesInternal = { enablePromiseRejectionTracker };
+  const { reporter, envelopes } = createRecordedReporter();
+  await reporter.setEnabled(true);
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+
+  onUnhandled(1, buildPrivateError());
+  await flush();
+
+  expect(parseEvent(envelopes[0]).exception.values).toMatchObject([{ type: 'TypeError' }]);
 });
 
 test('nothing is sent after the user opts out', async () => {

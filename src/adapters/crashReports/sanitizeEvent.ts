@@ -1,14 +1,15 @@
-import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+import { SDK_VERSION, type ErrorEvent, type Exception, type StackFrame } from '@sentry/core';
 
 const ERROR_TYPE_PATTERN = /^[A-Za-z]*Error$/;
 
 /** A line of a multi-line message can parse as a frame, so only frames of the app's bundle count. */
-const BUNDLE_NAME_PATTERN = /^app:\/\/\/(main\.jsbundle|index\.android\.bundle)$/;
+const BUNDLE_NAME_PATTERN = /\b(main\.jsbundle|index\.android\.bundle)$/;
 
 function sanitizeFrames(frames: StackFrame[]): StackFrame[] {
-  return frames
-    .filter(({ filename = '' }) => BUNDLE_NAME_PATTERN.test(filename))
-    .map(({ filename, lineno, colno }) => ({ filename, lineno, colno }));
+  return frames.flatMap(({ filename = '', lineno, colno }) => {
+    const bundleName = BUNDLE_NAME_PATTERN.exec(filename)?.[0];
+    return bundleName ? [{ filename: `app:///${bundleName}`, lineno, colno }] : [];
+  });
 }
 
 function sanitizeException({ type = '', stacktrace }: Exception): Exception {
@@ -27,6 +28,8 @@ export function sanitizeEvent(event: ErrorEvent): ErrorEvent {
     timestamp: event.timestamp,
     platform: event.platform,
     release: event.release,
+    // Without `infer_ip`, Sentry adds the sender's IP address to a JavaScript event.
+    sdk: { name: 'sentry.javascript.core', version: SDK_VERSION, settings: { infer_ip: 'never' } },
     contexts: { os: { name: os?.name, version: os?.version } },
     exception: { values: event.exception?.values?.map(sanitizeException) },
   };

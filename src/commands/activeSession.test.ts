@@ -139,6 +139,17 @@ describe('correctRunningStart', () => {
     ]);
   });
 
+  test('returns to today after a mistyped time moved the start to yesterday', async () => {
+    const context = await createContext('09:10', buildRunningSession());
+    await correctRunningStart(context, '20:30');
+
+    await correctRunningStart(context, '08:30');
+
+    expect(await readEntities(context, 'Session')).toMatchObject([
+      { startAt: parseTuesdayTime('08:30') },
+    ]);
+  });
+
   test.each([
     ['13:30', 'startInFuture'],
     ['12:10', 'startAfterBreak'],

@@ -8,7 +8,7 @@ import type { AppContext } from '../services/services';
 
 export type StartCorrectionErrorCode = 'notClockedIn' | 'startInFuture' | 'startAfterBreak';
 
-/** A time up to this long before the stored start means the past, and any other a later start. */
+/** A time up to this long before the clock-in punch means the past, and any other a later start. */
 const MAX_BACKDATE_MS = 16 * MS_PER_HOUR;
 
 /** Moves the start of the active session to `time`, and keeps the original punch in `clockInAt`. */
@@ -20,8 +20,10 @@ export function correctRunningStart(
     const { activeSession: session } = await readClockState(writer);
     if (!session) return 'notClockedIn';
 
-    const range = { startAt: session.startAt - MAX_BACKDATE_MS, endAt: writer.now };
-    const startAt = resolveTimeInRange(time, range, session.startAt, context.time.getTimezone());
+    // Resolving from the punch lets a second correction reverse a mistyped first one.
+    const punchAt = session.clockInAt ?? session.startAt;
+    const range = { startAt: punchAt - MAX_BACKDATE_MS, endAt: writer.now };
+    const startAt = resolveTimeInRange(time, range, punchAt, context.time.getTimezone());
     if (startAt > writer.now || startAt < range.startAt) return 'startInFuture';
     if (session.breaks.some((item) => toEpochMinute(item.startAt) < toEpochMinute(startAt))) {
       return 'startAfterBreak';

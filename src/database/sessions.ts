@@ -10,7 +10,7 @@ import { prepareRowQuery } from './prepareRowQuery';
 import { sessions } from './schema/entities';
 
 /** Bounds the index scan. The extra minute covers the seconds that the session limit ignores. */
-const MAX_SESSION_MS = (LIMITS.sessionMin + 1) * MS_PER_MINUTE;
+export const MAX_SESSION_MS = (LIMITS.sessionMin + 1) * MS_PER_MINUTE;
 
 /** The placeholders `startAt` and `endAt` are those of the range. */
 function prepareSavedSessionsQuery(createCondition?: (orm: Reader['orm']) => SQL) {

@@ -7,6 +7,7 @@ import { MS_PER_MINUTE } from '../domain/time/units';
 import type { Reader } from './database';
 import { prepareRowQuery } from './prepareRowQuery';
 import { leaves, sessions, shifts } from './schema/entities';
+import { MAX_SESSION_MS } from './sessions';
 
 /** Bounds the index scan. The extra minute covers the seconds that the shift limit ignores. */
 const MAX_SHIFT_MS = (LIMITS.shiftMin + 1) * MS_PER_MINUTE;
@@ -21,7 +22,18 @@ const IS_IN_RANGE = and(
 /** SQLite reads a negative limit as none. */
 const NO_LIMIT = -1;
 
-/** A shift is open while it is not skipped, not replaced by leave, and linked to no session. */
+/** A session links to one shift, so this is how a double shift's second half counts as worked. */
+function createCoversShiftMiddleCondition() {
+  const middleAt = sql`(${shifts.startAt} + ${shifts.endAt}) / 2`;
+  return and(
+    eq(sessions.workplaceId, shifts.workplaceId),
+    eq(sessions.state, 'saved'),
+    between(sessions.startAt, sql`${middleAt} - ${MAX_SESSION_MS}`, middleAt),
+    gt(sessions.endAt, middleAt),
+  );
+}
+
+/** A shift is open while it is not skipped, not replaced by leave, and has no session. */
 function createIsOpenCondition(orm: Reader['orm']) {
   const isSameDay = and(eq(leaves.date, shifts.date), eq(leaves.workplaceId, shifts.workplaceId));
   return and(
@@ -29,6 +41,9 @@ function createIsOpenCondition(orm: Reader['orm']) {
     notExists(orm.select({ id: leaves.id }).from(leaves).where(isSameDay)),
     notExists(
       orm.select({ id: sessions.id }).from(sessions).where(eq(sessions.shiftId, shifts.id)),
+    ),
+    notExists(
+      orm.select({ id: sessions.id }).from(sessions).where(createCoversShiftMiddleCondition()),
     ),
   );
 }

@@ -4,7 +4,7 @@ import { readSettings } from '../database/settings';
 import { listUpcomingShifts } from '../database/shifts';
 import type { PayInput } from '../domain/pay/payInput';
 import type { Shift } from '../domain/records/shift';
-import type { ClockState } from '../domain/session/clockState';
+import { listClockSessions, type ClockState } from '../domain/session/clockState';
 import { addDays, getWeekRange, type DateRange, type LocalDate } from '../domain/time/localDate';
 import { toLocalDate } from '../domain/time/zonedTime';
 import type { AppContext } from '../services/services';
@@ -35,9 +35,7 @@ export function getHomeData({ database, time }: AppContext): Promise<HomeData> {
     const week = getWeekRange(today, (await readSettings(reader)).weekStart);
     const problemRange = { fromDate: addDays(today, -LOOK_BACK_DAYS), toDate: today };
     const clockState = await readClockState(reader);
-    const shiftIds = [clockState.activeSession, ...clockState.reviewSessions].flatMap(
-      (session) => session?.shiftId ?? [],
-    );
+    const shiftIds = listClockSessions(clockState).flatMap(({ shiftId }) => shiftId ?? []);
     return {
       ...clockState,
       today,

@@ -15,11 +15,27 @@ test.each([
     'has a session',
     { Shift: [buildShift({ id: 'shift' })], Session: [buildSession({ shiftId: 'shift' })] },
   ],
+  [
+    'another shift’s session covers',
+    { Shift: [buildShift()], Session: [buildSession({ shiftId: 'earlierShift' })] },
+  ],
   ['is skipped', { Shift: [buildShift({ isSkipped: true })] }],
   ['leave replaces', { Shift: [buildShift()], Leave: [buildLeave()] }],
   ['is dated outside the range', { Shift: [buildShift({ date: '2027-01-17' })] }],
 ])('a shift that %s is not open', async (_description, entities) => {
   expect((await findProblems(entities)).openShifts).toEqual([]);
+});
+
+test.each([
+  ['at another workplace', { workplaceId: 'cafe' }],
+  ['that ends before its middle', { endAt: parseInstant('2027-01-19 09:30') }],
+])('a shift stays open beside a session %s', async (_description, overrides) => {
+  const { openShifts } = await findProblems({
+    Shift: [buildShift()],
+    Session: [buildSession(overrides)],
+  });
+
+  expect(openShifts).toHaveLength(1);
 });
 
 test('a workplace filter keeps that workplace’s shifts', async () => {

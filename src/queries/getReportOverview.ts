@@ -1,14 +1,15 @@
-import { listUnsavedSessions } from '../database/sessions';
+import { readClockState } from '../database/clockState';
+import type { Reader } from '../database/database';
 import { computeReport } from '../domain/pay/computeReport';
 import { computeForecast, type Forecast } from '../domain/pay/forecast';
 import type { PayInput } from '../domain/pay/payInput';
 import type { Report, ReportParams } from '../domain/pay/report';
 import type { Session } from '../domain/records/session';
+import { listClockSessions } from '../domain/session/clockState';
 import type { Instant } from '../domain/time/instant';
 import { toLocalDate } from '../domain/time/zonedTime';
 import type { AppContext } from '../services/services';
 import { readPayInput } from './getPayInput';
-import { readSessionPayInput } from './getSessionPay';
 
 /** A session that is running or awaiting review, and the input for its estimate. */
 export interface UnsavedSession {
@@ -31,6 +32,16 @@ function isInReport(session: Session, { range, workplaceId }: ReportParams, now:
   );
 }
 
+/** Reads what the pay of `session` depends on. A session without an end runs until `now`. */
+function readSessionPayInput(reader: Reader, session: Session, now: Instant): Promise<PayInput> {
+  const { startAt, endAt, timezone, workplaceId } = session;
+  const range = {
+    fromDate: toLocalDate(startAt, timezone),
+    toDate: toLocalDate(Math.max(startAt, endAt ?? now), timezone),
+  };
+  return readPayInput(reader, { range, workplaceId });
+}
+
 /** Everything that the Report tab shows for `params`. */
 export async function getReportOverview(
   { database, time }: AppContext,
@@ -38,7 +49,7 @@ export async function getReportOverview(
 ): Promise<ReportOverview> {
   const now = time.getNow();
   const { input, allUnsaved, unsavedSessions } = await database.read(async (reader) => {
-    const sessions = await listUnsavedSessions(reader);
+    const sessions = listClockSessions(await readClockState(reader));
     const readUnsaved = async (session: Session) => ({
       session,
       input: await readSessionPayInput(reader, session, now),

@@ -117,3 +117,11 @@ export async function enterTime(page: Page, label: string, text: string) {
   await page.getByRole('textbox', { name: 'Time', exact: true }).fill(text);
   await press(page, 'Done');
 }
+
+/** Scrolls the first element that matches `text` to the top. A string `text` matches exactly. */
+export function scrollToText(page: Page, text: string | RegExp) {
+  return page
+    .getByText(text, { exact: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView());
+}

@@ -12,12 +12,14 @@ import {
 } from '../builders/clockedSessions';
 import {
   buildBreak,
+  buildPayPolicy,
   buildSession,
   buildShift,
   buildTemplate,
   buildWorkplace,
   parseInstant,
 } from '../builders/entities';
+import { parseTimes } from '../builders/pay';
 import type { Scene } from './scene';
 
 const TUESDAY_SHIFT_ID = deriveGeneratedShiftId(NURSE_ROTATION_ID, '2027-01-19');
@@ -80,6 +82,22 @@ export const scenes: Scene[] = [
     now: '2027-01-19 11:42',
     entities: {
       Session: [{ ...RUNNING_SESSION, state: 'onBreak', breaks: [{ ...LUNCH, endAt: null }] }],
+    },
+  },
+  {
+    name: 'home-night-after-break',
+    scenario: 'empty',
+    now: '2027-01-20 04:10',
+    entities: {
+      ...LONG_NAME_ENTITIES,
+      PayPolicy: [buildPayPolicy()],
+      Session: [
+        buildRunningSession({
+          shiftId: NIGHT_SHIFT.id,
+          startAt: NIGHT_SHIFT.startAt,
+          breaks: [buildBreak(parseTimes('2027-01-20 02:00-02:45'))],
+        }),
+      ],
     },
   },
   {

@@ -5,7 +5,7 @@ import {
   createWorkplaces,
   HOSPITAL_ID,
 } from '../../dev/scenarios/nurseSetup';
-import { press } from '../browser/preview';
+import { press, scrollToText } from '../browser/preview';
 import {
   buildBreak,
   buildLeave,
@@ -19,13 +19,6 @@ import { buildNightPremium, buildSessionAt, parseTimes } from '../builders/pay';
 import type { Scene } from './scene';
 
 const LONG_NAME = 'St Bartholomew’s Community Care Services';
-
-async function scrollToText(page: Page, text: string | RegExp) {
-  await page
-    .getByText(text)
-    .first()
-    .evaluate((element) => element.scrollIntoView());
-}
 
 async function openLastYear(page: Page) {
   await press(page, 'Custom', 'radio');
@@ -186,6 +179,6 @@ export const scenes: Scene[] = [
       ],
       Session: [NIGHT_SESSION],
     },
-    steps: (page) => scrollToText(page, 'How this session was paid'),
+    steps: (page) => scrollToText(page, 'How the estimate adds up'),
   },
 ];

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { NURSE_ROTATION_ID } from '../../dev/scenarios/nurse';
 import { DAY_TEMPLATE, HOSPITAL_ID, NIGHT_TEMPLATE } from '../../dev/scenarios/nurseSetup';
-import { enterTime, press } from '../browser/preview';
+import { enterTime, press, scrollToText } from '../browser/preview';
 import { buildCalendarGroup, buildRotation, buildTemplate } from '../builders/entities';
 import type { Scene } from './scene';
 
@@ -49,12 +49,6 @@ const ROSTER_ENTITIES = {
   CalendarGroup: CALENDARS,
 };
 const NURSE_ROTATION_PATH = `/rotations/${NURSE_ROTATION_ID}`;
-
-function scrollToText(page: Page, text: string) {
-  return page
-    .getByText(text, { exact: true })
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
 
 async function chooseDuPont(page: Page) {
   await press(page, 'DuPont', 'radio');

@@ -92,6 +92,21 @@ describe('Home', () => {
     expect(screen.getByLabelText('Est. gross, $60.00')).toBeOnTheScreen();
   });
 
+  test('after midnight, the whole session’s figures follow today’s', async () => {
+    const session = buildRunningSession({ startAt: parseTuesdayTime('22:00') });
+    await renderAt('2027-01-20 02:00', { Session: [session] });
+
+    expect(screen.getByText('Since midnight. Whole session: 4:00 paid, $80.00')).toBeOnTheScreen();
+  });
+
+  test('a day of the week opens in the calendar', async () => {
+    await renderAt('2027-01-18 10:00', { Shift: [DAY_SHIFT] });
+
+    await press(/^Tuesday: planned/);
+
+    expect(await screen.findByRole('heading', { name: /Tuesday, January 19/ })).toBeOnTheScreen();
+  });
+
   test.each([
     ['Clock In', 'Break', [], 'running'],
     ['Clock In', 'Clock Out', [], 'running'],
@@ -298,6 +313,39 @@ describe('the session form', () => {
     await press('Save');
 
     expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: null }]);
+  });
+
+  test('a session moved to another workplace links to the shift there', async () => {
+    const context = await renderForm(buildReviewSession({ shiftId: 'shift' }), {
+      Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Corner Café' })],
+      Shift: [DAY_SHIFT, buildShift({ id: 'cafeShift', workplaceId: 'cafe' })],
+    });
+
+    await press(/^Workplace, /);
+    await press('Corner Café', 'radio');
+    await press('Save');
+
+    expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: 'cafeShift' }]);
+  });
+
+  test('a session across a clock change says why its length differs', async () => {
+    const timezone = 'America/New_York';
+    const session = buildReviewSession({
+      startAt: parseInstant('2026-10-31 22:00', timezone),
+      endAt: parseInstant('2026-11-01 06:00', timezone),
+      timezone,
+    });
+    await renderApp({ timezone, path: '/session/session', entities: { Session: [session] } });
+
+    expect(screen.getByText('The clocks went back 1 h. The extra time counts.')).toBeOnTheScreen();
+  });
+
+  test('the explanation of the pay follows an edit', async () => {
+    await renderForm(buildReviewSession());
+
+    await enterTime('End time', '16');
+
+    expect(screen.getByLabelText('Base, 7:00 × $20.00, $140.00')).toBeOnTheScreen();
   });
 
   test('a manual session links to the shift that it overlaps', async () => {

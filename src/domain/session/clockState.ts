@@ -82,3 +82,8 @@ export function getClockState(unsavedSessions: readonly Session[]): ClockState {
     });
   return { activeSession, reviewSessions };
 }
+
+/** Every unsaved session, the active one first. */
+export function listClockSessions({ activeSession, reviewSessions }: ClockState): Session[] {
+  return activeSession ? [activeSession, ...reviewSessions] : reviewSessions;
+}

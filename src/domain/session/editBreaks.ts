@@ -20,7 +20,7 @@ export function sortBreaks(breaks: readonly EndedBreak[]): EndedBreak[] {
   return [...breaks].sort((a, b) => a.startAt - b.startAt);
 }
 
-/** A break of up to `lengthMin` in the middle of the longest stretch of `session` without one. */
+/** A break of up to `lengthMin` in the middle of the longest gap between the breaks of `session`. */
 export function suggestBreak(
   session: Pick<SessionDraft, 'startAt' | 'endAt' | 'breaks'>,
   lengthMin = DEFAULT_BREAK_MIN,

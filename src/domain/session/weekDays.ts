@@ -1,10 +1,10 @@
 import type { PayInput } from '../pay/payInput';
+import { excludeShiftsOnLeave } from '../pay/scheduledTime';
 import type { Leave } from '../records/leave';
 import type { Session } from '../records/session';
 import type { Shift } from '../records/shift';
 import { findById } from '../referenceData';
 import { listDates, type DateRange, type LocalDate } from '../time/localDate';
-import { excludeShiftsOnLeave } from '../pay/scheduledTime';
 import { toLocalDate } from '../time/zonedTime';
 
 export type WeekDay = { date: LocalDate } & (

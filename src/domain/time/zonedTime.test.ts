@@ -34,6 +34,17 @@ test('an unedited repeated time keeps its second occurrence', () => {
   );
 });
 
+test.each([
+  ['02:45', '2026-10-25T02:45+01:00'],
+  ['01:45', '2026-10-25T01:45+02:00'],
+  ['03:15', '2026-10-25T03:15+01:00'],
+])('a second occurrence of 02:30 edited to %s is %s', (time, expected) => {
+  const storedInstant = Date.parse('2026-10-25T02:30+01:00');
+  expect(toEditedInstant('2026-10-25', time, 'Europe/Berlin', storedInstant)).toBe(
+    Date.parse(expected),
+  );
+});
+
 test('a shift whose end time equals its start time ends on the next day', () => {
   expect(getDurationMin(toShiftRange('2027-01-19', '07:00', '07:00', 'UTC'))).toBe(1440);
 });

@@ -1,4 +1,4 @@
-import { toEpochMinute, type Instant, type InstantRange } from './instant';
+import { toEpochMinute, truncateToMinute, type Instant, type InstantRange } from './instant';
 import {
   addDays,
   fromEpochDay,
@@ -41,8 +41,8 @@ export function toInstant(date: LocalDate, time: LocalTime, timezone: string): I
 }
 
 /**
- * As `toInstant`, but returns `storedInstant` when it already reads as `date` and `time`, which
- * preserves its seconds and the second occurrence of a repeated time.
+ * As `toInstant`, but an unchanged `storedInstant` keeps its seconds, and one in the second
+ * occurrence of a repeated hour stays in that occurrence.
  */
 export function toEditedInstant(
   date: LocalDate,
@@ -50,11 +50,22 @@ export function toEditedInstant(
   timezone: string,
   storedInstant: Instant | null,
 ): Instant {
-  const isUnchanged =
-    storedInstant !== null &&
-    toLocalDate(storedInstant, timezone) === date &&
-    toLocalTime(storedInstant, timezone) === time;
-  return isUnchanged ? storedInstant : toInstant(date, time, timezone);
+  const instant = toInstant(date, time, timezone);
+  if (storedInstant === null) return instant;
+  const storedDate = toLocalDate(storedInstant, timezone);
+  const storedTime = toLocalTime(storedInstant, timezone);
+  if (storedDate === date && storedTime === time) return storedInstant;
+
+  // Zero unless `storedInstant` is a second occurrence.
+  const repeatMs = truncateToMinute(storedInstant) - toInstant(storedDate, storedTime, timezone);
+  return toLocalTime(instant + repeatMs, timezone) === time ? instant + repeatMs : instant;
+}
+
+/** The minutes by which the clocks of `timezone` move forward during `range`; negative for back. */
+export function getClockChangeMin({ startAt, endAt }: InstantRange, timezone: string): number {
+  return (
+    getOffsetMin(toEpochMinute(endAt), timezone) - getOffsetMin(toEpochMinute(startAt), timezone)
+  );
 }
 
 /** An `endTime` at or before `startTime` falls on the day after `date`. */

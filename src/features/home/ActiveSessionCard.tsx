@@ -21,15 +21,17 @@ export interface ActiveSessionProps {
 }
 
 export function ActiveSessionCard({ session, shift, actions }: ActiveSessionProps) {
-  const { isNarrow, isLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   const [isEditingStart, setIsEditingStart] = useState(false);
   const isOnBreak = session.state === 'onBreak';
   const button = { size: 'large', style: styles.button } as const;
   return (
     <>
       <HeroCard style={styles.card}>
-        <View style={isLargeText ? styles.stackedHeader : styles.header}>
-          <ShiftTitle workplaceId={session.workplaceId} templateId={shift?.templateId ?? null} />
+        <View style={styles.header}>
+          <View style={styles.title}>
+            <ShiftTitle workplaceId={session.workplaceId} templateId={shift?.templateId ?? null} />
+          </View>
           <StartTimeButton startAt={session.startAt} onPress={() => setIsEditingStart(true)} />
         </View>
         <SessionDial session={session} shift={shift} />
@@ -61,10 +63,12 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
-    gap: SPACING.lg,
+    columnGap: SPACING.md,
   },
-  stackedHeader: { alignItems: 'flex-start', paddingTop: SPACING.md },
+  // The padding aligns the first line with the label of the start button.
+  title: { maxWidth: '100%', paddingTop: SPACING.md },
   button: { paddingHorizontal: SPACING.sm },
 });

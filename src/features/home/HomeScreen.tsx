@@ -26,16 +26,16 @@ import { WeekCard } from './WeekCard';
 const ROW_COUNTS = {
   phone: { upcoming: 3, recent: 2 },
   landscape: { upcoming: 9, recent: 2 },
-  portrait: { upcoming: 14, recent: 6 },
+  portrait: { upcoming: 11, recent: 6 },
 };
 
 /** Nothing here follows the clock: each card that does subscribes by itself. */
 function HomeContent({ data }: { data: HomeData }) {
   const actions = useClockActions();
   const { isTablet, width, height } = useLayout();
-  const rowCounts = isTablet
-    ? ROW_COUNTS[height > width ? 'portrait' : 'landscape']
-    : ROW_COUNTS.phone;
+  const isTabletPortrait = isTablet && height > width;
+  const tabletRowCounts = isTabletPortrait ? ROW_COUNTS.portrait : ROW_COUNTS.landscape;
+  const rowCounts = isTablet ? tabletRowCounts : ROW_COUNTS.phone;
   const { activeSession: session, reviewSessions, linkedShifts, payInput, problems } = data;
   const shift = findById(linkedShifts, session?.shiftId) ?? null;
   const hasFigures =
@@ -45,46 +45,49 @@ function HomeContent({ data }: { data: HomeData }) {
       ({ length }) => length > 0,
     );
 
+  const clockCard = session ? (
+    <>
+      <ForgottenClockOutNotice key={session.id} session={session} shift={shift} actions={actions} />
+      <ActiveSessionCard session={session} shift={shift} actions={actions} />
+    </>
+  ) : (
+    <NextShiftCard
+      shifts={data.upcomingShifts}
+      isWide={isTabletPortrait}
+      onClockIn={actions.clockIn}
+    />
+  );
   const recentSessions = <RecentSessions payInput={payInput} maxRowCount={rowCounts.recent} />;
 
   return (
-    <TwoPane
-      primary={
-        <>
-          {session ? (
-            <>
-              <ForgottenClockOutNotice
-                key={session.id}
-                session={session}
-                shift={shift}
-                actions={actions}
-              />
-              <ActiveSessionCard session={session} shift={shift} actions={actions} />
-            </>
-          ) : (
-            <NextShiftCard shifts={data.upcomingShifts} onClockIn={actions.clockIn} />
-          )}
-          <WatchPunchNotice />
-          <ReviewCard sessions={reviewSessions} shifts={linkedShifts} />
-          {hasFigures && <TodayTotals data={data} />}
-          <MissedShiftsCard range={data.problemRange} openShifts={problems.openShifts} />
-          <OverlapCard pairs={problems.overlappingPairs} />
-          {hasFigures && <WeekCard data={data} />}
-          {isTablet && recentSessions}
-        </>
-      }
-      secondary={
-        <>
-          <ComingUp
-            shifts={data.upcomingShifts}
-            isClockedIn={session !== null}
-            maxRowCount={rowCounts.upcoming}
-          />
-          <RateInvitation />
-          {!isTablet && recentSessions}
-        </>
-      }
-    />
+    <>
+      {isTabletPortrait && clockCard}
+      <TwoPane
+        primary={
+          <>
+            {!isTabletPortrait && clockCard}
+            <WatchPunchNotice />
+            <ReviewCard sessions={reviewSessions} shifts={linkedShifts} />
+            {hasFigures && <TodayTotals data={data} />}
+            <MissedShiftsCard range={data.problemRange} openShifts={problems.openShifts} />
+            <OverlapCard pairs={problems.overlappingPairs} />
+            {hasFigures && <WeekCard data={data} />}
+            {isTablet && recentSessions}
+          </>
+        }
+        secondary={
+          <>
+            <ComingUp
+              shifts={data.upcomingShifts}
+              isClockedIn={session !== null}
+              maxRowCount={rowCounts.upcoming}
+            />
+            <RateInvitation />
+            {!isTablet && recentSessions}
+          </>
+        }
+      />
+    </>
   );
 }
 

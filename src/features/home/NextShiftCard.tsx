@@ -96,33 +96,38 @@ function NextShift({ shift, now }: { shift: Shift; now: Instant }) {
 interface NextShiftCardProps {
   /** Earliest first. Those that have ended are passed over. */
   shifts: readonly Shift[];
+  /** Puts the button beside the shift. */
+  isWide: boolean;
   onClockIn: () => void;
 }
 
-export function NextShiftCard({ shifts, onClockIn }: NextShiftCardProps) {
+export function NextShiftCard({ shifts, isWide, onClockIn }: NextShiftCardProps) {
   const styles = useStyles();
   const now = useNow();
   const shift = shifts.find(({ endAt }) => endAt > now);
   return (
-    <HeroCard style={styles.card}>
-      {shift ? (
-        <NextShift shift={shift} now={now} />
-      ) : (
-        <View style={styles.summary}>
-          <Text variant="caption" weight="medium" color="textSecondary">
-            {t('home.notClockedIn')}
-          </Text>
-          <Text aria-hidden variant="display">
-            {formatTimer(0)}
-          </Text>
-        </View>
-      )}
+    <HeroCard style={isWide ? styles.wideCard : styles.card}>
+      <View style={isWide && styles.wideSummary}>
+        {shift ? (
+          <NextShift shift={shift} now={now} />
+        ) : (
+          <View style={styles.summary}>
+            <Text variant="caption" weight="medium" color="textSecondary">
+              {t('home.notClockedIn')}
+            </Text>
+            <Text aria-hidden variant="display">
+              {formatTimer(0)}
+            </Text>
+          </View>
+        )}
+      </View>
       <Button
         variant="running"
         size="large"
         icon="play"
         label={t('home.clockIn')}
         onPress={onClockIn}
+        style={isWide && styles.wideButton}
       />
     </HeroCard>
   );
@@ -130,6 +135,9 @@ export function NextShiftCard({ shifts, onClockIn }: NextShiftCardProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.xl },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxxl, padding: SPACING.xxl },
+  wideSummary: { flex: 3 },
+  wideButton: { flex: 2, minHeight: 72 },
   summary: { gap: SPACING.xs },
   header: {
     flexDirection: 'row',

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import type { Session } from '../../domain/records/session';
+import type { Shift } from '../../domain/records/shift';
 import { findOpenBreak } from '../../domain/session/clockState';
 import { getPlannedEndAt } from '../../domain/session/forgottenClockOut';
-import { getDurationMin } from '../../domain/time/instant';
+import { getDurationMin, type Instant } from '../../domain/time/instant';
 import { MS_PER_HOUR } from '../../domain/time/units';
 import { formatDurationInWords } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
-import type { Session } from '../../domain/records/session';
-import type { Shift } from '../../domain/records/shift';
 import { useNow } from '../../state/useNow';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme/colors';
@@ -19,13 +19,23 @@ const DIAMETER = 244;
 const STROKE_WIDTH = 12;
 const ARC_RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * ARC_RADIUS;
-/** The arc is three quarters of a circle, open at the bottom, which `HEIGHT` crops. */
-const ARC_LENGTH = 0.75 * CIRCUMFERENCE;
+/** The arc is open at the bottom, which `HEIGHT` crops. */
+const ARC_START_DEG = 135;
+const ARC_SWEEP_DEG = 270;
+const ARC_LENGTH = (ARC_SWEEP_DEG / 360) * CIRCUMFERENCE;
 const HEIGHT = 218;
 /** The duration that fills the dial of a session without a planned end. */
 const UNSCHEDULED_SCALE_MS = 8 * MS_PER_HOUR;
 
-function Arc({ fraction, color }: { fraction: number; color: ColorName }) {
+interface ArcProps {
+  /** Of the full arc, from 0 to 1. */
+  startFraction?: number;
+  endFraction: number;
+  color: ColorName;
+  lineCap?: 'round' | 'butt';
+}
+
+function Arc({ startFraction = 0, endFraction, color, lineCap = 'round' }: ArcProps) {
   const { colors } = useTheme();
   const centre = DIAMETER / 2;
   return (
@@ -36,9 +46,9 @@ function Arc({ fraction, color }: { fraction: number; color: ColorName }) {
       fill="none"
       stroke={colors[color]}
       strokeWidth={STROKE_WIDTH}
-      strokeLinecap="round"
-      strokeDasharray={[Math.max(fraction * ARC_LENGTH, 1), CIRCUMFERENCE]}
-      transform={`rotate(135 ${centre} ${centre})`}
+      strokeLinecap={lineCap}
+      strokeDasharray={[Math.max((endFraction - startFraction) * ARC_LENGTH, 1), CIRCUMFERENCE]}
+      transform={`rotate(${ARC_START_DEG + startFraction * ARC_SWEEP_DEG} ${centre} ${centre})`}
     />
   );
 }
@@ -49,8 +59,8 @@ export function SessionDial({ session, shift }: { session: Session; shift: Shift
   const now = useNow();
   const openBreak = findOpenBreak(session);
   const plannedEndAt = getPlannedEndAt(session, shift);
-  const elapsedMs = now - session.startAt;
   const scaleMs = plannedEndAt === null ? UNSCHEDULED_SCALE_MS : plannedEndAt - session.startAt;
+  const toFraction = (instant: Instant) => (instant - session.startAt) / scaleMs;
   const isOverrun = plannedEndAt !== null && now > plannedEndAt;
   const color = openBreak ? 'statusBreak' : 'statusRunning';
   const breakStatus = openBreak && t(openBreak.paid ? 'home.onPaidBreak' : 'home.onBreak');
@@ -71,11 +81,22 @@ export function SessionDial({ session, shift }: { session: Session; shift: Shift
   return (
     <View style={styles.dial}>
       <Svg aria-hidden width={DIAMETER} height={HEIGHT}>
-        <Arc fraction={1} color="surfaceVariant" />
-        <Arc fraction={Math.min(1, elapsedMs / scaleMs)} color={color} />
-        {isOverrun && (
-          <Arc fraction={Math.min(1, elapsedMs / scaleMs - 1)} color="statusOvertime" />
+        <Arc endFraction={1} color="surfaceVariant" />
+        <Arc endFraction={Math.min(1, toFraction(now))} color={color} />
+        {session.breaks.map(
+          ({ id, startAt, endAt }) =>
+            endAt !== null &&
+            toFraction(endAt) <= 1 && (
+              <Arc
+                key={id}
+                startFraction={toFraction(startAt)}
+                endFraction={toFraction(endAt)}
+                color="statusBreak"
+                lineCap="butt"
+              />
+            ),
         )}
+        {isOverrun && <Arc endFraction={Math.min(1, toFraction(now) - 1)} color="statusOvertime" />}
       </Svg>
       <View style={styles.readout}>
         <Text variant="caption" weight="semibold" color={color} maxScale={1.3}>

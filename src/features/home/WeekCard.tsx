@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { computeReport } from '../../domain/pay/computeReport';
+import { listClockSessions } from '../../domain/session/clockState';
 import { getWeekDays, type WeekDay } from '../../domain/session/weekDays';
 import { formatHours } from '../../i18n/durations';
 import { getLeaveIdentity } from '../../i18n/leaveIdentity';
@@ -46,17 +47,13 @@ function DayBadge({ day }: { day: WeekDay }) {
 
 /** Its hours are the Report's, of saved sessions only. A day with any session shows as worked. */
 export function WeekCard({ data }: { data: HomeData }) {
-  const { today, week, payInput, activeSession, reviewSessions } = data;
+  const { today, week, payInput } = data;
   const styles = useStyles();
   const referenceData = useReferenceData();
   const { formatDate, timezone } = useFormatter();
 
   const { paidMin, scheduledMin } = computeReport(payInput, { range: week }).totals;
-  const sessions = [
-    ...payInput.sessions,
-    ...reviewSessions,
-    ...(activeSession ? [activeSession] : []),
-  ];
+  const sessions = [...payInput.sessions, ...listClockSessions(data)];
   const days = getWeekDays({ ...payInput, sessions }, week, timezone);
   const paidHours = formatHours(paidMin);
   const suffix =
@@ -82,11 +79,11 @@ export function WeekCard({ data }: { data: HomeData }) {
       </Touchable>
       <View style={styles.days}>
         {days.map((day) => (
-          <View
+          <Touchable
             key={day.date}
-            accessible
-            role="img"
-            aria-label={describeWeekDay(day, formatDate(day.date, 'weekday'), referenceData)}
+            label={describeWeekDay(day, formatDate(day.date, 'weekday'), referenceData)}
+            accessibilityHint={t('home.week.dayHint')}
+            onPress={() => router.navigate({ pathname: '/calendar', params: { date: day.date } })}
             style={styles.day}
           >
             <Text
@@ -97,7 +94,7 @@ export function WeekCard({ data }: { data: HomeData }) {
               {formatDate(day.date, 'weekdayShort')}
             </Text>
             <DayBadge day={day} />
-          </View>
+          </Touchable>
         ))}
       </View>
     </Card>
@@ -115,8 +112,9 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  days: { flexDirection: 'row', justifyContent: 'space-between' },
-  day: { alignItems: 'center', gap: 6 },
+  // A day's touch target is wider than its badge; the margin aligns the outer badges.
+  days: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -SPACING.xs },
+  day: { flex: 1, maxWidth: 48, alignItems: 'center', gap: 6, borderRadius: RADIUS.small },
   dayOff: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,15 +1,12 @@
-import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import type { Insights } from '../../domain/pay/insights';
-import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
-import { useToday } from '../../state/useNow';
-import { useReferenceData } from '../../state/useSharedData';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useLayout } from '../../ui/layout/useLayout';
 import { Notice } from '../../ui/Notice';
+import { MissingRateNotices } from '../report/MissingRateNotices';
+import { AddHoursButton } from '../session/AddHoursButton';
 import { BarsArtwork } from '../upgrade/BarsArtwork';
 import { EarningsCard } from './EarningsCard';
 import { HoursCard, OvertimeCard } from './WeeklyCards';
@@ -18,45 +15,14 @@ import { HoursCard, OvertimeCard } from './WeeklyCards';
 const TABLET_HEIGHT_FRACTIONS = { hours: 0.3, overtime: 0.18 };
 const PHONE_HEIGHTS = { hours: 150, overtime: 104 };
 
-function MissingRateNotice({ workplaceIds }: { workplaceIds: string[] }) {
-  const referenceData = useReferenceData();
-  const [firstId] = workplaceIds;
-  if (!firstId) return null;
-  const names = workplaceIds
-    .map((workplaceId) => getShiftIdentity({ workplaceId, templateId: null }, referenceData).name)
-    .join(', ');
-  return (
-    <Notice
-      tone="info"
-      icon="cash-plus"
-      title={t('insights.earnings.missingRateTitle')}
-      message={t('insights.earnings.missingRate', { names })}
-    >
-      <Button
-        variant="tonal"
-        size="small"
-        label={t('insights.earnings.setRate')}
-        onPress={() => router.navigate(`/workplaces/${firstId}`)}
-      />
-    </Notice>
-  );
-}
-
 function NoHoursState({ range }: Pick<Insights, 'range'>) {
-  const today = useToday();
-  const date = range.toDate < today ? range.toDate : today;
   return (
     <EmptyState
       illustration={<BarsArtwork barCount={7} style={styles.artwork} />}
       title={t('insights.empty.title')}
       message={t('insights.empty.message')}
     >
-      <Button
-        variant="tonal"
-        icon="plus"
-        label={t('insights.empty.action')}
-        onPress={() => router.navigate(`/session/new?date=${date}`)}
-      />
+      <AddHoursButton range={range} workplaceId={null} />
     </EmptyState>
   );
 }
@@ -92,7 +58,7 @@ export function InsightsCharts({ insights }: { insights: Insights }) {
                 hasCurrencyCode={earnedPay.length > 1}
               />
             ))}
-            <MissingRateNotice workplaceIds={missingRateWorkplaceIds} />
+            <MissingRateNotices workplaceIds={missingRateWorkplaceIds} />
           </>
         }
       />

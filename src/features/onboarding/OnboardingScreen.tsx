@@ -10,7 +10,7 @@ import { IconTile } from '../../ui/IconTile';
 import { useLayout } from '../../ui/layout/useLayout';
 import { RowContent } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
+import { MAX_COLUMN_WIDTH, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { RosterIllustration } from './RosterIllustration';
 
@@ -20,60 +20,83 @@ const POINTS = [
   { key: 'reminders', icon: 'bell-outline' },
 ] as const;
 
-const MAX_WIDTH = 480;
+const COLUMN_GAP = 56;
+
+function Introduction() {
+  const styles = useStyles();
+  const { isNarrow } = useLayout();
+  return (
+    <>
+      <Text role="heading" variant="title" style={styles.title}>
+        {t('onboarding.title')}
+      </Text>
+      <View style={isNarrow ? styles.narrowPoints : styles.points}>
+        {POINTS.map(({ key, icon }) => (
+          <View key={key} style={styles.point}>
+            <RowContent
+              leading={<IconTile icon={icon} />}
+              title={t(`onboarding.points.${key}.title`)}
+              subtitle={t(`onboarding.points.${key}.message`)}
+            />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
 
 export function OnboardingScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, isTablet, isNarrow } = useLayout();
+  const { width, height, isTablet } = useLayout();
   const complete = useCommand(completeOnboarding);
   if (useDeviceState().hasCompletedOnboarding) return <Redirect href="/" />;
 
-  const columnWidth = Math.min(width - 2 * SPACING.lg, MAX_WIDTH);
+  const isSideBySide = isTablet && width > height;
+  const columnWidth = isSideBySide
+    ? Math.min((width - 3 * COLUMN_GAP) / 2, MAX_COLUMN_WIDTH)
+    : Math.min(width - 2 * SPACING.lg, MAX_COLUMN_WIDTH);
+  const illustration = <RosterIllustration width={columnWidth} />;
   const safeArea = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.sm) };
   return (
     <View style={[styles.screen, safeArea]}>
-      <ScrollView
-        tabIndex={0}
-        style={isTablet ? styles.tabletScrollView : styles.scrollView}
-        contentContainerStyle={[styles.content, { width: columnWidth }]}
-      >
-        <RosterIllustration width={columnWidth} />
-        <Text role="heading" variant="title" style={styles.title}>
-          {t('onboarding.title')}
-        </Text>
-        <View style={isNarrow ? styles.narrowPoints : styles.points}>
-          {POINTS.map(({ key, icon }) => (
-            <View key={key} style={styles.point}>
-              <RowContent
-                leading={<IconTile icon={icon} />}
-                title={t(`onboarding.points.${key}.title`)}
-                subtitle={t(`onboarding.points.${key}.message`)}
-              />
-            </View>
-          ))}
+      {isSideBySide && <View style={[styles.column, { width: columnWidth }]}>{illustration}</View>}
+      <View style={[styles.column, { width: columnWidth }]}>
+        <ScrollView
+          style={isTablet ? styles.tabletScrollView : styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
+          {!isSideBySide && illustration}
+          <Introduction />
+        </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            label={t('onboarding.allowReminders')}
+            onPress={() => complete.run({ requestsPermission: true })}
+          />
+          <Button
+            variant="text"
+            label={t('onboarding.skip')}
+            onPress={() => complete.run({ requestsPermission: false })}
+          />
         </View>
-      </ScrollView>
-      <View style={[styles.buttons, { width: columnWidth }]}>
-        <Button
-          label={t('onboarding.allowReminders')}
-          onPress={() => complete.run({ requestsPermission: true })}
-        />
-        <Button
-          variant="text"
-          label={t('onboarding.skip')}
-          onPress={() => complete.run({ requestsPermission: false })}
-        />
       </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+  screen: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: COLUMN_GAP,
+    backgroundColor: colors.background,
+  },
+  column: { justifyContent: 'center' },
   scrollView: { flex: 1 },
   tabletScrollView: { flexGrow: 0 },
-  content: { alignSelf: 'center', gap: SPACING.xl, paddingVertical: SPACING.md },
+  content: { gap: SPACING.xl, paddingVertical: SPACING.md },
   title: { maxWidth: 360, paddingHorizontal: SPACING.xs },
   points: { gap: SPACING.xl },
   narrowPoints: { gap: SPACING.md },
@@ -83,5 +106,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
-  buttons: { alignSelf: 'center', gap: SPACING.xs, paddingTop: SPACING.md },
+  buttons: { gap: SPACING.xs, paddingTop: SPACING.md },
 }));

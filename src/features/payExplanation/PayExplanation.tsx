@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import type { PayInterval } from '../../domain/pay/estimateSession';
+import type { PayInterval, SessionEstimate } from '../../domain/pay/estimateSession';
 import { findById } from '../../domain/referenceData';
-import { getDurationMin, truncateToMinute } from '../../domain/time/instant';
+import type { SessionDraft } from '../../domain/session/sessionDraft';
+import { getDurationMin } from '../../domain/time/instant';
 import { DAYS_PER_WEEK } from '../../domain/time/units';
 import { t } from '../../i18n/translate';
-import { getSessionPay, type SessionPay } from '../../queries/getSessionPay';
-import { useAppQuery } from '../../state/useAppQuery';
 import { useReferenceData } from '../../state/useSharedData';
 import { Card } from '../../ui/Card';
 import { Divider } from '../../ui/ListCard';
-import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
@@ -18,18 +16,21 @@ import { useFormatter } from '../../ui/useFormatter';
 import { getPayColor } from './payColors';
 import { PayIntervalRow } from './PayIntervalRow';
 import { PayLineRow } from './PayLineRow';
-import { ProportionBar } from './ProportionBar';
 
-function ExplanationCard({ session, estimate }: SessionPay) {
+interface PayExplanationProps {
+  session: SessionDraft;
+  estimate: SessionEstimate;
+}
+
+/** Which hours earn which rate, and why. It renders nothing without a rate or overtime to explain. */
+export function PayExplanation({ session, estimate }: PayExplanationProps) {
   const theme = useTheme();
-  const { formatMoney, formatTimeRange } = useFormatter();
+  const { formatMoney } = useFormatter();
   const workplace = findById(useReferenceData().workplaces, session.workplaceId);
   const { intervals, lines, currency, gross, isRateMissing } = estimate;
-  const isAdjusted =
-    estimate.startAt !== truncateToMinute(session.startAt) ||
-    estimate.endAt !== truncateToMinute(session.endAt ?? estimate.endAt);
+  if (lines.length === 0 && estimate.minutes.overtimeMin === 0) return null;
+
   const footnotes = [
-    isAdjusted && t('report.explanation.rounded', { times: formatTimeRange(estimate) }),
     session.rateOverride !== null && t('report.explanation.ownRate'),
     isRateMissing && t('report.explanation.noRate'),
   ];
@@ -50,17 +51,6 @@ function ExplanationCard({ session, estimate }: SessionPay) {
       footnote={footnotes.filter(Boolean).join(' ') || undefined}
     >
       <Card>
-        {intervals.length === 0 && (
-          <Text color="textSecondary">{t('report.explanation.noMinutes')}</Text>
-        )}
-        {intervals.length > 1 && (
-          <ProportionBar
-            parts={intervals.map((interval) => ({
-              weight: getDurationMin(interval),
-              color: getIntervalColor(interval),
-            }))}
-          />
-        )}
         {intervals.map((interval) => (
           <PayIntervalRow
             key={interval.startAt}
@@ -90,14 +80,6 @@ function ExplanationCard({ session, estimate }: SessionPay) {
       </Card>
     </Section>
   );
-}
-
-/** How the stored version of a saved session was paid. It renders nothing for any other session. */
-export function PayExplanation({ sessionId }: { sessionId: string }) {
-  const query = useAppQuery(['sessionPay', sessionId], (context) =>
-    getSessionPay(context, sessionId),
-  );
-  return <QueryView query={query}>{(pay) => pay && <ExplanationCard {...pay} />}</QueryView>;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,7 @@ import { useTheme } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { getPayColor } from '../payExplanation/payColors';
 import { PayLineRow } from '../payExplanation/PayLineRow';
-import { ProportionBar } from '../payExplanation/ProportionBar';
+import { ProportionBar } from './ProportionBar';
 
 /** An average overtime rate gives each period its own line, so a long range has many. */
 const COLLAPSED_LINE_COUNT = 7;

@@ -10,14 +10,10 @@ import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
 import { HeroCard } from '../../ui/Card';
 import { Divider } from '../../ui/ListCard';
-import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { GrossBreakdown } from './GrossBreakdown';
-
-function openWorkplace(workplaceId: string) {
-  router.navigate(`/workplaces/${workplaceId}`);
-}
+import { MissingRateNotices } from './MissingRateNotices';
 
 function NoRateCard({ paidMin, workplaceId }: { paidMin: number; workplaceId: string }) {
   return (
@@ -29,7 +25,10 @@ function NoRateCard({ paidMin, workplaceId }: { paidMin: number; workplaceId: st
         <Text variant="display">{formatHours(paidMin)}</Text>
       </View>
       <Text color="textSecondary">{t('report.noRate.message')}</Text>
-      <Button label={t('report.noRate.action')} onPress={() => openWorkplace(workplaceId)} />
+      <Button
+        label={t('report.noRate.action')}
+        onPress={() => router.navigate(`/workplaces/${workplaceId}`)}
+      />
     </HeroCard>
   );
 }
@@ -44,11 +43,8 @@ interface GrossCardProps {
 export function GrossCard({ report, workplaceId }: GrossCardProps) {
   const { workplaces, defaultWorkplaceId } = useReferenceData();
   const { locale } = useAppContext();
-  const unratedWorkplaces = workplaces.filter(({ id }) =>
-    report.missingRateWorkplaceIds.includes(id),
-  );
+  const firstUnrated = workplaces.find(({ id }) => report.missingRateWorkplaceIds.includes(id));
   const earnedPay = report.pay.filter(({ lines }) => lines.length > 0);
-  const [firstUnrated] = unratedWorkplaces;
   if (firstUnrated && earnedPay.length === 0) {
     return <NoRateCard paidMin={report.totals.paidMin} workplaceId={firstUnrated.id} />;
   }
@@ -73,23 +69,7 @@ export function GrossCard({ report, workplaceId }: GrossCardProps) {
           </Fragment>
         ))}
       </HeroCard>
-      {unratedWorkplaces.map(({ id, name }) => (
-        <Notice
-          key={id}
-          tone="warning"
-          icon="cash-remove"
-          title={t('report.noRate.workplaceTitle', { name })}
-          message={t('report.noRate.workplaceMessage')}
-        >
-          <Button
-            variant="tonal"
-            size="small"
-            label={t('report.noRate.action')}
-            accessibilityLabel={t('report.noRate.workplaceAction', { name })}
-            onPress={() => openWorkplace(id)}
-          />
-        </Notice>
-      ))}
+      <MissingRateNotices workplaceIds={report.missingRateWorkplaceIds} />
     </>
   );
 }

@@ -17,10 +17,10 @@ import { PendingWork, ReportSummary } from './ReportSummary';
 import { useReportSelection } from './useReportSelection';
 
 export function ReportScreen() {
-  const { isTablet } = useLayout();
+  const { isTablet, width, height } = useLayout();
   const padding = useTabPadding();
   const selection = useReportSelection();
-  const { range, workplaceId, today } = selection;
+  const { range, workplaceId } = selection;
   const query = useAppQuery(['report', range, workplaceId], async (context) =>
     isReportRangeTooLong(range) ? null : getReportOverview(context, { range, workplaceId }),
   );
@@ -49,7 +49,7 @@ export function ReportScreen() {
   const listIntro = overview && (
     <>
       <PendingWork overview={overview} selection={selection} />
-      {overview.report.sessionRows.length === 0 && <NoSessionsCard range={range} today={today} />}
+      {overview.report.sessionRows.length === 0 && <NoSessionsCard selection={selection} />}
     </>
   );
 
@@ -69,6 +69,8 @@ export function ReportScreen() {
   }
 
   const { paddingBottom, ...framePadding } = padding;
+  const isPortrait = height > width;
+  const dailyHours = overview && <DailyHoursCard report={overview.report} />;
   return (
     <TabFrame>
       <View style={[styles.tabletFrame, framePadding]}>
@@ -76,13 +78,14 @@ export function ReportScreen() {
         <View style={styles.panes}>
           <ScrollView style={styles.pane} contentContainerStyle={[styles.cards, { paddingBottom }]}>
             {summary}
+            {isPortrait && dailyHours}
           </ScrollView>
           <View style={styles.pane}>
             <ReportList
               report={overview?.report ?? null}
               header={
                 <View style={styles.header}>
-                  {overview && <DailyHoursCard report={overview.report} />}
+                  {!isPortrait && dailyHours}
                   {listIntro}
                 </View>
               }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { estimateSession } from '../../domain/pay/estimateSession';
+import { toLocalDate } from '../../domain/time/zonedTime';
 import { t } from '../../i18n/translate';
 import type { UnsavedSession } from '../../queries/getReportOverview';
 import { useNow } from '../../state/useNow';
@@ -15,7 +16,7 @@ const STATUS_TILES = {
 
 /** Its estimate follows the clock, a minute at a time. */
 export function UnsavedSessionRow({ session, input }: UnsavedSession) {
-  const { formatTime, formatTimeRange } = useFormatter();
+  const { formatDate, formatTime, formatTimeRange, timezone } = useFormatter();
   const estimate = estimateSession(input, session, useNow());
   const { id, state, startAt, endAt } = session;
   const status = state === 'running' || state === 'onBreak' ? state : 'review';
@@ -23,11 +24,11 @@ export function UnsavedSessionRow({ session, input }: UnsavedSession) {
     <EarningRow
       leading={<IconTile {...STATUS_TILES[status]} />}
       title={t(`report.unsaved.${status}`)}
-      details={[
+      details={
         endAt === null
-          ? t('report.unsaved.since', { time: formatTime(startAt) })
-          : formatTimeRange({ startAt, endAt }),
-      ]}
+          ? [t('report.unsaved.since', { time: formatTime(startAt) })]
+          : [formatDate(toLocalDate(startAt, timezone)), formatTimeRange({ startAt, endAt })]
+      }
       pay={estimate}
       paidMin={estimate.minutes.paidMin}
       overtimeMin={estimate.minutes.overtimeMin}

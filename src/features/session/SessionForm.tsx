@@ -26,9 +26,8 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
   const form = useSessionForm(data);
   const actions = useSessionActions(form, mode);
   const describeSession = useDescribeSession();
-  const hasError = Boolean(
-    validateRange(form.draft) ?? validateBreaks(form.draft) ?? form.conflictingSession,
-  );
+  const hasTimesError = Boolean(validateRange(form.draft) ?? form.conflictingSession);
+  const hasError = hasTimesError || validateBreaks(form.draft) !== null;
 
   const resumeButton = (
     <Button
@@ -42,7 +41,9 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
   );
   const footer = (
     <>
-      {actions.wasRefused && hasError && <FieldError error={t('session.notSaved')} />}
+      {actions.wasRefused && hasError && (
+        <FieldError error={t(`session.notSaved.${hasTimesError ? 'times' : 'breaks'}`)} />
+      )}
       <View style={styles.buttons}>
         {mode !== 'new' && (
           <Button
@@ -64,10 +65,10 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
       action={canResume && resumeButton}
       footer={footer}
     >
+      <SessionSummary form={form} />
       <TwoPane
         primary={
           <>
-            <SessionSummary form={form} />
             <TimesCard form={form} onSplit={actions.split} />
             {form.otherWorkplaceSession && (
               <Notice
@@ -79,11 +80,11 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
                 )}
               />
             )}
+            <BreaksSection form={form} />
           </>
         }
         secondary={
           <>
-            <BreaksSection form={form} />
             <Section title={t('common.note')}>
               <Card style={styles.noteCard}>
                 <FormTextField
@@ -97,7 +98,9 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
               </Card>
             </Section>
             <RateCard form={form} />
-            {mode === 'edit' && !form.isDirty && <PayExplanation sessionId={form.draft.id} />}
+            {form.estimate && !hasError && (
+              <PayExplanation session={form.draft} estimate={form.estimate} />
+            )}
           </>
         }
       />

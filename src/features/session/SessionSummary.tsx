@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { SHIFT_COLOURS } from '../../domain/shiftColours';
 import { getDurationMin, toEpochMinute } from '../../domain/time/instant';
-import { formatHours } from '../../i18n/durations';
+import { getClockChangeMin } from '../../domain/time/zonedTime';
+import { formatDurationInWords, formatHours } from '../../i18n/durations';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
@@ -18,7 +19,7 @@ const NO_VALUE = '–';
 /** The live totals, and the worked time drawn against the planned time. */
 export function SessionSummary({ form: { draft, shift, estimate } }: { form: SessionFormState }) {
   const referenceData = useReferenceData();
-  const { formatMoney, formatTimeRange } = useFormatter();
+  const { formatMoney, formatTimeRange, timezone } = useFormatter();
   const minutes = estimate?.minutes;
   const formatMinutes = (durationMin?: number) =>
     durationMin === undefined ? NO_VALUE : formatHours(durationMin);
@@ -32,6 +33,7 @@ export function SessionSummary({ form: { draft, shift, estimate } }: { form: Ses
     estimate !== null &&
     (toEpochMinute(estimate.startAt) !== toEpochMinute(draft.startAt) ||
       getDurationMin(estimate) !== getDurationMin(draft));
+  const clockChangeMin = estimate ? getClockChangeMin(draft, timezone) : 0;
   const { colour } = getShiftIdentity(
     { workplaceId: draft.workplaceId ?? '', templateId: shift?.templateId ?? null },
     referenceData,
@@ -62,6 +64,13 @@ export function SessionSummary({ form: { draft, shift, estimate } }: { form: Ses
             </Text>
           )}
         </View>
+        {clockChangeMin !== 0 && (
+          <Text variant="caption" color="textSecondary">
+            {t(`session.clockChange.${clockChangeMin > 0 ? 'forward' : 'back'}`, {
+              duration: formatDurationInWords(Math.abs(clockChangeMin)),
+            })}
+          </Text>
+        )}
         {isRounded && (
           <Text variant="caption" color="textSecondary">
             {t('session.rounded', { times: formatTimeRange(estimate) })}

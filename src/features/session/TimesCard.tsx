@@ -1,18 +1,14 @@
 import { View } from 'react-native';
-import { clipBreaks } from '../../domain/session/editBreaks';
-import { getPlannedEndAt } from '../../domain/session/forgottenClockOut';
-import { getPartCount, MAX_PART_COUNT } from '../../domain/session/splitLongSession';
 import { validateRange } from '../../domain/session/validateSession';
-import { toLocalDate, toLocalTime, toShiftRange } from '../../domain/time/zonedTime';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
 import { WorkplaceRow } from '../../ui/fields/WorkplaceRow';
 import { ListCard } from '../../ui/ListCard';
-import { useFormatter } from '../../ui/useFormatter';
 import { InstantRow } from './InstantRow';
-import { Remedies, type Remedy } from './Remedies';
+import { Remedies } from './Remedies';
 import { ShiftLinkRow } from './ShiftLinkRow';
 import { useDescribeSession } from './useDescribeSession';
+import { useRangeRemedies } from './useRangeRemedies';
 import type { SessionFormState } from './useSessionForm';
 
 interface TimesCardProps {
@@ -20,51 +16,11 @@ interface TimesCardProps {
   onSplit: () => void;
 }
 
-function useEndRemedies({
-  form: { draft, shift, changeDraft },
-  onSplit,
-}: TimesCardProps): Remedy[] {
-  const { formatDate, formatTime, timezone } = useFormatter();
-  const code = validateRange(draft);
-  const remedies: Remedy[] = [];
-
-  const startTime = toLocalTime(draft.startAt, timezone);
-  const endTime = toLocalTime(draft.endAt, timezone);
-  // A Clock Out in the minute of the Clock In is a slip, not a 24-hour session.
-  if (code === 'endNotAfterStart' && (endTime !== startTime || draft.source === 'manual')) {
-    const { endAt } = toShiftRange(
-      toLocalDate(draft.startAt, timezone),
-      startTime,
-      endTime,
-      timezone,
-    );
-    remedies.push({
-      label: t('session.remedies.endNextDay', { date: formatDate(toLocalDate(endAt, timezone)) }),
-      onPress: () => changeDraft({ endAt }),
-    });
-  }
-  if (code !== 'tooLong') return remedies;
-
-  const plannedEndAt = getPlannedEndAt(draft, shift);
-  const plannedRange = { startAt: draft.startAt, endAt: plannedEndAt ?? draft.endAt };
-  if (!validateRange(plannedRange)) {
-    const { endAt } = plannedRange;
-    remedies.push({
-      label: t('session.remedies.endAsPlanned', { time: formatTime(endAt) }),
-      onPress: () => changeDraft({ endAt, breaks: clipBreaks(draft.breaks, plannedRange) }),
-    });
-  }
-  const count = getPartCount(draft);
-  if (count <= MAX_PART_COUNT)
-    remedies.push({ label: t('session.remedies.split', { count }), onPress: onSplit });
-  return remedies;
-}
-
-export function TimesCard(props: TimesCardProps) {
-  const { draft, conflictingSession, linkableShifts, changeDraft } = props.form;
+export function TimesCard({ form, onSplit }: TimesCardProps) {
+  const { draft, conflictingSession, linkableShifts, changeDraft } = form;
   const { workplaces } = useReferenceData();
   const describeSession = useDescribeSession();
-  const remedies = useEndRemedies(props);
+  const remedies = useRangeRemedies(form, onSplit);
 
   const rangeCode = validateRange(draft);
   const overlapError =
@@ -97,7 +53,7 @@ export function TimesCard(props: TimesCardProps) {
         value={draft.workplaceId}
         onChange={(workplaceId) => changeDraft({ workplaceId })}
       />
-      {linkableShifts.length > 0 && <ShiftLinkRow form={props.form} />}
+      {linkableShifts.length > 0 && <ShiftLinkRow form={form} />}
     </ListCard>
   );
 }

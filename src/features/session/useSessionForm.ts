@@ -20,7 +20,8 @@ export function useSessionForm(data: SessionEditorData) {
   const { timezone } = useFormatter();
   const draftForm = useDraftForm(data.draft, data.draft.note);
   const { draft: values, control, isDirty, leaveScreen } = draftForm;
-  // A new session follows the shift that it overlaps, until the user chooses a link.
+  // A new session, or one moved to another workplace, links to the shift that it overlaps until
+  // the user chooses a link.
   const [isLinkAutomatic, setIsLinkAutomatic] = useState(
     data.mode === 'new' && values.shiftId === null,
   );
@@ -32,8 +33,10 @@ export function useSessionForm(data: SessionEditorData) {
   const { payInput, linkedShiftIds } = nearbyQuery.data ?? data.nearbyRecords;
 
   const linkableShifts = payInput.shifts.filter((shift) => canLinkShift(values, shift));
+  const isAvailable = (shiftId: string) =>
+    shiftId === data.draft.shiftId || !linkedShiftIds.includes(shiftId);
   const automaticShift = excludeShiftsOnLeave(linkableShifts, payInput.leaves).find(
-    (shift) => !linkedShiftIds.includes(shift.id) && doRangesOverlap(shift, values),
+    (shift) => isAvailable(shift.id) && doRangesOverlap(shift, values),
   );
   const draft = isLinkAutomatic ? { ...values, shiftId: automaticShift?.id ?? null } : values;
   const shift = findById(linkableShifts, draft.shiftId) ?? null;
@@ -51,6 +54,9 @@ export function useSessionForm(data: SessionEditorData) {
 
   function changeDraft(changes: Partial<SessionDraft>) {
     if ('shiftId' in changes) setIsLinkAutomatic(false);
+    else if (changes.workplaceId && changes.workplaceId !== draft.workplaceId) {
+      setIsLinkAutomatic(true);
+    }
     draftForm.updateDraft(changes);
   }
 

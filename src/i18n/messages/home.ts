@@ -20,6 +20,8 @@ export const home = {
   workedToday: 'Worked today',
   comingUp: 'Coming up',
   recentlyWorked: 'Recently worked',
+  pastWork: { title: 'Already worked?', message: 'Enter hours that you didn’t clock' },
+  wholeSession: 'Since midnight. Whole session: {{figures}}',
   start: {
     button: 'In {{time}}',
     label: 'Clocked in',
@@ -41,7 +43,7 @@ export const home = {
   },
   forgotten: {
     title: 'Did you forget to clock out?',
-    plannedMessage: 'Your shift was planned to end at {{time}}.',
+    plannedMessage: 'Your shift was planned to end at {{time}}. You can adjust the time next.',
     unscheduledMessage: 'You’ve been clocked in for {{duration}}. You can fix the end time next.',
     endAsPlanned: 'I left at {{time}}',
     endNow: 'Clock out and fix',
@@ -58,6 +60,7 @@ export const home = {
     paidOf: 'paid of {{hours}}',
     paid: 'paid',
     hint: 'Opens the calendar',
+    dayHint: 'Opens this day in the calendar',
     worked: '{{weekday}}: worked, {{name}}',
     planned: '{{weekday}}: planned, {{name}}',
     other: '{{weekday}}: {{name}}',

@@ -9,7 +9,7 @@ export const insights = {
   },
   hours: {
     title: 'Hours per week',
-    average: 'average',
+    average: 'paid on average',
     summary:
       'Chart of paid hours per week, {{range}}. The average is {{average}}. The longest week is {{week}}, with {{hours}}.',
   },
@@ -28,9 +28,6 @@ export const insights = {
     summary:
       'Chart of earnings by workplace. {{total}} in total, of which {{percent}}% from {{name}}.',
     percent: '{{percent}}%',
-    missingRateTitle: 'Some hours have no rate',
-    missingRate: 'Set an hourly rate for {{names}} to count them in your earnings.',
-    setRate: 'Set a rate',
   },
   firstWeek: {
     title: 'One week so far',
@@ -39,6 +36,5 @@ export const insights = {
   empty: {
     title: 'Not enough hours to chart',
     message: 'Save a session in these weeks, and your hours, overtime and earnings appear here.',
-    action: 'Add hours',
   },
 } as const;

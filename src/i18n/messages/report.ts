@@ -52,7 +52,6 @@ export const report = {
     title: 'No sessions in these dates',
     message: 'Clock in on Home, or add hours that you have already worked.',
     futureMessage: 'Hours appear here once you have worked and saved them.',
-    action: 'Add hours',
   },
   export: {
     csv: 'Export CSV',
@@ -62,7 +61,7 @@ export const report = {
     noSessions: 'No sessions to export',
   },
   explanation: {
-    title: 'How this session was paid',
+    title: 'How the estimate adds up',
     baseRate: 'Base rate',
     unpaidBreak: 'Unpaid break',
     withPremiums: 'Base + {{names}}',
@@ -76,9 +75,7 @@ export const report = {
       wholeSeventhDay: 'seventh day in a row',
     },
     total: 'Estimate before tax',
-    rounded: 'Counted as {{times}}, after rounding and any overlap with an earlier session.',
     ownRate: 'This session has its own base rate.',
     noRate: 'No hourly rate is set for this date, so only the time is shown.',
-    noMinutes: 'No minutes of this session count.',
   },
 } as const;

@@ -13,6 +13,11 @@ export const session = {
   planned: 'Planned {{times}}',
   overtime: '{{duration}} overtime',
   rounded: 'Counted as {{times}}, after this workplace’s rounding',
+  clockChange: {
+    forward: 'The clocks went forward {{duration}}. Only the time that passed counts.',
+    back: 'The clocks went back {{duration}}. The extra time counts.',
+  },
+  addHours: 'Add hours',
   timeline: 'Timeline. Worked {{times}}',
   notePlaceholder: 'Anything worth remembering on payday',
   discard: 'Discard',
@@ -24,7 +29,10 @@ export const session = {
   saved_other: 'Saved as {{count}} sessions',
   deleted: 'Session deleted',
   discarded: 'Session discarded',
-  notSaved: 'Not saved yet. Fix what’s marked above.',
+  notSaved: {
+    times: 'Not saved. Check the start and end.',
+    breaks: 'Not saved. Check the breaks.',
+  },
   stillRunning: {
     title: 'You’re still clocked in',
     message: 'Clock out on Home, then correct this session’s times and breaks.',
@@ -58,7 +66,7 @@ export const session = {
     overlap: 'Overlaps your {{workplace}} session on {{date}}, {{times}}. Change the times of one.',
   },
   remedies: {
-    endNextDay: 'End on {{date}}',
+    changeDate: { startAt: 'Start on {{date}}', endAt: 'End on {{date}}' },
     endAsPlanned: 'End at {{time}}, as planned',
     split: 'Split into {{count}} sessions and save',
     moveBreak: 'Move it to {{date}}',

@@ -3,13 +3,11 @@ import { validateBreaks, validateRange } from '../../domain/session/validateSess
 import { t } from '../../i18n/translate';
 import type { SessionEditorData } from '../../queries/getSessionEditorData';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { FieldError } from '../../ui/fields/FieldError';
-import { FormTextField } from '../../ui/fields/FormTextField';
+import { NoteCard } from '../../ui/fields/NoteCard';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { Notice } from '../../ui/Notice';
-import { Section } from '../../ui/Section';
 import { SPACING } from '../../ui/theme/metrics';
 import { PayExplanation } from '../payExplanation/PayExplanation';
 import { BreaksSection } from './BreaksSection';
@@ -85,18 +83,7 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
         }
         secondary={
           <>
-            <Section title={t('common.note')}>
-              <Card style={styles.noteCard}>
-                <FormTextField
-                  multiline
-                  isLabelHidden
-                  control={form.control}
-                  name="note"
-                  label={t('common.note')}
-                  placeholder={t('session.notePlaceholder')}
-                />
-              </Card>
-            </Section>
+            <NoteCard control={form.control} placeholder={t('session.notePlaceholder')} />
             <RateCard form={form} />
             {form.estimate && !hasError && (
               <PayExplanation session={form.draft} estimate={form.estimate} />
@@ -110,7 +97,6 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
 
 const styles = StyleSheet.create({
   resume: { paddingHorizontal: 10 },
-  noteCard: { padding: SPACING.sm },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   save: { flex: 1 },
 });

@@ -20,7 +20,7 @@ install_swift() {
   install_debian_packages debootstrap
   unshare --mount debootstrap --variant=minbase trixie "$swift_root"
   DEBIAN_FRONTEND=noninteractive unshare --mount --pid --fork --mount-proc="$swift_root/proc" \
-    chroot "$swift_root" apt-get install -y --no-install-recommends \
+    env --unset=TMPDIR chroot "$swift_root" apt-get install -y --no-install-recommends \
     swiftlang swiftlang-dev libc6-dev libstdc++-14-dev
   chroot "$swift_root" apt-get clean
   touch "$swift_root/.installed"
@@ -33,11 +33,13 @@ install_kotlin() {
 }
 
 # The launcher exposes only the working directory, at the same path, in a private mount namespace.
+# It clears the environment, because the host's PATH and TMPDIR name directories outside the chroot.
 write_swift_launcher() {
   cat >"$bin_directory/$1" <<LAUNCHER
 #!/usr/bin/env bash
 exec unshare --mount --pid --fork --mount-proc="$swift_root/proc" bash -c '
-  mount --bind --mkdir "\$PWD" "\$0\$PWD" && exec chroot "\$0" env --chdir="\$PWD" "\$@"
+  mount --bind --mkdir "\$PWD" "\$0\$PWD" &&
+    exec chroot "\$0" /usr/bin/env --ignore-environment --chdir="\$PWD" PATH=/usr/bin HOME=/root "\$@"
 ' "$swift_root" $1 "\$@"
 LAUNCHER
   chmod +x "$bin_directory/$1"

@@ -4,7 +4,7 @@ import { createContext, runInContext } from 'node:vm';
 import { templates } from '../../src/i18n/messages/templates';
 import { ShiftWidget } from '../../widgets/ios/ShiftWidget';
 import { SYMBOLS } from '../../widgets/ios/symbols';
-import { createIosTimelines } from '../../widgets/ios/widgetProps';
+import { createIosWidgets } from '../../widgets/ios/widgetProps';
 import { parseInstant } from '../builders/entities';
 import {
   createStateSnapshots,
@@ -38,7 +38,7 @@ beforeAll(async () => {
 
 /** Renders the timeline entry that WidgetKit shows at `now`. */
 function renderTree(widget: string, state: string, environment = {}, now = NOW) {
-  const { props } = createIosTimelines(snapshots[state])[widget].findLast(
+  const { props } = createIosWidgets(snapshots[state])[widget].entries.findLast(
     ({ date }) => date.getTime() <= now,
   );
   return runtime.__expoWidgetRender(props, {
@@ -99,9 +99,21 @@ test('on iOS 16 the widget draws its own background', () => {
   expect(findModifier(tree, 'background').style.color).toBe('#191A3C');
 });
 
+test.each([
+  ['NextShift', 'Next shift'],
+  ['ClockTimer', 'Timer'],
+  ['Week', 'This week'],
+])('%s has a placeholder', (widget, title) => {
+  const { initialProps } = createIosWidgets(snapshots.running)[widget];
+  expect(listTexts(runtime.__expoWidgetRender(initialProps, {}))).toEqual([
+    title,
+    'Open Shift Planner to update',
+  ]);
+});
+
 test('no timeline holds null or undefined, which a property list cannot store', () => {
   const absentKeys = [];
-  JSON.stringify(Object.values(snapshots).map(createIosTimelines), (key, value) => {
+  JSON.stringify(Object.values(snapshots).map(createIosWidgets), (key, value) => {
     if (value === null || value === undefined) absentKeys.push(key);
     return value;
   });

@@ -1,5 +1,6 @@
 import { adoptWatchClockIn } from '../../src/commands/adoptWatchClockIn';
 import { clockIn } from '../../src/commands/clockIn';
+import { clockOut } from '../../src/commands/clockOut';
 import { updateWatchCommandStatus } from '../../src/commands/updateWatchCommandStatus';
 import { MS_PER_HOUR } from '../../src/domain/time/units';
 import { getSnapshot } from '../../src/queries/getSnapshot';
@@ -103,6 +104,16 @@ describe('a command that arrives before its predecessor', () => {
       { endAt: at('15:00'), breaks: [] },
     ]);
   });
+
+  test('is tried again if the predecessor arrives after that hour', async () => {
+    const context = await createContext();
+    const [clockInCommand, ...laterCommands] = buildWorkday();
+    await deliverCommands(context, ...laterCommands);
+    context.time.advanceBy(MS_PER_HOUR);
+    await applyWatchCommandsTask.run(context);
+    await deliverCommands(context, clockInCommand);
+    expect(await readEntities(context, 'Session')).toMatchObject([WORKDAY_SESSION]);
+  });
 });
 
 describe('a Clock In that arrives after the phone clocked in', () => {
@@ -137,6 +148,19 @@ describe('a Clock In that arrives after the phone clocked in', () => {
       { startAt: at('07:00'), clockInAt: at('07:10') },
     ]);
     expect(await listUnapplied(context)).toEqual([]);
+  });
+
+  test('cannot move the start of the running session across an earlier session', async () => {
+    const context = await createClockedInContext('08:00');
+    await clockOut(context, at('09:00'));
+    await clockIn(context, at('10:00'));
+    const command = buildWatchCommand('clockIn', '07:00');
+    await deliverCommands(context, command);
+    await adoptWatchClockIn(context, command);
+    expect(await readEntities(context, 'Session')).toMatchObject([
+      { startAt: at('08:00') },
+      { startAt: at('10:00') },
+    ]);
   });
 
   test('becomes a session of its own if its Clock Out precedes the phone’s session', async () => {

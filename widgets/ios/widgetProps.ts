@@ -2,10 +2,12 @@ import type {
   MessageCard,
   ShiftCard,
   Snapshot,
+  TimelineEntry,
   TimerCard,
   WeekCard,
 } from '../../src/domain/wearables/snapshot';
 import { formatTimer } from '../../src/i18n/durations';
+import { createExpiredCard } from '../../src/queries/snapshot/messageCards';
 import { CARD_COLOURS, getTimerTitleColour, MESSAGE_ICONS, TIMER_COLOURS } from '../widgetTheme';
 import { SYMBOLS } from './symbols';
 
@@ -22,24 +24,38 @@ export interface WidgetProps {
   idleTimerText: string;
 }
 
-function createEntry(fromAt: number, card: Card, overrides: Partial<WidgetProps> = {}) {
-  const props: WidgetProps = {
+function createProps(card: Card): WidgetProps {
+  return {
     card,
     colours: CARD_COLOURS,
     symbols: SYMBOLS,
     messageIcons: MESSAGE_ICONS,
     idleTimerText: formatTimer(0),
-    ...overrides,
   };
-  return { date: new Date(fromAt), props };
 }
 
-/** The WidgetKit timelines by widget name, as plugins/withWearables.ts declares them. */
-export function createIosTimelines({ publishedAt, nextShift, timer, week }: Snapshot) {
-  const timerStyle = { colours: TIMER_COLOURS, titleColour: getTimerTitleColour(timer) };
+function createTimerProps(card: Snapshot['timer']): WidgetProps {
+  return { ...createProps(card), colours: TIMER_COLOURS, titleColour: getTimerTitleColour(card) };
+}
+
+function createEntries(timeline: TimelineEntry<Card>[]) {
+  return timeline.map(({ fromAt, card }) => ({ date: new Date(fromAt), props: createProps(card) }));
+}
+
+/**
+ * The widgets by name, as plugins/withWearables.ts declares them. WidgetKit renders `initialProps`
+ * as the placeholder while it loads `entries`; without them the widget function gets no props.
+ */
+export function createIosWidgets({ publishedAt, nextShift, timer, week }: Snapshot) {
   return {
-    NextShift: nextShift.map(({ fromAt, card }) => createEntry(fromAt, card)),
-    ClockTimer: [createEntry(publishedAt, timer, timerStyle)],
-    Week: week.map(({ fromAt, card }) => createEntry(fromAt, card)),
+    NextShift: {
+      initialProps: createProps(createExpiredCard('nextShift')),
+      entries: createEntries(nextShift),
+    },
+    ClockTimer: {
+      initialProps: createTimerProps(createExpiredCard('timer')),
+      entries: [{ date: new Date(publishedAt), props: createTimerProps(timer) }],
+    },
+    Week: { initialProps: createProps(createExpiredCard('week')), entries: createEntries(week) },
   };
 }

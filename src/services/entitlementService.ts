@@ -1,4 +1,4 @@
-export interface Product {
+interface Product {
   productId: string;
   /** Formatted by the store, in the currency of the user's store account. */
   displayPrice: string;

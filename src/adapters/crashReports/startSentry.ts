@@ -9,6 +9,7 @@ import {
   nodeStackLineParser,
   ServerRuntimeClient,
   type BaseTransportOptions,
+  type ServerRuntimeClientOptions,
 } from '@sentry/core';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -68,7 +69,7 @@ function captureUncaughtErrors() {
  */
 export function startSentry({ dsn, sendRequest, isOptedIn }: SentryOptions) {
   // `ServerRuntimeClient` is the client that needs no DOM.
-  initAndBind(ServerRuntimeClient, {
+  initAndBind<ServerRuntimeClient, ServerRuntimeClientOptions>(ServerRuntimeClient, {
     dsn,
     platform: 'javascript',
     release: Constants.expoConfig?.version,

@@ -9,7 +9,7 @@ export interface SharedFile {
   content: string | Uint8Array;
 }
 
-export interface PickedFile {
+interface PickedFile {
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
 }

@@ -26,12 +26,6 @@ function parseEvent(envelope: string) {
   return JSON.parse(envelope.split('\n')[2]);
 }
 
-const defaultErrorHandler = jest.fn();
-
-beforeEach(() => {
-  ErrorUtils.setGlobalHandler(defaultErrorHandler.mockReset());
-});
-
 afterEach(() => {
   delete globalThis.HermesInternal;
 });
@@ -61,12 +55,14 @@ test.each([
 
 test('an uncaught error is sent before the default handler ends the app', async () => {
   const { reporter, envelopes } = createRecordedReporter();
-  defaultErrorHandler.mockImplementation(() => envelopes.length);
+  const envelopeCountAtExit = new Promise((resolve) => {
+    ErrorUtils.setGlobalHandler(() => resolve(envelopes.length));
+  });
   await reporter.setEnabled(true);
 
-  await ErrorUtils.getGlobalHandler()(buildPrivateError(), true);
+  ErrorUtils.getGlobalHandler()(buildPrivateError(), true);
 
-  expect(defaultErrorHandler).toHaveReturnedWith(1);
+  expect(await envelopeCountAtExit).toBe(1);
 });
 
 test('an unhandled promise rejection is sent', async () => {

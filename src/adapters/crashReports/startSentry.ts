@@ -51,11 +51,10 @@ function createFetchTransport(options: BaseTransportOptions, sendRequest: typeof
 
 function captureUncaughtErrors() {
   const defaultHandler = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler(async (error, isFatal) => {
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
     captureException(error);
     // On a fatal error `defaultHandler` ends the process, so the event is sent first.
-    await flush(FLUSH_TIMEOUT_MS);
-    defaultHandler(error, isFatal);
+    void flush(FLUSH_TIMEOUT_MS).finally(() => defaultHandler(error, isFatal));
   });
   (globalThis as HermesGlobal).HermesInternal?.enablePromiseRejectionTracker?.({
     allRejections: true,

@@ -21,18 +21,18 @@ const COPIED_PATHS = [
 const getPath = (path: string) => join(projectDirectory, path);
 const readText = (path: string) => readFileSync(getPath(path), 'utf8');
 
-function runProgram(program: string, args: string[]) {
+function runProgram(program: string, args: string[], cwd = projectDirectory) {
   return execFileSync(resolve('node_modules/.bin', program), args, {
-    cwd: projectDirectory,
+    cwd,
     env: { ...process.env, NODE_ENV: 'production' },
     encoding: 'utf8',
     stdio: 'pipe',
   });
 }
 
-function resolveModules(platform: string) {
+function resolveModules(platform: string, cwd = projectDirectory) {
   return JSON.parse(
-    runProgram('expo-modules-autolinking', ['resolve', '--platform', platform, '--json']),
+    runProgram('expo-modules-autolinking', ['resolve', '--platform', platform, '--json'], cwd),
   ).modules;
 }
 
@@ -47,6 +47,12 @@ afterAll(() => rmSync(projectDirectory, { recursive: true }));
 test('ios/ and android/ are ignored by git', () => {
   expect(execFileSync('git', ['check-ignore', 'ios/', 'android/'], { encoding: 'utf8' })).toBe(
     'ios/\nandroid/\n',
+  );
+});
+
+test.each(['apple', 'android'])('the %s development build links the native modules', (platform) => {
+  expect(resolveModules(platform, 'dev').map(({ packageName }) => packageName)).toEqual(
+    expect.arrayContaining(['expo', 'expo-dev-client', 'expo-sqlite']),
   );
 });
 

@@ -16,9 +16,6 @@ import { useCalendarRange } from './useCalendarRange';
 /** The footer shares the screen with the grid, so its text grows less than a page's. */
 const MAX_TEXT_SCALE = 1.3;
 
-/** From this window width, three figures and a button's full label fit side by side. */
-const WIDE_MIN_WIDTH = 960;
-
 type Totals = CalendarRange['totals'];
 
 function Legend() {
@@ -57,9 +54,9 @@ function describeTotals({ paidMin, scheduledMin }: Totals): string {
   const paid = formatHours(paidMin);
   const scheduled = formatHours(scheduledMin);
   if (paidMin === 0) return t('shift.scheduled', { hours: scheduled });
-  return scheduledMin === 0
-    ? t('calendar.paidHours', { hours: paid })
-    : t('calendar.paidOfScheduled', { paid, scheduled });
+  if (scheduledMin === 0) return t('calendar.paidHours', { hours: paid });
+  const key = paidMin > scheduledMin ? 'paidOverScheduled' : 'paidOfScheduled';
+  return t(`calendar.${key}`, { paid, scheduled });
 }
 
 function TotalLine({ totals, filterName }: { totals: Totals; filterName: string | null }) {
@@ -88,13 +85,13 @@ interface CalendarFooterProps {
 /** The totals of the visible month or week, and that view's main action. */
 export function CalendarFooter({ position, filterState, onAddShifts }: CalendarFooterProps) {
   const styles = useStyles();
-  const { width, isNarrow, isLargeText, isTablet } = useLayout();
+  const { isNarrow, isLargeText, isTablet } = useLayout();
   // The grid above reads the same query, and shows its failure with a retry.
   const totals = useCalendarRange(position.page, filterState.filter).data?.totals;
   const isWeek = position.view === 'week';
   const isCompact = isNarrow || isLargeText;
   const hasFigures = (isWeek || isTablet) && !isCompact;
-  const hasShortLabel = isCompact || (hasFigures && width < WIDE_MIN_WIDTH);
+  const hasShortLabel = isCompact || (hasFigures && !isTablet);
   return (
     <View style={styles.footer}>
       <View style={styles.totals}>

@@ -47,7 +47,7 @@ function GridPage({ view, pageIndex, filter, isSettled, onPressDate, ...rest }: 
 
 interface CalendarGridProps extends Pick<
   GridPageProps,
-  'filter' | 'highlightedDate' | 'onPressDate'
+  'filter' | 'highlightedRange' | 'onPressDate'
 > {
   position: CalendarPosition;
 }

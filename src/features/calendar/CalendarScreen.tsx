@@ -3,6 +3,7 @@ import { getCalendarStatus, type CalendarStatus } from '../../queries/getCalenda
 import { useAppQuery } from '../../state/useAppQuery';
 import { TabFrame, useTabPadding } from '../../ui/layout/TabScreen';
 import { useLayout } from '../../ui/layout/useLayout';
+import { Divider } from '../../ui/ListCard';
 import { QueryView } from '../../ui/QueryView';
 import { SPACING } from '../../ui/theme/metrics';
 import { CalendarFooter } from './CalendarFooter';
@@ -17,7 +18,7 @@ import { useCalendarPosition } from './useCalendarPosition';
 import { useQuickAdd } from './useQuickAdd';
 
 function Calendar({ status }: { status: CalendarStatus }) {
-  const { isTablet } = useLayout();
+  const { isTablet, width, height } = useLayout();
   const { paddingHorizontal, paddingTop, paddingBottom } = useTabPadding();
   const position = useCalendarPosition();
   const filterState = useCalendarFilter();
@@ -27,6 +28,7 @@ function Calendar({ status }: { status: CalendarStatus }) {
   const { selectedDate } = position;
   const tappedDate = isAdding ? quickAdd.lastTappedDate : selectedDate;
   const paneDate = tappedDate ?? position.focusDate;
+  const highlightedDate = isTablet ? paneDate : tappedDate;
 
   const header = (
     <View style={styles.header}>
@@ -42,7 +44,9 @@ function Calendar({ status }: { status: CalendarStatus }) {
     <CalendarGrid
       position={position}
       filter={filter}
-      highlightedDate={isTablet ? paneDate : tappedDate}
+      highlightedRange={
+        highlightedDate === null ? null : { fromDate: highlightedDate, toDate: highlightedDate }
+      }
       onPressDate={isAdding ? quickAdd.toggleDate : position.selectDate}
     />
   );
@@ -53,15 +57,24 @@ function Calendar({ status }: { status: CalendarStatus }) {
   );
 
   if (isTablet) {
+    // Side by side, an upright tablet would leave a day no wider than on a phone.
+    const isStacked = height > width;
     return (
-      <View style={[styles.panes, { paddingHorizontal, paddingTop, paddingBottom }]}>
+      <View
+        style={[
+          isStacked ? styles.column : styles.panes,
+          { paddingHorizontal, paddingTop, paddingBottom },
+        ]}
+      >
         <View style={styles.gridPane}>
           {header}
           {grid}
           {quickAdd.isActive ? <QuickAddPanel quickAdd={quickAdd} /> : footer}
         </View>
-        <View style={styles.dayPane}>
+        {isStacked && <Divider />}
+        <View style={isStacked ? styles.stackedDayPane : styles.dayPane}>
           <DayPane
+            isWide={isStacked}
             date={paneDate}
             filter={filter}
             onSelectDate={(date) => {
@@ -112,4 +125,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
   gridPane: { flex: 1, gap: SPACING.md },
   dayPane: { width: '32%', minWidth: 264, maxWidth: 400 },
+  stackedDayPane: { height: '30%' },
 });

@@ -1,5 +1,5 @@
 import type { CalendarDay } from '../../domain/calendar/calendarDay';
-import type { LocalDate } from '../../domain/time/localDate';
+import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import type { PageSize } from './Pager';
 
 /** What the month and the week grid have in common. */
@@ -7,7 +7,7 @@ export interface GridProps {
   days: CalendarDay[];
   size: PageSize;
   today: LocalDate;
-  highlightedDate: LocalDate | null;
+  highlightedRange: DateRange | null;
   /** Must keep its identity between renders, or every day re-renders. */
   onPressDate: (date: LocalDate) => void;
 }

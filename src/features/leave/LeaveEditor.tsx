@@ -2,6 +2,7 @@ import { deleteLeaves } from '../../commands/deleteLeaves';
 import { saveLeave } from '../../commands/saveLeave';
 import { validateLeaveRange, type LeaveDraft } from '../../domain/leave/leaveDraft';
 import { LEAVE_KINDS } from '../../domain/records/leave';
+import type { LocalDate } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
 import type { LeaveDetails } from '../../queries/getLeaveDetails';
 import { getLeaveOverlap } from '../../queries/getLeaveOverlap';
@@ -14,12 +15,13 @@ import { NoteCard } from '../../ui/fields/NoteCard';
 import { EditorLoader } from '../../ui/layout/EditorLoader';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
-import { Notice } from '../../ui/Notice';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { MonthCard } from '../calendar/MonthCard';
 import { DeleteLeaveButton } from './DeleteLeaveButton';
 import { getLeaveErrorMessage, LeaveDateFields, LeavePayFields } from './LeaveFields';
 import { resolveLeavePay, type LeaveFormValues } from './leaveFormValues';
+import { LeaveNotices } from './LeaveNotices';
 import { LeaveSummary } from './LeaveSummary';
 
 interface LeaveEditorProps {
@@ -55,6 +57,11 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
     },
   });
 
+  /** Stored leave is one day, and moves. New leave extends to a `date` after its first day. */
+  function selectDate(date: LocalDate) {
+    updateDraft({ fromDate: details || date < fromDate ? date : fromDate, toDate: date });
+  }
+
   return (
     <EditorLoader title={title} query={overlapQuery}>
       {({ shifts, leaves, workedShiftCount }) => {
@@ -74,20 +81,10 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
               primary={
                 <>
                   <LeaveSummary draft={draft} replacedShifts={shifts} isValid={error === null} />
-                  {existingCount > 0 && !save.isPending && (
-                    <Notice
-                      tone="warning"
-                      title={t('leave.existingLeave', { count: existingCount })}
-                      message={t('leave.existingLeaveMessage')}
-                    />
-                  )}
-                  {pay && workedShiftCount > 0 && (
-                    <Notice
-                      tone="warning"
-                      title={t('leave.workedShifts', { count: workedShiftCount })}
-                      message={t('leave.workedShiftsMessage')}
-                    />
-                  )}
+                  <LeaveNotices
+                    existingCount={save.isPending ? 0 : existingCount}
+                    paidTwiceCount={pay ? workedShiftCount : 0}
+                  />
                   <SegmentedControl
                     label={t('leave.kind')}
                     options={LEAVE_KINDS.map((value) => ({
@@ -111,6 +108,11 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
                   <NoteCard control={form.control} placeholder={t('leave.notePlaceholder')} />
                 </>
               }
+            />
+            <MonthCard
+              range={values}
+              hint={t(details ? 'leave.monthHint.day' : 'leave.monthHint.range')}
+              onPressDate={selectDate}
             />
           </StackScreen>
         );

@@ -9,9 +9,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { CycleTile } from './CycleTile';
-
-/** Just under a seventh, so that rounding never wraps the last day of a row. */
-export const WEEK_COLUMN_WIDTH = '14.28%';
+import { getCycleColumnCount } from './getCycleColumnCount';
 
 interface CycleGridProps {
   days: Rotation['days'];
@@ -20,17 +18,19 @@ interface CycleGridProps {
   onPressDay: (index: number) => void;
 }
 
-/** The days of a cycle, seven to a row, inside a `Card`. */
+/** The days of a cycle, inside a `Card`. */
 export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGridProps) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
+  // Just under 100% in all, so that rounding never wraps the last day of a row.
+  const width = `${99.9 / getCycleColumnCount(days.length)}%` as const;
   return (
     <View style={styles.grid}>
       {days.map((templateId, index) => {
         const template = findById(templates, templateId);
         const isToday = index === todayIndex;
         return (
-          <View key={index} style={styles.day}>
+          <View key={index} style={[styles.day, { width }]}>
             <Touchable
               label={t(`rotations.cycle.${isToday ? 'todayLabel' : 'dayLabel'}`, {
                 day: index + 1,
@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     marginHorizontal: -SPACING.xs,
     marginVertical: -SPACING.xs,
   },
-  day: { width: WEEK_COLUMN_WIDTH, alignItems: 'center', paddingBottom: SPACING.xs },
+  day: { alignItems: 'center', paddingBottom: SPACING.xs },
   tile: {
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { CycleCard } from './CycleCard';
 import { CycleTemplatesSection } from './CycleTemplatesSection';
 import { PatternChips } from './PatternChips';
@@ -25,12 +26,14 @@ interface RotationEditorProps {
 
 export function RotationEditor({ stored, initialPattern }: RotationEditorProps) {
   const today = useToday();
+  const { isTablet } = useLayout();
   const { templates } = useReferenceData();
   const form = useRotationForm(stored, initialPattern);
   const [isAskingToday, setIsAskingToday] = useState(initialPattern !== undefined);
   const { draft, changeDraft, errorCode } = form;
   const choices = listTemplateChoices(draft, templates);
   const draftProps = { draft, onChange: changeDraft };
+  const templatesSection = <CycleTemplatesSection {...draftProps} templates={choices} />;
 
   function selectPattern(patternName: PatternName | null) {
     changeDraft(patternName ? getPatternChanges(draft, patternName, templates) : { patternName });
@@ -42,7 +45,9 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
       isWide
       title={t('rotations.editorTitle')}
       action={stored && <RotationMenu rotation={stored} onRemoved={() => form.leave()} />}
-      footer={<Button label={form.submitLabel} isLoading={form.isGenerating} onPress={form.submit} />}
+      footer={
+        <Button label={form.submitLabel} isLoading={form.isGenerating} onPress={form.submit} />
+      }
     >
       <PatternChips
         firstPattern={initialPattern}
@@ -64,20 +69,21 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
               hasEndError={errorCode === 'endsBeforeStart'}
               onAskToday={() => setIsAskingToday(true)}
             />
+            {isTablet && templatesSection}
           </>
         }
         secondary={
-          <RotationPreview
-            draft={draft}
-            templates={choices}
-            today={today}
-            footnote={form.skippedNote}
-          />
+          <>
+            <RotationPreview
+              draft={draft}
+              templates={choices}
+              today={today}
+              footnote={form.skippedNote}
+            />
+            {!isTablet && templatesSection}
+            <RotationDetailsSection form={form} today={today} />
+          </>
         }
-      />
-      <TwoPane
-        primary={<CycleTemplatesSection {...draftProps} templates={choices} />}
-        secondary={<RotationDetailsSection form={form} today={today} />}
       />
       {isAskingToday && (
         <TodaySheet

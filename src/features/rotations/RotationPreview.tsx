@@ -17,10 +17,11 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
-import { WEEK_COLUMN_WIDTH } from './CycleGrid';
 import type { RotationDraft } from './rotationDraft';
 
 const PREVIEW_DAY_COUNT = 4 * DAYS_PER_WEEK;
+/** Just under a seventh, so that rounding never wraps the last day of a row. */
+const WEEK_COLUMN_WIDTH = '14.28%';
 const BLOCK_GAP = 2;
 /** Until the grid has been measured; it fits the narrowest phone. */
 const INITIAL_BLOCK_WIDTH = 37;

@@ -46,7 +46,7 @@ export function RotationsScreen() {
                   message={t('rotations.emptyMessage')}
                 />
               ) : (
-                <Section footnote={t('rotations.footnote')}>
+                <Section title={t('rotations.listTitle')} footnote={t('rotations.footnote')}>
                   {rotations.map((rotation) => (
                     <RotationCard key={rotation.id} rotation={rotation} today={today} />
                   ))}

@@ -81,13 +81,15 @@ export function ShareOptions({ value, filterState, rangeError, onChange }: Share
     <>
       <RangeShortcuts value={value.range} onChange={setRange} />
       <ListCard>
-        <FieldRow label={t('share.dates')} error={rangeError}>
+        <FieldRow label={t('share.from')}>
           <DateField
             label={t('share.from')}
             value={fromDate}
             hasYear
             onChange={(date) => setRange({ fromDate: date, toDate: date > toDate ? date : toDate })}
           />
+        </FieldRow>
+        <FieldRow label={t('share.to')} error={rangeError}>
           <DateField
             label={t('share.to')}
             value={toDate}

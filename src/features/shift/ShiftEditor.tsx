@@ -14,6 +14,7 @@ import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { useFormatter } from '../../ui/useFormatter';
+import { MonthCard } from '../calendar/MonthCard';
 import { ShiftActions } from './ShiftActions';
 import { ShiftConflictNotices, SkippedNotice } from './ShiftNotices';
 import { ShiftDetailFields, ShiftTimeFields } from './ShiftFields';
@@ -97,6 +98,11 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
             )}
           </>
         }
+      />
+      <MonthCard
+        range={{ fromDate: draft.date, toDate: draft.date }}
+        hint={t('shift.monthHint')}
+        onPressDate={(date) => updateDraft({ date })}
       />
     </StackScreen>
   );

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { addStarterTemplates } from '../../commands/addStarterTemplates';
-import type { Template } from '../../domain/records/template';
 import { OFFERED_STARTER_KINDS, STARTER_TEMPLATES } from '../../domain/roster/starterTemplates';
 import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
@@ -12,13 +11,12 @@ import { useFormatter } from '../../ui/useFormatter';
 
 interface StarterTemplatesOfferProps {
   variant?: 'primary' | 'tonal';
-  onAdded?: (templates: Template[]) => void;
 }
 
 /** Shows Day, Evening and Night, and creates all three with one tap. It draws no card of its own. */
-export function StarterTemplatesOffer({ variant, onAdded }: StarterTemplatesOfferProps) {
+export function StarterTemplatesOffer({ variant }: StarterTemplatesOfferProps) {
   const { formatCompactTime } = useFormatter();
-  const add = useCommand(addStarterTemplates, { onSuccess: (templates) => onAdded?.(templates) });
+  const add = useCommand(addStarterTemplates);
   return (
     <View style={styles.offer}>
       <View style={styles.starters}>

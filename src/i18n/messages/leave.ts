@@ -37,6 +37,10 @@ export const leave = {
   workedShifts_one: 'A shift in this leave has hours recorded',
   workedShifts_other: '{{count}} shifts in this leave have hours recorded',
   workedShiftsMessage: 'Leave is paid on top of them. Check that no hour is paid twice.',
+  monthHint: {
+    range: 'Tap a later day to extend the leave.',
+    day: 'Tap a day to move the leave to it.',
+  },
   notePlaceholder: 'Who approved it, a reference…',
   save: 'Save leave',
   delete: 'Delete leave',

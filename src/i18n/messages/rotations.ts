@@ -1,5 +1,6 @@
 export const rotations = {
   title: 'Rotations',
+  listTitle: 'Your rotations',
   editorTitle: 'Rotation',
   add: 'New rotation',
   defaultName: 'My rotation',

@@ -3,7 +3,6 @@ export const share = {
   format: 'Format',
   formats: { picture: 'Picture', calendarFile: 'Calendar file' },
   actions: { picture: 'Share picture', calendarFile: 'Share calendar file' },
-  dates: 'Dates',
   from: 'From',
   to: 'To',
   shortcuts: {
@@ -23,7 +22,7 @@ export const share = {
   shiftCount_other: '{{count}} shifts',
   moreShifts: 'and {{count}} more',
   calendarFileHint: 'Opens in Apple Calendar, Google Calendar and Outlook',
-  picture: { title: 'My shifts', noShift: 'No shift' },
+  picture: { title: 'My roster', noShift: 'No shift' },
   empty: {
     title: 'No shifts to share',
     message:

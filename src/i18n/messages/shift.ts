@@ -12,6 +12,7 @@ export const shift = {
   breakHint: 'Type 30, 45 or 1:00. Use 0 for no break.',
   calendar: 'Calendar',
   scheduled: '{{hours}} scheduled',
+  monthHint: 'Tap a day to put the shift on it.',
   notePlaceholder: 'Ward, swap, what to bring…',
   rotationFootnote:
     'From the rotation “{{name}}”. Once you change this shift, the rotation leaves it alone.',

@@ -3,7 +3,7 @@ export const templates = {
   editorTitle: 'Template',
   add: 'New template',
   emptyTitle: 'Start with the usual three',
-  emptyMessage: 'A template adds a shift in one tap. You can change the names and times later.',
+  emptyMessage: 'A template adds a shift in one tap. You can change each one later.',
   archivedTitle: 'Archived',
   archivedFootnote: 'Kept on their shifts, but not offered for new ones.',
   starters: { day: 'Day', evening: 'Evening', night: 'Night', fullDay: '24 h' },

@@ -3,6 +3,7 @@ import { listContinuedEntries, type CalendarEntry } from '../../../domain/calend
 import { findById } from '../../../domain/referenceData';
 import { t } from '../../../i18n/translate';
 import { IconTile } from '../../../ui/IconTile';
+import { TwoPane } from '../../../ui/layout/TwoPane';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
@@ -12,8 +13,14 @@ import { DayActions, type DayActionsProps } from './DayActions';
 import { EntryRow, LeaveRow } from './DayRows';
 import { DayTemplates } from './DayTemplates';
 
+interface DayContentProps extends DayActionsProps {
+  missed: MissedShifts;
+  /** Puts the controls beside the day's records, instead of under them. */
+  isWide?: boolean;
+}
+
 /** The body of the Day sheet on a phone, and of the day pane on a tablet. */
-export function DayContent({ missed, ...props }: DayActionsProps & { missed: MissedShifts }) {
+export function DayContent({ missed, isWide, ...props }: DayContentProps) {
   const { day, filter, now, onNavigate } = props;
   const entries = [...listContinuedEntries(day), ...day.entries];
   const sections = (['planned', 'worked'] as const)
@@ -30,7 +37,7 @@ export function DayContent({ missed, ...props }: DayActionsProps & { missed: Mis
     );
   }
 
-  return (
+  const records = (
     <>
       {entries.length + day.leaves.length === 0 && (
         <ListCard>
@@ -55,8 +62,19 @@ export function DayContent({ missed, ...props }: DayActionsProps & { missed: Mis
           <ListCard>{members.map(renderEntry)}</ListCard>
         </Section>
       ))}
+    </>
+  );
+  const controls = (
+    <>
       <DayTemplates day={day} filter={filter} />
       <DayActions {...props} />
+    </>
+  );
+  if (isWide) return <TwoPane primary={records} secondary={controls} />;
+  return (
+    <>
+      {records}
+      {controls}
     </>
   );
 }

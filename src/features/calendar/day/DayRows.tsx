@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import type {
   CalendarEntry,
   PlannedEntry,
@@ -16,6 +17,7 @@ import { ListRow } from '../../../ui/ListRow';
 import { ShiftBadge } from '../../../ui/ShiftBadge';
 import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
 import { formatWorkedStatus } from '../useDayLabel';
 
@@ -61,12 +63,17 @@ export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
   const { formatDate, formatTime, formatTimeRange } = useFormatter();
   const identity = getShiftIdentity(entry, useReferenceData());
   const isRunning = entry.kind === 'worked' && entry.isClockedIn;
-  const title = isRunning
-    ? t('calendar.day.since', { time: formatTime(entry.startAt) })
+  const isContinued = entry.date < date;
+  const startTime = formatTime(entry.startAt);
+  const endedTitle = isContinued
+    ? t('calendar.day.until', { time: formatTime(entry.endAt) })
     : formatTimeRange(entry);
+  const title = isRunning ? t('calendar.day.since', { time: startTime }) : endedTitle;
   const note = entry.kind === 'planned' ? entry.shift.note : '';
   const lines = [
-    entry.date < date ? t('calendar.day.startedOn', { date: formatDate(entry.date) }) : '',
+    isContinued
+      ? t('calendar.day.startedOn', { date: formatDate(entry.date), time: startTime })
+      : '',
     identity.description,
     note,
   ].filter(Boolean);
@@ -97,13 +104,13 @@ export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
             </Text>
           ))}
           {statuses.length > 0 && (
-            <Text variant="caption" color="textSecondary">
-              {statuses.map(({ text, color }, index) => (
+            <View style={styles.statuses}>
+              {statuses.map(({ text, color }) => (
                 <Text key={text} variant="caption" weight="medium" color={color}>
-                  {index > 0 ? ` · ${text}` : text}
+                  {text}
                 </Text>
               ))}
-            </Text>
+            </View>
           )}
         </>
       }
@@ -134,3 +141,7 @@ export function LeaveRow({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  statuses: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+});

@@ -20,6 +20,7 @@ import { FollowingDays } from './FollowingDays';
 interface DayViewProps {
   date: LocalDate;
   filter: CalendarFilter;
+  isWide?: boolean;
 }
 
 function DayPay({ pay }: Pick<DayDetails, 'pay'>) {
@@ -37,7 +38,7 @@ function DayPay({ pay }: Pick<DayDetails, 'pay'>) {
   );
 }
 
-function useDay({ date, filter }: DayViewProps, onNavigate: (href: Href) => void) {
+function useDay({ date, filter, isWide }: DayViewProps, onNavigate: (href: Href) => void) {
   const now = useNow();
   const query = useAppQuery(['dayDetails', date, filter], (context) =>
     getDayDetails(context, { date, filter }),
@@ -45,12 +46,20 @@ function useDay({ date, filter }: DayViewProps, onNavigate: (href: Href) => void
   const missed = useMissedShifts(query.data ? listOpenShiftsOfDay(query.data.day) : []);
   return {
     isPending: query.isPending,
-    title: useFormatter().formatDate(query.data?.day.date ?? date, 'long'),
+    // The previous day stays on screen while the next loads.
+    date: query.data?.day.date ?? date,
     pay: <DayPay pay={query.data?.pay ?? []} />,
     content: (
       <QueryView query={query}>
         {({ day }) => (
-          <DayContent day={day} filter={filter} now={now} missed={missed} onNavigate={onNavigate} />
+          <DayContent
+            day={day}
+            filter={filter}
+            now={now}
+            missed={missed}
+            isWide={isWide}
+            onNavigate={onNavigate}
+          />
         )}
       </QueryView>
     ),
@@ -60,36 +69,41 @@ function useDay({ date, filter }: DayViewProps, onNavigate: (href: Href) => void
 export function DaySheet({ onClose, ...props }: DayViewProps & { onClose: () => void }) {
   const isFocused = useIsFocused();
   const { isNarrow, isLargeText } = useLayout();
-  const { isPending, title, pay, content } = useDay(props, (href) => {
+  const { formatDate } = useFormatter();
+  const { isPending, date, pay, content } = useDay(props, (href) => {
     onClose();
     router.navigate(href);
   });
   // The sheet opens once, at the height of its content.
   if (isPending || !isFocused) return null;
-  const hasRoomBesideTitle = !isNarrow && !isLargeText;
+  const title = isNarrow || isLargeText ? formatDate(date) : formatDate(date, 'long');
   return (
-    <Sheet title={title} trailing={hasRoomBesideTitle && pay} onClose={onClose}>
-      {!hasRoomBesideTitle && pay}
+    <Sheet title={title} trailing={!isLargeText && pay} onClose={onClose}>
+      {isLargeText && pay}
       {content}
     </Sheet>
   );
 }
 
-export function DayPane({
-  onSelectDate,
-  ...props
-}: DayViewProps & { onSelectDate: (date: LocalDate) => void }) {
-  const { title, pay, content } = useDay(props, (href) => router.navigate(href));
+interface DayPaneProps extends DayViewProps {
+  onSelectDate: (date: LocalDate) => void;
+}
+
+export function DayPane({ onSelectDate, ...props }: DayPaneProps) {
+  const { isPending, date, pay, content } = useDay(props, (href) => router.navigate(href));
+  const { formatDate } = useFormatter();
   return (
     <ScrollView contentContainerStyle={styles.pane}>
       <View style={styles.header}>
         <Text role="heading" variant="figure" weight="bold" style={styles.title}>
-          {title}
+          {formatDate(date, 'long')}
         </Text>
         {pay}
       </View>
       {content}
-      <FollowingDays {...props} onSelectDate={onSelectDate} />
+      {!isPending && (
+        <FollowingDays date={date} filter={props.filter} onSelectDate={onSelectDate} />
+      )}
     </ScrollView>
   );
 }

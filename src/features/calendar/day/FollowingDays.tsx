@@ -1,4 +1,4 @@
-import { isShownInMonth, type CalendarEntry } from '../../../domain/calendar/calendarDay';
+import type { CalendarEntry } from '../../../domain/calendar/calendarDay';
 import type { CalendarFilter } from '../../../domain/calendar/calendarFilter';
 import { addDays, type LocalDate } from '../../../domain/time/localDate';
 import { DAYS_PER_WEEK } from '../../../domain/time/units';
@@ -11,7 +11,6 @@ import { QueryView } from '../../../ui/QueryView';
 import { Section } from '../../../ui/Section';
 import { ShiftBadge } from '../../../ui/ShiftBadge';
 import { useFormatter } from '../../../ui/useFormatter';
-import { getBlockKind } from '../useBlockPaint';
 import { useCalendarRange } from '../useCalendarRange';
 
 interface FollowingDaysProps {
@@ -46,7 +45,9 @@ export function FollowingDays({ date, filter, onSelectDate }: FollowingDaysProps
       {({ days }) => {
         const entries = days
           .flatMap((day) => day.entries)
-          .filter((entry) => isShownInMonth(entry) && getBlockKind(entry) !== 'skipped');
+          .filter((entry) =>
+            entry.kind === 'worked' ? !entry.isClockedIn : entry.status === 'open',
+          );
         if (entries.length === 0) return null;
         return (
           <Section title={t('calendar.day.following')}>

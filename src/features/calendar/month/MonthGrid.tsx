@@ -19,7 +19,7 @@ export function MonthGrid({
   month,
   size,
   today,
-  highlightedDate,
+  highlightedRange,
   onPressDate,
 }: GridProps & { month: DateRange }) {
   const styles = useStyles();
@@ -60,7 +60,9 @@ export function MonthGrid({
                 height={cellHeight}
                 isToday={day.date === today}
                 isOutside={!isDateInRange(day.date, month)}
-                isHighlighted={day.date === highlightedDate}
+                isHighlighted={
+                  highlightedRange !== null && isDateInRange(day.date, highlightedRange)
+                }
                 isTablet={isTablet}
                 onPress={onPressDate}
               />

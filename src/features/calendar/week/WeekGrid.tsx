@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { isDateInRange } from '../../../domain/time/localDate';
 import { fromMinuteOfDay } from '../../../domain/time/localTime';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../domain/time/units';
 import { Text } from '../../../ui/Text';
@@ -14,7 +15,7 @@ const AXIS_ROW_HEIGHT = 16;
 /** A shorter timeline would leave an hour too thin to read, so the page scrolls instead. */
 const MIN_TIMELINE_HEIGHT = 264;
 
-export function WeekGrid({ days, size, today, highlightedDate, onPressDate }: GridProps) {
+export function WeekGrid({ days, size, today, highlightedRange, onPressDate }: GridProps) {
   const styles = useStyles();
   const { formatCompactTime } = useFormatter();
   const columnWidth = (size.width - AXIS_WIDTH - SPACING.xs) / DAYS_PER_WEEK;
@@ -45,7 +46,7 @@ export function WeekGrid({ days, size, today, highlightedDate, onPressDate }: Gr
           width={columnWidth}
           height={timelineHeight}
           isToday={day.date === today}
-          isHighlighted={day.date === highlightedDate}
+          isHighlighted={highlightedRange !== null && isDateInRange(day.date, highlightedRange)}
           onPress={onPressDate}
         />
       ))}

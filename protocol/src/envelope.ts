@@ -11,7 +11,7 @@ const keyField = z
 export const envelopeSchema = z.object({
   type: keyField,
   id: keyField,
-  updatedAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime({ offset: true }),
   deleted: z.boolean(),
   data: z.record(z.string(), z.unknown()),
 });

@@ -10,10 +10,12 @@ export async function shareBackup(
   onProgress?: ProgressListener,
 ): Promise<void> {
   const now = context.time.getNow();
+  const content = await getBackupText(context, onProgress);
+  onProgress?.(1);
   await context.files.shareFile({
     name: `shift-planner-backup-${toLocalDate(now, context.time.getTimezone())}.json`,
     mimeType: 'application/json',
-    content: await getBackupText(context, onProgress),
+    content,
   });
   await updateDeviceState(context, { lastBackupAt: now });
 }

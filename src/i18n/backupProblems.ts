@@ -6,6 +6,8 @@ export function getBackupProblemMessage(problem: BackupProblem): string {
   switch (problem.code) {
     case 'invalidRecord':
       return t('backup.problems.invalidRecord', problem);
+    case 'invalidField':
+      return t('backup.problems.invalidField', problem);
     case 'tooLarge':
       return t('backup.problems.tooLarge', { megabytes: MAX_BACKUP_MEGABYTES });
     default:

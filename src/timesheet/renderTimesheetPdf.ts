@@ -61,6 +61,8 @@ export async function renderTimesheetPdf(
   );
   const glyphNotes = canvas.hasMissingGlyphs() ? [t('timesheet.footnotes.missingGlyphs')] : [];
   writer.writeFootnotes([...timesheet.footnotes, ...glyphNotes]);
+  // The app does not know the worker's name, which payroll needs.
+  writer.writeBlankLines([t('timesheet.workerName'), t('timesheet.signature')]);
 
   const pageCount = pdf.bufferedPageRange().count;
   const footerBox = { x: left, y: bottom + 18, width };

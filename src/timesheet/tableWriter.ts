@@ -9,6 +9,8 @@ const TABLE_GAP = 22;
 
 /** A table's title and column titles. */
 const HEADER_HEIGHT = 42;
+/** The room to write in above a blank line. */
+const WRITING_HEIGHT = 46;
 
 /** Writes rows down the pages from `startY`. A row is never split, and each page repeats the titles. */
 export function createTableWriter(canvas: PdfCanvas, startY: number) {
@@ -32,10 +34,10 @@ export function createTableWriter(canvas: PdfCanvas, startY: number) {
     });
   }
 
-  function drawRule(color: string) {
+  function drawRule(color: string, x = left, ruleWidth = width) {
     pdf
-      .moveTo(left, y)
-      .lineTo(left + width, y)
+      .moveTo(x, y)
+      .lineTo(x + ruleWidth, y)
       .lineWidth(0.6)
       .stroke(color);
   }
@@ -100,5 +102,17 @@ export function createTableWriter(canvas: PdfCanvas, startY: number) {
     }
   }
 
-  return { writeRow, writeFootnotes };
+  /** One line to write on for each of `labels`, side by side. */
+  function writeBlankLines(labels: string[]) {
+    ensureSpace(WRITING_HEIGHT + TABLE_GAP);
+    y += WRITING_HEIGHT;
+    const lineWidth = (width - TABLE_GAP * (labels.length - 1)) / labels.length;
+    labels.forEach((label, index) => {
+      const x = left + index * (lineWidth + TABLE_GAP);
+      drawRule(PRINT_COLORS.secondary, x, lineWidth);
+      drawText(label, PRINT_STYLES.caption, { x, y: y + CELL_PADDING, width: lineWidth });
+    });
+  }
+
+  return { writeRow, writeFootnotes, writeBlankLines };
 }

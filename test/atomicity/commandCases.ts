@@ -199,6 +199,12 @@ export const COMMAND_CASES: Record<string, CommandCase> = {
     },
   },
   setDefaultReminder: { input: 30 },
+  setPayPeriod: {
+    input: {
+      workplaceId: WORKPLACE_ID,
+      rule: { payPeriod: 'monthly', payPeriodAnchor: '2027-01-01' },
+    },
+  },
   setSyncEnabled: { input: true },
   setWorkplaceArchived: { input: { id: WORKPLACE_ID, archived: true } },
   skipShift: { input: pastShift.id },

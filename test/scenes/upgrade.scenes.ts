@@ -5,6 +5,11 @@ import type { Scene } from './scene';
 const UPGRADE = { scenario: 'empty', path: '/upgrade' };
 const buyPro = (page: Page) => press(page, /^Buy Pro/);
 
+async function buyAndWaitForOutcome(page: Page) {
+  await buyPro(page);
+  await page.getByRole('alert').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'upgrade-offer', ...UPGRADE },
   { name: 'upgrade-insights-tab', ...UPGRADE, path: '/insights' },
@@ -23,25 +28,25 @@ export const scenes: Scene[] = [
     name: 'upgrade-pending',
     ...UPGRADE,
     configure: ({ entitlements }) => (entitlements.store.paymentOutcome = 'pending'),
-    steps: buyPro,
+    steps: buyAndWaitForOutcome,
   },
   {
     name: 'upgrade-cancelled',
     ...UPGRADE,
     configure: ({ entitlements }) => (entitlements.store.paymentOutcome = 'cancelled'),
-    steps: buyPro,
+    steps: buyAndWaitForOutcome,
   },
   {
     name: 'upgrade-refused',
     ...UPGRADE,
     configure: ({ entitlements }) => (entitlements.store.paymentOutcome = 'refused'),
-    steps: buyPro,
+    steps: buyAndWaitForOutcome,
   },
   {
     name: 'upgrade-timeout',
     ...UPGRADE,
     configure: ({ entitlements }) => (entitlements.serverTimeoutMs = 0),
-    steps: buyPro,
+    steps: buyAndWaitForOutcome,
   },
   {
     name: 'upgrade-store-unavailable',
@@ -53,5 +58,5 @@ export const scenes: Scene[] = [
     ...UPGRADE,
     steps: (page) => press(page, 'Restore purchase'),
   },
-  { name: 'upgrade-success', ...UPGRADE, steps: buyPro },
+  { name: 'upgrade-success', ...UPGRADE, steps: buyAndWaitForOutcome },
 ];

@@ -153,6 +153,7 @@ export const scenes: Scene[] = [
     steps: (page) => press(page, /^Public holiday, /),
   },
   createPayslipScene('payslip-new'),
+  { ...createPayslipScene('payslip-period'), steps: (page) => press(page, /· Change$/) },
   createPayslipScene('payslip-lower', '960'),
   createPayslipScene('payslip-equal', '1056'),
 ];

@@ -1,6 +1,7 @@
 /** Why a file cannot be restored. */
 export type BackupProblem =
   | { code: 'tooLarge' | 'notUtf8' | 'notBackup' | 'truncated' | 'newerVersion' }
+  | { code: 'invalidField'; field: string; reason: string }
   | {
       code: 'invalidRecord';
       /** Counted from 1. */

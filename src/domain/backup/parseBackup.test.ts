@@ -32,6 +32,7 @@ function parseContent(content: string | Buffer) {
 test.each([
   ['a byte order mark', `\uFEFF${buildBackupText()}`],
   ['indentation and CRLF line endings', buildBackupText({}, 4).replaceAll('\n', '\r\n')],
+  ['+00:00 in place of Z', buildBackupText().replaceAll('Z"', '+00:00"')],
   ['surrounding white space', `\n\t ${buildBackupText()}\n\n`],
 ])('a backup with %s reads like the original', async (_variant, content) => {
   expect(await parseContent(content)).toEqual(await parseContent(buildBackupText()));
@@ -48,6 +49,7 @@ test.each([
     'truncated',
   ],
   ['a Latin-1 file', Buffer.from(buildBackupText(), 'latin1'), 'notUtf8'],
+  ['an export date in words', buildBackupText({ exportedAt: 'today' }), 'invalidField'],
   ['a newer version', buildBackupText({ version: 2, records: undefined }), 'newerVersion'],
 ])('%s is refused', async (_variant, content, code) => {
   await expect(parseContent(content)).rejects.toMatchObject({ problem: { code } });

@@ -7,7 +7,10 @@ import { BackupError } from './backupError';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, type Backup } from './backupFile';
 
 const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
-const bodySchema = z.object({ exportedAt: z.iso.datetime(), records: z.array(z.unknown()) });
+const bodySchema = z.object({
+  exportedAt: z.iso.datetime({ offset: true }),
+  records: z.array(z.unknown()),
+});
 
 function decodeText(bytes: Uint8Array): string {
   try {
@@ -41,8 +44,11 @@ function parseRecord(value: unknown, index: number): DecodedRecord {
   if (type === 'Settings' && id !== SETTINGS_ID)
     throw createError('Settings.id', `must be "${SETTINGS_ID}"`);
   const result = decodeRecord(envelope.data);
-  if (!result.isValid) throw createError(`${type}.${result.path}`, result.message);
-  return result.record;
+  if (result.isValid) return result.record;
+  throw createError(
+    `${result.code === 'unknownType' ? 'record' : type}.${result.path}`,
+    result.message,
+  );
 }
 
 interface BackupSource {
@@ -63,7 +69,14 @@ export async function parseBackup(
   if (!header.success) throw new BackupError({ code: 'notBackup' });
   if (header.data.version > BACKUP_VERSION) throw new BackupError({ code: 'newerVersion' });
   const body = bodySchema.safeParse(json);
-  if (!body.success) throw new BackupError({ code: 'truncated' });
+  if (!body.success) {
+    const [issue] = body.error.issues;
+    throw new BackupError({
+      code: 'invalidField',
+      field: issue?.path.join('.') ?? '',
+      reason: issue?.message ?? '',
+    });
+  }
 
   const newestRecords = new Map<string, DecodedRecord>();
   function addRecords(values: unknown[], startIndex: number) {

@@ -61,7 +61,7 @@ export const timezoneField = z
 
 /** An ISO 8601 UTC string in a record, and an `Instant` in the entity. */
 export const instantField = z.codec(
-  z.iso.datetime(),
+  z.iso.datetime({ offset: true }),
   z.int().min(Date.parse(LIMITS.minDate)).max(Date.parse(LIMITS.maxDate)),
   {
     decode: (text) => Date.parse(text),

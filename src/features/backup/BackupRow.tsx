@@ -26,7 +26,9 @@ export function BackupRow() {
         leading={<IconTile icon="tray-arrow-up" color="statusRunning" />}
         onPress={run}
       />
-      {progress !== null && <ProgressDialog title={t('backup.backingUp')} fraction={progress} />}
+      {progress !== null && progress < 1 && (
+        <ProgressDialog title={t('backup.backingUp')} fraction={progress} />
+      )}
     </>
   );
 }

@@ -46,13 +46,13 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }) {
         />
         {hasServerCopy && (
           <Button
-            variant="danger"
+            variant="dangerText"
             label={t('backup.deleteAll.everywhere')}
             isLoading={deletion.isPending}
             onPress={() => deletion.run('everywhere')}
           />
         )}
-        <Button variant="text" label={t('common.cancel')} onPress={onClose} />
+        <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
       </View>
     </Dialog>
   );

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
+import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
@@ -19,6 +20,7 @@ interface FailureLayoutProps {
 export function FailureLayout({ icon, title, message, children }: FailureLayoutProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { isTablet } = useLayout();
   return (
     <ScrollView
       style={styles.screen}
@@ -27,7 +29,7 @@ export function FailureLayout({ icon, title, message, children }: FailureLayoutP
         { paddingTop: top, paddingBottom: bottom + SPACING.lg },
       ]}
     >
-      <View style={styles.summary}>
+      <View style={[styles.summary, !isTablet && styles.phoneSummary]}>
         <IconTile icon={icon} color="statusBreak" size={80} />
         <Text role="heading" variant="title" align="center">
           {title}
@@ -46,13 +48,15 @@ const useStyles = createThemedStyles((colors) => ({
   content: {
     flexGrow: 1,
     alignSelf: 'center',
+    justifyContent: 'center',
     width: '100%',
     maxWidth: 440,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
+  // On a phone the buttons stay within reach of the thumb.
+  phoneSummary: { flexGrow: 1 },
   summary: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.lg,

@@ -7,7 +7,6 @@ import {
 import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import type { PayslipCheck } from '../../queries/getPayslipCheck';
-import { useToday } from '../../state/useNow';
 import { HeroCard } from '../../ui/Card';
 import { Divider } from '../../ui/ListCard';
 import { Text } from '../../ui/Text';
@@ -60,8 +59,7 @@ interface ComparisonCardProps {
 /** It has the same rows before and after typing, so the fields under it do not move. */
 export function ComparisonCard({ check, figures, comparison }: ComparisonCardProps) {
   const { workplace, report } = check;
-  const { formatMoney, formatDateRange } = useFormatter();
-  const today = useToday();
+  const { formatMoney } = useFormatter();
   const formatAmount = (amount: string) => formatMoney(amount, workplace.currency);
   const formatTyped = (minutes: number | null = null) =>
     minutes === null ? NO_VALUE : formatHours(minutes);
@@ -74,7 +72,7 @@ export function ComparisonCard({ check, figures, comparison }: ComparisonCardPro
     <HeroCard>
       <View aria-live="polite">
         <Text variant="caption" color="textSecondary">
-          {workplace.name} · {formatDateRange(report.range, today).replaceAll(' ', '\u00A0')}
+          {workplace.name}
         </Text>
         <Text variant={mainFigure.length > 10 ? 'title' : 'display'} color={outcome?.color}>
           {mainFigure}

@@ -2,6 +2,7 @@ import { Keyboard } from 'react-native';
 import { deletePayslip } from '../../commands/deletePayslip';
 import { savePayslip } from '../../commands/savePayslip';
 import { comparePayslip } from '../../domain/payslip/comparePayslip';
+import type { LocalDate } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
 import type { PayslipCheck } from '../../queries/getPayslipCheck';
 import { useCommand } from '../../state/useCommand';
@@ -17,9 +18,15 @@ import { CausesSection } from './CausesSection';
 import { ComparisonCard } from './ComparisonCard';
 import { EstimateSection } from './EstimateSection';
 import { PayslipFields } from './PayslipFields';
+import { PeriodPicker } from './PeriodPicker';
 import { usePayslipForm } from './usePayslipForm';
 
-export function PayslipEditor({ check }: { check: PayslipCheck }) {
+interface PayslipEditorProps {
+  check: PayslipCheck;
+  onDateChange: (date: LocalDate) => void;
+}
+
+export function PayslipEditor({ check, onDateChange }: PayslipEditorProps) {
   const { workplace, report, payslip } = check;
   const { form, typedFigures } = usePayslipForm(payslip);
   const { isDirty } = form.formState;
@@ -30,7 +37,7 @@ export function PayslipEditor({ check }: { check: PayslipCheck }) {
 
   const save = useCommand(savePayslip, {
     onSuccess() {
-      form.reset(form.getValues());
+      form.reset(form.getValues(), { keepDirtyValues: false });
       Keyboard.dismiss();
       showToast({ message: t('payslip.saved') });
     },
@@ -70,6 +77,7 @@ export function PayslipEditor({ check }: { check: PayslipCheck }) {
       <TwoPane
         primary={
           <>
+            <PeriodPicker check={check} onDateChange={onDateChange} />
             <ComparisonCard check={check} figures={typedFigures} comparison={comparison} />
             <PayslipFields
               control={form.control}

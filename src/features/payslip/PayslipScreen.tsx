@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { dateField } from '../../domain/records/fields';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
@@ -12,15 +13,11 @@ export function PayslipScreen() {
   const params = useLocalSearchParams<{ workplaceId?: string; date?: string }>();
   const { defaultWorkplaceId } = useReferenceData();
   const today = useToday();
-  const query = usePayslipCheck(
-    params.workplaceId ?? defaultWorkplaceId ?? '',
-    dateField.safeParse(params.date).data ?? today,
-  );
+  const [date, setDate] = useState(dateField.safeParse(params.date).data ?? today);
+  const query = usePayslipCheck(params.workplaceId ?? defaultWorkplaceId ?? '', date);
   return (
     <EditorLoader title={t('payslip.title')} query={query}>
-      {(check) => (
-        <PayslipEditor key={check.workplace.id + check.report.range.fromDate} check={check} />
-      )}
+      {(check) => <PayslipEditor key={check.workplace.id} check={check} onDateChange={setDate} />}
     </EditorLoader>
   );
 }

@@ -16,11 +16,13 @@ function formatOptionalHours(durationMin: number | null = null): string {
   return durationMin === null ? '' : formatHours(durationMin);
 }
 
+/** Unsaved text stays when `stored` changes, so that correcting the period loses none of it. */
 export function usePayslipForm(stored: PayslipFigures | null) {
   const { decimalSign, formatDecimal } = useFormatter();
   const grossInput = createDecimalInput({ decimalSign, maximum: LIMITS.grossAmount });
   const form = useForm({
-    defaultValues: {
+    resetOptions: { keepDirtyValues: true },
+    values: {
       grossAmount: formatDecimal(stored?.grossAmount ?? ''),
       paidMin: formatOptionalHours(stored?.paidMin),
       overtimeMin: formatOptionalHours(stored?.overtimeMin),

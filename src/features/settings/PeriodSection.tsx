@@ -1,5 +1,5 @@
 import { updateSettings } from '../../commands/updateSettings';
-import { PAY_PERIOD_KINDS, type Settings } from '../../domain/records/settings';
+import type { Settings } from '../../domain/records/settings';
 import { getPayPeriodRange } from '../../domain/time/payPeriod';
 import { t } from '../../i18n/translate';
 import { hasSavedSessions } from '../../queries/hasSavedSessions';
@@ -7,21 +7,25 @@ import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
-import { DateField } from '../../ui/fields/DateField';
-import { FieldRow } from '../../ui/fields/FieldRow';
 import { SelectRow } from '../../ui/fields/SelectRow';
-import { ListCard } from '../../ui/ListCard';
 import { useConfirm } from '../../ui/overlays/ConfirmProvider';
 import { Section } from '../../ui/Section';
 import { useFormatter } from '../../ui/useFormatter';
+import { PayPeriodCard } from './PayPeriodCard';
 
 const WEEK_STARTS = [1, 7] as const;
 
 export function PeriodSection() {
-  const { settings } = useReferenceData();
+  const { settings, workplaces } = useReferenceData();
   const { formatWeekday, formatDateRange } = useFormatter();
   const today = useToday();
-  const currentPeriod = getPayPeriodRange(today, settings);
+  const range = formatDateRange(getPayPeriodRange(today, settings), today);
+  const footnotes = [
+    t('settings.periods.currentPeriod', { range }),
+    ...workplaces
+      .filter(({ payPeriod, archived }) => payPeriod && !archived)
+      .map(({ name }) => t('settings.periods.ownPeriod', { name })),
+  ];
   const confirm = useConfirm();
   const update = useCommand(updateSettings);
   const { data: hasSessions = true } = useAppQuery(['hasSavedSessions'], hasSavedSessions);
@@ -38,37 +42,15 @@ export function PeriodSection() {
   }
 
   return (
-    <Section
-      title={t('settings.periods.title')}
-      footnote={t('settings.periods.currentPeriod', {
-        range: formatDateRange(currentPeriod, today),
-      })}
-    >
-      <ListCard>
+    <Section title={t('settings.periods.title')} footnote={footnotes.join(' ')}>
+      <PayPeriodCard rule={settings} date={today} onChange={update.run}>
         <SelectRow
           label={t('settings.periods.weekStart')}
           options={WEEK_STARTS.map((value) => ({ value, label: formatWeekday(value, 'weekday') }))}
           value={settings.weekStart}
           onChange={changeWeekStart}
         />
-        <SelectRow
-          label={t('settings.periods.payPeriod')}
-          options={PAY_PERIOD_KINDS.map((value) => ({
-            value,
-            label: t(`settings.payPeriods.${value}`),
-          }))}
-          value={settings.payPeriod}
-          onChange={(payPeriod) => update.run({ payPeriod })}
-        />
-        <FieldRow label={t('settings.periods.anchor')}>
-          <DateField
-            hasYear
-            label={t('settings.periods.anchor')}
-            value={currentPeriod.fromDate}
-            onChange={(payPeriodAnchor) => update.run({ payPeriodAnchor })}
-          />
-        </FieldRow>
-      </ListCard>
+      </PayPeriodCard>
     </Section>
   );
 }

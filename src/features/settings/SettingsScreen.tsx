@@ -2,7 +2,6 @@ import { t } from '../../i18n/translate';
 import { TabScreen } from '../../ui/layout/TabScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { ListCard } from '../../ui/ListCard';
-import { Section } from '../../ui/Section';
 import { ReminderSettingsSection } from '../reminders/ReminderSettingsSection';
 import { SyncSettingsSection } from '../sync/SyncSettingsSection';
 import { ProSettingsCard } from '../upgrade/ProSettingsCard';
@@ -21,17 +20,15 @@ export function SettingsScreen() {
             <ProSettingsCard />
             <WorkSection />
             <PeriodSection />
-            <ReminderSettingsSection />
           </>
         }
         secondary={
           <>
+            <ReminderSettingsSection />
             <AppearanceSection />
-            <Section title={t('settings.otherDevices')}>
-              <ListCard>
-                <WearablesSettingsRow />
-              </ListCard>
-            </Section>
+            <ListCard>
+              <WearablesSettingsRow />
+            </ListCard>
             <SyncSettingsSection />
             <DataSection />
           </>

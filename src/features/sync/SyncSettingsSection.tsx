@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { eraseServerCopy } from '../../commands/eraseServerCopy';
 import { setSyncEnabled } from '../../commands/setSyncEnabled';
 import { t } from '../../i18n/translate';
-import { getSyncStatus, SYNC_STATUS_QUERY_KEY } from '../../queries/getSyncStatus';
+import { getSyncStatus, SYNC_STATUS_QUERY_KEY, type SyncStatus } from '../../queries/getSyncStatus';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
+import { useDeviceState } from '../../state/useSharedData';
 import { ListCard } from '../../ui/ListCard';
 import { ActionRow } from '../../ui/ListRow';
 import { useConfirm } from '../../ui/overlays/ConfirmProvider';
@@ -18,6 +19,12 @@ import { TurnOffSyncDialog } from './TurnOffSyncDialog';
 
 export function SyncSettingsSection() {
   const query = useAppQuery(SYNC_STATUS_QUERY_KEY, getSyncStatus);
+  const { syncEnabled, proUnlocked } = useDeviceState();
+  // Shown until the status has loaded, so that the sections under this one do not move.
+  const assumedStatus: SyncStatus =
+    syncEnabled && proUnlocked
+      ? { kind: 'syncing', progress: null }
+      : { kind: 'off', hasServerCopy: false };
   const requirePro = useRequirePro();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -48,24 +55,28 @@ export function SyncSettingsSection() {
     });
   }
 
+  const renderCard = (status: SyncStatus) => (
+    <ListCard>
+      <SyncToggleRow status={status} isErasing={erase.isPending} onChange={changeToggle} />
+      {status.kind !== 'off' && <SyncDetails status={status} />}
+      {status.kind === 'off' && status.hasServerCopy && !erase.isPending && (
+        <ActionRow
+          icon="cloud-remove-outline"
+          color="error"
+          label={t('sync.erase.action')}
+          onPress={confirmErase}
+        />
+      )}
+    </ListCard>
+  );
+
   return (
     <Section title={t('sync.title')} footnote={t('sync.explanation')}>
-      <QueryView query={query}>
-        {(status) => (
-          <ListCard>
-            <SyncToggleRow status={status} isErasing={erase.isPending} onChange={changeToggle} />
-            {status.kind !== 'off' && <SyncDetails status={status} />}
-            {status.kind === 'off' && status.hasServerCopy && !erase.isPending && (
-              <ActionRow
-                icon="cloud-remove-outline"
-                color="error"
-                label={t('sync.erase.action')}
-                onPress={confirmErase}
-              />
-            )}
-          </ListCard>
-        )}
-      </QueryView>
+      {query.isError ? (
+        <QueryView query={query}>{renderCard}</QueryView>
+      ) : (
+        renderCard(query.data ?? assumedStatus)
+      )}
       {isDialogOpen && (
         <TurnOffSyncDialog
           onKeepCopy={() => toggle.run(false)}

@@ -21,14 +21,24 @@ const FEATURES = [
   { name: 'sync', icon: 'cloud-sync-outline' },
 ] as const;
 
+const ARTWORK_HEIGHTS = { narrow: 40, phone: 72, tablet: 220 };
+
+/** On a tablet in landscape, the overview has two panes and needs the wide column. */
+export function useHasTwoPanes(): boolean {
+  const { isTablet, width, height } = useLayout();
+  return isTablet && width > height;
+}
+
 /** What Pro includes: the scrolling content of Upgrade. */
 export function ProOverview() {
   const { proUnlocked } = useDeviceState();
   const styles = useStyles();
   const { isTablet, isNarrow } = useLayout();
+  const hasTwoPanes = useHasTwoPanes();
+  const phoneSize = isNarrow ? 'narrow' : 'phone';
   return (
-    <>
-      <HeroCard style={styles.hero}>
+    <View style={hasTwoPanes ? styles.row : styles.column}>
+      <HeroCard style={[styles.hero, hasTwoPanes && styles.heroPane]}>
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Text role="heading" variant={isTablet ? 'display' : 'title'} style={styles.title}>
@@ -44,26 +54,32 @@ export function ProOverview() {
             {t(proUnlocked ? 'upgrade.ownedSubtitle' : 'upgrade.subtitle')}
           </Text>
         </View>
-        <BarsArtwork style={{ height: isTablet ? 104 : isNarrow ? 40 : 72 }} />
+        <BarsArtwork style={{ height: ARTWORK_HEIGHTS[isTablet ? 'tablet' : phoneSize] }} />
       </HeroCard>
-      <Section footnote={t('upgrade.coverage')}>
-        <ListCard>
-          {FEATURES.map(({ name, icon }) => (
-            <ListRow
-              key={name}
-              title={t(`upgrade.features.${name}.title`)}
-              subtitle={t(`upgrade.features.${name}.description`)}
-              leading={<IconTile icon={icon} color={proUnlocked ? 'statusRunning' : 'primary'} />}
-            />
-          ))}
-        </ListCard>
-      </Section>
-    </>
+      <View style={hasTwoPanes && styles.featurePane}>
+        <Section footnote={t('upgrade.coverage')}>
+          <ListCard>
+            {FEATURES.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                title={t(`upgrade.features.${name}.title`)}
+                subtitle={t(`upgrade.features.${name}.description`)}
+                leading={<IconTile icon={icon} color={proUnlocked ? 'statusRunning' : 'primary'} />}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      </View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(() => ({
-  hero: { paddingBottom: 0 },
+  column: { gap: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  hero: { justifyContent: 'space-between', paddingBottom: 0 },
+  heroPane: { flex: 1, minHeight: 500 },
+  featurePane: { flex: 1 },
   badge: {
     marginTop: SPACING.xs,
     paddingHorizontal: SPACING.md,

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { useDeviceState } from '../../state/useSharedData';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { ProOverview } from './ProOverview';
+import { ProOverview, useHasTwoPanes } from './ProOverview';
 import { PurchaseActions } from './PurchaseActions';
 
 /** A path inside the app. The router would open a URL with a scheme or a host in the browser. */
@@ -12,6 +12,7 @@ const nextPathSchema = z.string().regex(/^\/(?![/\\]|upgrade)/);
 export function UpgradeScreen() {
   const { proUnlocked } = useDeviceState();
   const isFocused = useIsFocused();
+  const hasTwoPanes = useHasTwoPanes();
   const nextPath = nextPathSchema.safeParse(useLocalSearchParams().next).data;
 
   useEffect(() => {
@@ -19,7 +20,11 @@ export function UpgradeScreen() {
   }, [proUnlocked, isFocused, nextPath]);
 
   return (
-    <StackScreen exit="close" footer={<PurchaseActions closesOnUnlock={nextPath !== undefined} />}>
+    <StackScreen
+      exit="close"
+      isWide={hasTwoPanes}
+      footer={<PurchaseActions closesOnUnlock={nextPath !== undefined} />}
+    >
       <Stack.Screen options={{ animation: 'slide_from_bottom' }} />
       <ProOverview />
     </StackScreen>

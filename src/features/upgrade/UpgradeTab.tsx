@@ -3,7 +3,7 @@ import { TabFrame, useTabPadding } from '../../ui/layout/TabScreen';
 import { useLayout } from '../../ui/layout/useLayout';
 import { MAX_COLUMN_WIDTH, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
-import { ProOverview } from './ProOverview';
+import { ProOverview, useHasTwoPanes } from './ProOverview';
 import { PurchaseActions } from './PurchaseActions';
 
 /** Upgrade in place of a locked tab, so that the other tabs stay one tap away. */
@@ -11,9 +11,10 @@ export function UpgradeTab() {
   const styles = useStyles();
   const { isTablet } = useLayout();
   const padding = useTabPadding();
+  const hasTwoPanes = useHasTwoPanes();
   return (
     <TabFrame>
-      <ScrollView contentContainerStyle={[styles.column, styles.content, padding]}>
+      <ScrollView contentContainerStyle={[!hasTwoPanes && styles.column, styles.content, padding]}>
         <ProOverview />
       </ScrollView>
       <View style={styles.footer}>
@@ -27,7 +28,7 @@ export function UpgradeTab() {
 
 const useStyles = createThemedStyles((colors) => ({
   column: { alignSelf: 'center', width: '100%', maxWidth: MAX_COLUMN_WIDTH },
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md },
+  content: { flexGrow: 1, justifyContent: 'center' },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   actions: { gap: SPACING.xs, paddingTop: SPACING.md },
   phoneActions: { paddingBottom: SPACING.xs },

@@ -86,6 +86,7 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
+    flexGrow: 1,
     gap: SPACING.md,
     padding: SPACING.lg,
     borderRadius: RADIUS.card,

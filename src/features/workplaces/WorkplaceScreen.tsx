@@ -16,6 +16,17 @@ import { useSaveWorkplace } from './useSaveWorkplace';
 import { useWorkplaceEditor } from './useWorkplaceEditor';
 import { ArchivedNotice, WorkplaceMenu } from './WorkplaceMenu';
 
+function RuleSections() {
+  return (
+    <>
+      <OvertimeSection>
+        <MoreRulesRow />
+      </OvertimeSection>
+      <PremiumsSection />
+    </>
+  );
+}
+
 export function WorkplaceScreen() {
   const { initial, workplace, storedRules, rules, form } = useWorkplaceEditor();
   const { isDirty } = useFormState({ control: form.control });
@@ -40,24 +51,37 @@ export function WorkplaceScreen() {
       }
     >
       <ArchivedNotice />
-      <TwoPane
-        primary={
-          <>
-            {needsName && <DetailsSection hasAutoFocus />}
-            <RateSection hasAutoFocus={!needsName} />
-            <OvertimeSection>
-              <MoreRulesRow />
-            </OvertimeSection>
-            <PremiumsSection />
-          </>
-        }
-        secondary={
-          <>
-            {!needsName && <DetailsSection />}
-            <ExampleSection />
-          </>
-        }
-      />
+      {needsName ? (
+        <TwoPane
+          primary={
+            <>
+              <DetailsSection hasAutoFocus />
+              <RateSection hasAutoFocus={false} />
+            </>
+          }
+          secondary={
+            <>
+              <RuleSections />
+              <ExampleSection />
+            </>
+          }
+        />
+      ) : (
+        <TwoPane
+          primary={
+            <>
+              <RateSection hasAutoFocus />
+              <RuleSections />
+            </>
+          }
+          secondary={
+            <>
+              <DetailsSection />
+              <ExampleSection />
+            </>
+          }
+        />
+      )}
       {scopeDialog}
     </StackScreen>
   );

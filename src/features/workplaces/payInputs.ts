@@ -7,10 +7,13 @@ export function createRateInput(decimalSign: string) {
   return createDecimalInput({ decimalSign, maximum: LIMITS.hourlyRate });
 }
 
+/** Any higher number is a percentage that was typed in place of a multiplier, such as 25 or 150. */
+const MAX_TYPED_MULTIPLIER = 9;
+
 export function createMultiplierInput(decimalSign: string) {
-  return createDecimalInput({ decimalSign, maximum: LIMITS.multiplier }).refine(
-    (value) => Number(value) >= 1,
-    t('workplaces.overtime.multiplierTooSmall'),
+  return createDecimalInput({ decimalSign, maximum: Infinity }).refine(
+    (value) => Number(value) >= 1 && Number(value) <= MAX_TYPED_MULTIPLIER,
+    t('workplaces.overtime.multiplierOutOfRange', { maximum: MAX_TYPED_MULTIPLIER }),
   );
 }
 

@@ -32,6 +32,7 @@ export const backup = {
     truncated: 'The backup is cut short or damaged. Copy or download it again.',
     newerVersion:
       'The backup is from a newer version of Shift Planner. Update the app, then try again.',
+    invalidField: 'The backup is invalid ({{field}}: {{reason}}).',
     invalidRecord: 'Record {{recordNumber}} of the backup is invalid ({{field}}: {{reason}}).',
   },
   deleteAll: {

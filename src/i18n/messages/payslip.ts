@@ -6,6 +6,11 @@ export const payslip = {
     lower: 'Payslip is {{difference}} lower',
     higher: 'Payslip is {{difference}} higher',
   },
+  period: {
+    change: '{{kind}} · Change',
+    title: 'Your payslip’s dates',
+    footnote: 'This period is {{dates}}. The Report uses the same pay periods.',
+  },
   result: {
     estimate: 'Your estimate, before tax',
     equal: 'Your payslip matches',

@@ -29,7 +29,7 @@ export const privacy = {
     },
     sync: {
       title: 'Sync',
-      text: 'Copies your records, rates and notes included, to our server over an encrypted connection. Turn it off to erase that copy.',
+      text: 'Copies your records, rates and notes included, to our server over an encrypted connection. You can erase that copy when you turn it off.',
     },
   },
   crashReports: 'Send crash reports',

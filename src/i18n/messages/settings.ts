@@ -2,9 +2,9 @@ export const settings = {
   work: {
     title: 'Your work',
     workplaces: 'Workplaces & Rates',
-    workplacesHint: 'Hourly rate, overtime and premiums',
+    workplacesHint: 'Rates, overtime, premiums',
     templates: 'Templates',
-    templatesHint: 'Shifts you work again and again',
+    templatesHint: 'Shifts you work often',
     rotations: 'Rotations',
     rotationsHint: 'Patterns that fill the calendar',
     calendars: 'Calendars',
@@ -16,10 +16,11 @@ export const settings = {
     payPeriod: 'Pay period',
     anchor: 'A period starts on',
     currentPeriod: 'The current pay period is {{range}}.',
+    ownPeriod: '{{name}} has its own.',
     weekStartTitle: 'Start weeks on {{weekday}}?',
     weekStartMessage:
       'Weekly overtime is counted from the start of the week, so the pay of sessions you have already saved may change.',
-    weekStartConfirm: 'Change week start',
+    weekStartConfirm: 'Change',
   },
   payPeriods: {
     weekly: 'Weekly',
@@ -29,5 +30,4 @@ export const settings = {
     monthly: 'Monthly',
   },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
-  otherDevices: 'At a glance',
 } as const;

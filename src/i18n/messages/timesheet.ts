@@ -38,5 +38,7 @@ export const timesheet = {
     missingGlyphs:
       '□ stands for a character that this document’s font cannot draw. The CSV export has the full text.',
   },
+  workerName: 'Name and employee number',
+  signature: 'Signature and date',
   page: 'Page {{page}} of {{pageCount}}',
 } as const;

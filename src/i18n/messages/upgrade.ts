@@ -8,7 +8,7 @@ export const upgrade = {
     'Your purchase and sync cover all your devices on the same App Store or Google Play account.',
   buyForPrice: 'Buy Pro · {{price}}',
   loadingPrice: 'Getting the price…',
-  buying: 'Completing your purchase…',
+  buying: 'Buying Pro…',
   restore: 'Restore purchase',
   restoring: 'Checking your purchase…',
   unlocked: 'Pro is unlocked. Thank you!',

@@ -1,4 +1,6 @@
 import type { Premium } from '../../../domain/records/premium';
+import type { Weekday } from '../../../domain/time/localDate';
+import type { LocalTime } from '../../../domain/time/localTime';
 import { DAYS_PER_WEEK } from '../../../domain/time/units';
 import type { Formatter } from '../../../i18n/formatter';
 import { t } from '../../../i18n/translate';
@@ -11,6 +13,15 @@ export function formatPremiumPay({ mode, value }: Premium, currency: string, for
     : t('workplaces.premiums.flat', { rate: formatter.formatRate(value, currency) });
 }
 
+/** `Sat, Sun`, or from three consecutive days, `Mon – Fri`. */
+function formatWeekdays(weekdays: Weekday[], { formatWeekday }: Formatter): string {
+  const first = Math.min(...weekdays);
+  const last = Math.max(...weekdays);
+  return weekdays.length > 2 && last - first + 1 === weekdays.length
+    ? `${formatWeekday(first)} – ${formatWeekday(last)}`
+    : weekdays.map((weekday) => formatWeekday(weekday)).join(', ');
+}
+
 /** `Sat, Sun · All day`, `22:00 – 06:00` or `3 dates` */
 export function formatPremiumSchedule(premium: Premium, formatter: Formatter): string {
   const { kind, dates, windowStart, windowEnd } = premium;
@@ -21,7 +32,14 @@ export function formatPremiumSchedule(premium: Premium, formatter: Formatter): s
       ? `${formatter.formatLocalTime(windowStart)} – ${formatter.formatLocalTime(windowEnd)}`
       : t('workplaces.premiums.allDay');
   if (weekdays.length === 0 || weekdays.length === DAYS_PER_WEEK) return timeText;
-  return `${weekdays.map((weekday) => formatter.formatWeekday(weekday)).join(', ')} · ${timeText}`;
+  return `${formatWeekdays(weekdays, formatter)} · ${timeText}`;
+}
+
+function getWindowNameKey(start: LocalTime, end: LocalTime) {
+  const isOvernight = end < start && end !== '00:00';
+  if (isOvernight || start >= '21:00' || (start < '04:00' && end <= '08:00')) return 'night';
+  if (start >= '16:00') return 'evening';
+  return start >= '12:00' ? 'afternoon' : 'other';
 }
 
 /** The name of a premium that the user has not named. */
@@ -31,9 +49,8 @@ export function suggestPremiumName(
 ): string {
   const [firstWeekday, ...otherWeekdays] = weekdays ?? [];
   if (kind === 'dates') return t('workplaces.premiums.names.holiday');
-  if (kind === 'timeWindow') {
-    const isOvernight = (windowEnd ?? '') < (windowStart ?? '') && windowEnd !== '00:00';
-    return t(`workplaces.premiums.names.${isOvernight ? 'night' : 'other'}`);
+  if (windowStart && windowEnd) {
+    return t(`workplaces.premiums.names.${getWindowNameKey(windowStart, windowEnd)}`);
   }
   if (firstWeekday && otherWeekdays.length === 0) {
     return formatter.formatWeekday(firstWeekday, 'weekday');

@@ -8,6 +8,7 @@ import { isEqual } from '../../../domain/workplaces/payRules';
 import { PREMIUM_DEFAULTS } from '../../../domain/workplaces/premiumDefaults';
 import { t } from '../../../i18n/translate';
 import { useAppContext } from '../../../state/useAppContext';
+import { useToast } from '../../../ui/overlays/ToastProvider';
 import { useFormatter } from '../../../ui/useFormatter';
 import { createMultiplierInput, createRateInput } from '../payInputs';
 import { suggestPremiumName } from './premiumTexts';
@@ -46,6 +47,7 @@ function getScheduleError({ weekdays, dates }: Premium): string | undefined {
 export function usePremiumForm(stored: Premium | undefined) {
   const formatter = useFormatter();
   const context = useAppContext();
+  const showToast = useToast();
   const [initial] = useState<Premium>(
     () => stored ?? { id: context.createId(), name: '', ...PREMIUM_DEFAULTS },
   );
@@ -79,7 +81,13 @@ export function usePremiumForm(stored: Premium | undefined) {
     updateOptions: (changes: Partial<Premium>) => setOptions({ ...options, ...changes }),
     submit(onSubmit: (premium: Premium) => void) {
       void handleSubmit(({ name, value }) => {
-        if (!scheduleError) onSubmit({ ...premium, name: name ?? suggestedName, value });
+        // The error beside the days may be scrolled out of view.
+        if (scheduleError)
+          showToast({
+            isError: true,
+            message: t('workplaces.premiums.incomplete', { error: scheduleError }),
+          });
+        else onSubmit({ ...premium, name: name ?? suggestedName, value });
       })();
     },
   };

@@ -44,7 +44,6 @@ const QUERY_PARAMS = {
   getReportOverview: { range },
   getRotation: ROTATION.id,
   getSessionEditorData: SESSION.id,
-  getSessionPay: SESSION.id,
   getSharedShifts: { range, filter: NO_FILTER, includesNotes: false },
   getShiftConflicts: SHIFT,
   getShiftDetails: SHIFT.id,

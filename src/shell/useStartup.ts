@@ -28,7 +28,7 @@ async function runStartup(services: Services): Promise<Startup> {
     const context = { ...services, database };
     const queryClient = createQueryClient(context);
     const { deviceState, referenceData } = createSharedQueries(context);
-    await Promise.all([queryClient.fetchQuery(deviceState), queryClient.fetchQuery(referenceData)]);
+    await Promise.all([queryClient.query(deviceState), queryClient.query(referenceData)]);
     return { status: 'ready', context, queryClient };
   } catch (error) {
     return { status: 'failed', error };

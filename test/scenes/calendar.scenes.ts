@@ -88,7 +88,8 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'calendar-week-busy', path: '/calendar', ...BUSY_MAY, steps: showWeek },
-  { name: 'calendar-first-use', path: '/calendar', scenario: 'empty' },
+  // September is the longest title.
+  { name: 'calendar-first-use', path: '/calendar', scenario: 'empty', now: '2027-09-14 06:18' },
   {
     name: 'calendar-quick-add-starters',
     path: '/calendar',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getPageIndex, getYear } from '../../domain/calendar/calendarPages';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
+import { fitText } from '../../ui/fitText';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { useLayout } from '../../ui/layout/useLayout';
@@ -17,21 +18,22 @@ import type { CalendarPosition } from './useCalendarPosition';
 
 /** The margins, the three buttons and the title's arrow, in points. */
 const RESERVED_WIDTH = 184;
-/** The mean width of a character of the title, in points. */
-const CHARACTER_WIDTH = 14.5;
+/** A title that would need smaller type than this is shortened instead. */
+const MIN_FONT_SIZE = 22;
 
-/** A title that is too long for the row takes the month's short name, or smaller type. */
+/** A title that is too long for the row takes smaller type, and then the month's short name. */
 function PageTitle({ position, onPress }: { position: CalendarPosition; onPress: () => void }) {
   const { view, page, today } = position;
   const { formatDate, formatDateRange } = useFormatter();
   const { width, textScale } = useLayout();
-  const maxLength =
-    (width - RESERVED_WIDTH) /
-    (CHARACTER_WIDTH * Math.min(textScale, TEXT_VARIANTS.title.maxScale));
+  const { fontSize: maxFontSize, maxScale } = TEXT_VARIANTS.title;
+  const textWidth = (width - RESERVED_WIDTH) / Math.min(textScale, maxScale);
   const { fromDate } = page.range;
   const fullTitle =
     view === 'month' ? formatDate(fromDate, 'monthYear') : formatDateRange(page.range, today);
-  const isShort = fullTitle.length <= maxLength;
+  const fontSize = fitText([fullTitle], textWidth, maxFontSize)?.fontSize ?? 0;
+  const isFitting = fontSize >= MIN_FONT_SIZE;
+  const sizeStyle = isFitting && { fontSize };
 
   return (
     <Touchable
@@ -40,18 +42,23 @@ function PageTitle({ position, onPress }: { position: CalendarPosition; onPress:
       style={styles.title}
     >
       {view === 'month' ? (
-        <Text variant="title" style={styles.titleText}>
-          {formatDate(fromDate, isShort ? 'month' : 'monthShort')}{' '}
-          <Text variant="title" weight="medium" color="textSecondary">
+        <Text variant="title" style={[styles.titleText, sizeStyle]}>
+          {formatDate(fromDate, isFitting ? 'month' : 'monthShort')}{' '}
+          <Text
+            variant="title"
+            weight="medium"
+            color="textSecondary"
+            style={[styles.titleText, sizeStyle]}
+          >
             {getYear(fromDate)}
           </Text>
         </Text>
       ) : (
         <Text
-          variant={isShort ? 'title' : 'figure'}
+          variant={isFitting ? 'title' : 'figure'}
           weight="bold"
           maxScale={1.2}
-          style={styles.titleText}
+          style={[styles.titleText, sizeStyle]}
         >
           {fullTitle}
         </Text>

@@ -1,11 +1,12 @@
-import { router, useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useLayoutEffect } from 'react';
-import { BackHandler, View } from 'react-native';
+import { router, useIsFocused, useNavigation } from 'expo-router';
+import { useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countShiftChanges, type ShiftChange } from '../../domain/shifts/shiftChange';
 import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
+import { useBackButton } from '../../ui/layout/useBackButton';
 import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
@@ -38,15 +39,7 @@ function useQuickAddNavigation(isTablet: boolean, onFinish: () => void) {
     return () => navigation.setOptions({ tabBarStyle: undefined });
   }, [isTablet, navigation]);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onFinish();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onFinish]),
-  );
+  useBackButton(onFinish, useIsFocused());
 }
 
 export function QuickAddPanel({ quickAdd }: { quickAdd: QuickAdd }) {

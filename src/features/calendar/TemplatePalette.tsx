@@ -1,3 +1,4 @@
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Template } from '../../domain/records/template';
 import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
@@ -45,8 +46,17 @@ interface TemplatePaletteProps {
 
 export function TemplatePalette({ templates, selectedId, onSelect, onAdd }: TemplatePaletteProps) {
   const styles = useStyles();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  /** A template that was just created is the last one and is selected, possibly off screen. */
+  function revealNewTemplate() {
+    if (selectedId === templates.at(-1)?.id) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onContentSizeChange={revealNewTemplate}
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}

@@ -19,8 +19,10 @@ function DeleteAllDialog({ onClose }: { onClose: () => void }) {
   const [hasServerCopy] = useState(useDeviceState().syncEnabled);
   const deletion = useCommand(deleteAllData, {
     onSuccess(outcome) {
-      if (outcome === 'serverUnavailable')
-        return showToast({ isError: true, message: t('sync.eraseFailed') });
+      if (outcome === 'serverUnavailable') {
+        showToast({ isError: true, message: t('sync.eraseFailed') });
+        return;
+      }
       onClose();
       showToast({ message: t('backup.deleteAll.done') });
     },

@@ -19,7 +19,10 @@ export function RestoreRow() {
 
   const pick = useProgressCommand(pickBackup, (picked) => {
     if (!picked) return;
-    if ('backup' in picked) return setPreviewedBackup(picked.backup);
+    if ('backup' in picked) {
+      setPreviewedBackup(picked.backup);
+      return;
+    }
     confirm({
       title: t('backup.refusedTitle'),
       message: `${getBackupProblemMessage(picked.problem)} ${t('backup.nothingChanged')}`,

@@ -32,7 +32,10 @@ export function PeriodSection() {
 
   function changeWeekStart(weekStart: Settings['weekStart']) {
     if (weekStart === settings.weekStart) return;
-    if (!hasSessions) return update.run({ weekStart });
+    if (!hasSessions) {
+      update.run({ weekStart });
+      return;
+    }
     confirm({
       title: t('settings.periods.weekStartTitle', { weekday: formatWeekday(weekStart, 'weekday') }),
       message: t('settings.periods.weekStartMessage'),

@@ -3,7 +3,7 @@ export const upgrade = {
   title: 'See where your hours\u00A0go',
   subtitle: 'One purchase. No subscription.',
   ownedTitle: 'Pro is yours',
-  ownedSubtitle: 'Thank you. Everything below is unlocked.',
+  ownedSubtitle: 'Thank you. Everything is unlocked.',
   coverage:
     'Your purchase and sync cover all your devices on the same App Store or Google Play account.',
   buyForPrice: 'Buy Pro · {{price}}',

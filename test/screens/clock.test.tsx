@@ -102,7 +102,7 @@ describe('Home', () => {
   test('a day of the week opens in the calendar', async () => {
     await renderAt('2027-01-18 10:00', { Shift: [DAY_SHIFT] });
 
-    await press(/^Tuesday: planned/);
+    await press(/^Tue: planned/);
 
     expect(await screen.findByRole('heading', { name: /Tuesday, January 19/ })).toBeOnTheScreen();
   });

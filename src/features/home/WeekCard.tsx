@@ -81,7 +81,7 @@ export function WeekCard({ data }: { data: HomeData }) {
         {days.map((day) => (
           <Touchable
             key={day.date}
-            label={describeWeekDay(day, formatDate(day.date, 'weekday'), referenceData)}
+            label={describeWeekDay(day, formatDate(day.date, 'weekdayShort'), referenceData)}
             accessibilityHint={t('home.week.dayHint')}
             onPress={() => router.navigate({ pathname: '/calendar', params: { date: day.date } })}
             style={styles.day}

@@ -17,7 +17,7 @@ import { PendingWork, ReportSummary } from './ReportSummary';
 import { useReportSelection } from './useReportSelection';
 
 export function ReportScreen() {
-  const { isTablet, width, height } = useLayout();
+  const { isTablet } = useLayout();
   const padding = useTabPadding();
   const selection = useReportSelection();
   const { range, workplaceId } = selection;
@@ -69,8 +69,6 @@ export function ReportScreen() {
   }
 
   const { paddingBottom, ...framePadding } = padding;
-  const isPortrait = height > width;
-  const dailyHours = overview && <DailyHoursCard report={overview.report} />;
   return (
     <TabFrame>
       <View style={[styles.tabletFrame, framePadding]}>
@@ -78,14 +76,13 @@ export function ReportScreen() {
         <View style={styles.panes}>
           <ScrollView style={styles.pane} contentContainerStyle={[styles.cards, { paddingBottom }]}>
             {summary}
-            {isPortrait && dailyHours}
           </ScrollView>
           <View style={styles.pane}>
             <ReportList
               report={overview?.report ?? null}
               header={
                 <View style={styles.header}>
-                  {!isPortrait && dailyHours}
+                  {overview && <DailyHoursCard report={overview.report} />}
                   {listIntro}
                 </View>
               }

@@ -37,7 +37,9 @@ export function DatedRow({ item, kind, hasChevron, onPress }: DatedRowProps) {
       <View style={styles.texts}>
         <View style={styles.heading}>
           <Text weight="semibold">{date}</Text>
-          <Text weight="semibold">{times}</Text>
+          <Text weight="semibold" style={styles.times}>
+            {times}
+          </Text>
         </View>
         <Text variant="caption" color="textSecondary">
           {identity.description}
@@ -55,6 +57,7 @@ export function DatedRow({ item, kind, hasChevron, onPress }: DatedRowProps) {
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.md },
   chevron: { marginHorizontal: -6 },
+  times: { maxWidth: '100%' },
   texts: { flex: 1, gap: 1 },
   heading: {
     flexDirection: 'row',

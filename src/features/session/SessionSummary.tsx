@@ -55,7 +55,7 @@ export function SessionSummary({ form: { draft, shift, estimate } }: { form: Ses
           colour={draft.workplaceId === null ? SHIFT_COLOURS.indigo.light : colour}
         />
         <View style={styles.legend}>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.plannedTimes}>
             {shift ? t('session.planned', { times: formatTimeRange(shift) }) : t('session.noShift')}
           </Text>
           {minutes && minutes.overtimeMin > 0 && (
@@ -83,6 +83,7 @@ export function SessionSummary({ form: { draft, shift, estimate } }: { form: Ses
 
 const styles = StyleSheet.create({
   chart: { gap: 6 },
+  plannedTimes: { maxWidth: '100%' },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -49,13 +49,19 @@ function useToggleHistory() {
       }),
     { allowsConcurrentRuns: true },
   );
-  return { history, toggle: toggle.run, undo: undo.run, clear: () => replaceHistory([]) };
+  return {
+    history,
+    toggle: toggle.run,
+    undo: undo.run,
+    clear: () => replaceHistory([]),
+    waitForTaps: () => mutex.waitForUnlock(),
+  };
 }
 
 export function useQuickAdd(filter: CalendarFilter) {
   const { haptics } = useAppContext();
   const { templates, hasAnyTemplate } = useOfferedTemplates(filter);
-  const { history, toggle, undo, clear } = useToggleHistory();
+  const { history, toggle, undo, clear, waitForTaps } = useToggleHistory();
   const [isActive, setIsActive] = useState(false);
   const { template, selectTemplate } = useTemplateSelection(templates);
   const [lastTappedDate, setLastTappedDate] = useState<LocalDate | null>(null);
@@ -87,7 +93,8 @@ export function useQuickAdd(filter: CalendarFilter) {
       setLastTappedDate(null);
       setIsActive(true);
     },
-    finish: useCallback(() => setIsActive(false), []),
+    // A later command, such as Copy week, must not overtake a tap that is still queued.
+    finish: () => void waitForTaps().then(() => setIsActive(false)),
   };
 }
 

@@ -1,36 +1,21 @@
 import { useState } from 'react';
 import { restoreBackup } from '../../commands/restoreBackup';
 import type { Backup } from '../../domain/backup/backupFile';
-import { getBackupProblemMessage } from '../../i18n/backupProblems';
 import { t } from '../../i18n/translate';
 import { useProgressCommand } from '../../state/useProgressCommand';
 import { IconTile } from '../../ui/IconTile';
 import { ListRow } from '../../ui/ListRow';
-import { useConfirm } from '../../ui/overlays/ConfirmProvider';
 import { ProgressDialog } from '../../ui/overlays/ProgressDialog';
 import { useToast } from '../../ui/overlays/ToastProvider';
-import { pickBackup } from './pickBackup';
+import { pickBackup, type PickedBackup } from './pickBackup';
 import { RestorePreviewDialog } from './RestorePreviewDialog';
+import { RestoreRefusedDialog } from './RestoreRefusedDialog';
 
 export function RestoreRow() {
   const showToast = useToast();
-  const confirm = useConfirm();
-  const [previewedBackup, setPreviewedBackup] = useState<Backup | null>(null);
-
-  const pick = useProgressCommand(pickBackup, (picked) => {
-    if (!picked) return;
-    if ('backup' in picked) {
-      setPreviewedBackup(picked.backup);
-      return;
-    }
-    confirm({
-      title: t('backup.refusedTitle'),
-      message: `${getBackupProblemMessage(picked.problem)} ${t('backup.nothingChanged')}`,
-      cancelLabel: t('common.close'),
-      confirmLabel: t('backup.chooseAnother'),
-      onConfirm: () => pick.run(),
-    });
-  });
+  const [picked, setPicked] = useState<PickedBackup | null>(null);
+  const closeDialog = () => setPicked(null);
+  const pick = useProgressCommand(pickBackup, (result) => setPicked(result));
 
   const restore = useProgressCommand(
     (context, onProgress, backup: Backup) => restoreBackup(context, { backup, onProgress }),
@@ -54,13 +39,23 @@ export function RestoreRow() {
       {restore.progress !== null && (
         <ProgressDialog title={t('backup.restoring')} fraction={restore.progress} />
       )}
-      {previewedBackup && (
+      {picked && 'backup' in picked && (
         <RestorePreviewDialog
-          backup={previewedBackup}
-          onClose={() => setPreviewedBackup(null)}
+          backup={picked.backup}
+          onClose={closeDialog}
           onConfirm={() => {
-            setPreviewedBackup(null);
-            restore.run(previewedBackup);
+            closeDialog();
+            restore.run(picked.backup);
+          }}
+        />
+      )}
+      {picked && 'problem' in picked && (
+        <RestoreRefusedDialog
+          problem={picked.problem}
+          onClose={closeDialog}
+          onChooseAnother={() => {
+            closeDialog();
+            pick.run();
           }}
         />
       )}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import type { PayInterval, SessionEstimate } from '../../domain/pay/estimateSession';
 import { findById } from '../../domain/referenceData';
 import type { SessionDraft } from '../../domain/session/sessionDraft';
-import { getDurationMin } from '../../domain/time/instant';
 import { DAYS_PER_WEEK } from '../../domain/time/units';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';

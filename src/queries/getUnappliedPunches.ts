@@ -31,12 +31,10 @@ export function getUnappliedPunches({
 }: AppContext): Promise<{ punches: UnappliedPunch[]; totalCount: number }> {
   return database.read(async (reader) => {
     const commands = await listWatchCommands(reader, ['waiting', 'rejected']);
-    const punches = commands
-      .slice(0, MAX_LISTED_COUNT)
-      .map(async (command) => ({
-        ...command,
-        session: await findNearestSession(reader, command.tappedAt),
-      }));
+    const punches = commands.slice(0, MAX_LISTED_COUNT).map(async (command) => ({
+      ...command,
+      session: await findNearestSession(reader, command.tappedAt),
+    }));
     return { punches: await Promise.all(punches), totalCount: commands.length };
   });
 }

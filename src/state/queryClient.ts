@@ -1,4 +1,10 @@
-import { MutationCache, QueryCache, QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type { AppContext } from '../services/services';
 
 export function createQueryClient({ crashReporter }: AppContext): QueryClient {

@@ -85,11 +85,14 @@ describe('rule 7: the cursor carries an account epoch', () => {
 });
 
 describe('rule 11: Delete all data', () => {
-  test.each(['device', 'everywhere'] as const)('"%s" turns sync off and keeps Pro', async (scope) => {
-    await deleteAllData(phone, scope);
-    const deviceState = await phone.database.read(readDeviceState);
-    expect(deviceState).toMatchObject({ syncEnabled: false, proUnlocked: true });
-  });
+  test.each(['device', 'everywhere'] as const)(
+    '"%s" turns sync off and keeps Pro',
+    async (scope) => {
+      await deleteAllData(phone, scope);
+      const deviceState = await phone.database.read(readDeviceState);
+      expect(deviceState).toMatchObject({ syncEnabled: false, proUnlocked: true });
+    },
+  );
 
   test.each(['device', 'everywhere'] as const)('"%s" cancels a pull in flight', async (scope) => {
     await shareEntity([tablet], 'Shift', buildShift());
@@ -100,7 +103,9 @@ describe('rule 11: Delete all data', () => {
   test('"everywhere" is not undone by a push in flight', async () => {
     await saveEntity(phone, 'Shift', buildShift());
     await syncDevices(
-      interceptRequests(phone, 'push', (sendRequest) => deleteAllData(phone, 'everywhere').then(sendRequest)),
+      interceptRequests(phone, 'push', (sendRequest) =>
+        deleteAllData(phone, 'everywhere').then(sendRequest),
+      ),
     );
     expect(await readServerRecords(phone.sync)).toEqual([]);
   });

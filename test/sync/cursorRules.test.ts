@@ -166,7 +166,9 @@ describe('rule 6: tombstones are purged after 30 days', () => {
   test('an older tombstone that is pushed after the purge does not bring the record back', async () => {
     await purgeOnServer();
     const updatedAt = '2027-01-01T00:00:00Z';
-    await pushToServer(phone.sync, [buildEnvelope({ type: 'Shift', id: 'deleted', deleted: true, updatedAt })]);
+    await pushToServer(phone.sync, [
+      buildEnvelope({ type: 'Shift', id: 'deleted', deleted: true, updatedAt }),
+    ]);
     await syncDevices(tablet);
     expect(await readIds(tablet, 'Shift')).toEqual(['kept']);
   });

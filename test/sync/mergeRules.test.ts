@@ -34,7 +34,10 @@ describe('rule 1: the newest updatedAt wins', () => {
 
     await syncDevices(tablet, phone, tablet);
 
-    expect([await readShiftNotes(phone), await readShiftNotes(tablet)]).toEqual([['later'], ['later']]);
+    expect([await readShiftNotes(phone), await readShiftNotes(tablet)]).toEqual([
+      ['later'],
+      ['later'],
+    ]);
   });
 
   test('of two edits with one stamp, both devices keep the one that the server has', async () => {
@@ -44,7 +47,10 @@ describe('rule 1: the newest updatedAt wins', () => {
 
     await syncDevices(runAfterResponse(tablet, 'pull', () => syncDevices(phone)));
 
-    expect([await readShiftNotes(phone), await readShiftNotes(tablet)]).toEqual([['phone'], ['phone']]);
+    expect([await readShiftNotes(phone), await readShiftNotes(tablet)]).toEqual([
+      ['phone'],
+      ['phone'],
+    ]);
   });
 });
 
@@ -62,7 +68,11 @@ describe('rule 2: an edit has precedence over the version that it edited', () =>
 
 describe('rule 8: records arrive in any order', () => {
   test('a session is stored before its workplace and shift exist', async () => {
-    const session = await shareEntity([phone, tablet], 'Session', buildSession({ shiftId: 'missing' }));
+    const session = await shareEntity(
+      [phone, tablet],
+      'Session',
+      buildSession({ shiftId: 'missing' }),
+    );
     const workplace = await shareEntity([phone, tablet], 'Workplace', buildWorkplace());
 
     expect(await readEntities(tablet, 'Session')).toEqual([session]);
@@ -134,7 +144,9 @@ describe('rule 10: an older app loses nothing of a newer one', () => {
 
     await syncDevices(phone);
 
-    expect(await readServerRecords(phone.sync)).toMatchObject([{ data: { name: 'New', emoji: '🌙' } }]);
+    expect(await readServerRecords(phone.sync)).toMatchObject([
+      { data: { name: 'New', emoji: '🌙' } },
+    ]);
   });
 
   test.each([
@@ -155,7 +167,9 @@ describe('rule 10: an older app loses nothing of a newer one', () => {
     const record = buildEnvelope({ type: 'Expense' });
     await pushToServer(tablet.sync, [record]);
     await syncDevices(phone);
-    await pushToServer(tablet.sync, [{ ...record, updatedAt: '2027-02-01T00:00:00Z', deleted: true }]);
+    await pushToServer(tablet.sync, [
+      { ...record, updatedAt: '2027-02-01T00:00:00Z', deleted: true },
+    ]);
 
     await syncDevices(phone);
 
@@ -163,7 +177,9 @@ describe('rule 10: an older app loses nothing of a newer one', () => {
   });
 
   test('a quarantined record is merged once the app can read it', async () => {
-    await phone.database.write((writer) => addToQuarantine(writer, [buildEnvelope({ id: 'readable' })]));
+    await phone.database.write((writer) =>
+      addToQuarantine(writer, [buildEnvelope({ id: 'readable' })]),
+    );
 
     await syncDevices(phone);
 

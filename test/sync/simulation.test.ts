@@ -14,7 +14,9 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 function indexLiveRecords(records: Envelope[]) {
-  return Object.fromEntries(records.filter(({ deleted }) => !deleted).map((record) => [record.id, record]));
+  return Object.fromEntries(
+    records.filter(({ deleted }) => !deleted).map((record) => [record.id, record]),
+  );
 }
 
 test.each(SEEDS)('three devices converge on the winning writes, seed %i', async (seed) => {

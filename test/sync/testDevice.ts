@@ -25,7 +25,11 @@ export async function syncDevices(...devices: AppContext[]) {
   for (const device of devices) await synchronizeRecords(device);
 }
 
-export function saveEntity<Type extends RecordType>(device: AppContext, type: Type, entity: EntityOf<Type>) {
+export function saveEntity<Type extends RecordType>(
+  device: AppContext,
+  type: Type,
+  entity: EntityOf<Type>,
+) {
   return device.database.write((writer) => saveEntities(writer, type, [entity]));
 }
 
@@ -34,7 +38,10 @@ export function deleteEntity(device: AppContext, type: RecordType, id: string) {
 }
 
 /** Every record of `device`, tombstones included. */
-export function readEnvelopes(device: AppContext, { isDirtyOnly = false } = {}): Promise<Envelope[]> {
+export function readEnvelopes(
+  device: AppContext,
+  { isDirtyOnly = false } = {},
+): Promise<Envelope[]> {
   return device.database.read(async (reader) => {
     const versions = await reader.orm.select().from(recordVersions);
     const selectedVersions = versions.filter(({ isDirty }) => isDirty || !isDirtyOnly);
@@ -59,7 +66,11 @@ export function interceptRequests<Context extends AppContext>(
 }
 
 /** `device` with `callback` run between each response to `method` and its handling. */
-export function runAfterResponse(device: AppContext, method: 'pull' | 'push', callback: () => unknown) {
+export function runAfterResponse(
+  device: AppContext,
+  method: 'pull' | 'push',
+  callback: () => unknown,
+) {
   return interceptRequests(device, method, async (sendRequest) => {
     const response = await sendRequest();
     await callback();
@@ -72,7 +83,11 @@ export function throwNetworkError(): never {
 }
 
 /** Saves `entity` on the first of `devices`, and syncs it to the others. */
-export async function shareEntity<Type extends RecordType>(devices: [AppContext, ...AppContext[]], type: Type, entity: EntityOf<Type>) {
+export async function shareEntity<Type extends RecordType>(
+  devices: [AppContext, ...AppContext[]],
+  type: Type,
+  entity: EntityOf<Type>,
+) {
   await saveEntity(devices[0], type, entity);
   await syncDevices(...devices);
   return entity;

@@ -3,7 +3,9 @@ import type { Envelope } from '@shift-planner/protocol';
 /** Positive if `first` has precedence: a saved session first, and then the later `updatedAt`. */
 function compareWrites(first: Envelope, second: Envelope): number {
   const getRank = ({ data }: Envelope) => Number(data.state === 'saved');
-  return getRank(first) - getRank(second) || Date.parse(first.updatedAt) - Date.parse(second.updatedAt);
+  return (
+    getRank(first) - getRank(second) || Date.parse(first.updatedAt) - Date.parse(second.updatedAt)
+  );
 }
 
 /** Discarding an unsaved session counts: the device that saved it answers with its own version. */

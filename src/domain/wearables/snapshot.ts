@@ -65,7 +65,7 @@ export interface TimelineEntry<Card> {
 }
 
 /** Never empty. The last card is a `MessageCard`, which stays until the next snapshot. */
-export type Timeline<Card> = TimelineEntry<Card | MessageCard>[];
+type Timeline<Card> = TimelineEntry<Card | MessageCard>[];
 
 export interface WatchData {
   clock: { state: TimerCard['kind']; startAt?: Instant; breakStartAt?: Instant; endsText?: string };

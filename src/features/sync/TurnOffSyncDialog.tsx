@@ -20,7 +20,11 @@ export function TurnOffSyncDialog({ onKeepCopy, onEraseCopy, onClose }: TurnOffS
     <Dialog title={t('sync.turnOff.title')} message={t('sync.turnOff.message')} onClose={onClose}>
       <View style={styles.buttons}>
         <Button label={t('sync.turnOff.keep')} onPress={() => closeAndRun(onKeepCopy)} />
-        <Button variant="dangerText" label={t('sync.turnOff.erase')} onPress={() => closeAndRun(onEraseCopy)} />
+        <Button
+          variant="dangerText"
+          label={t('sync.turnOff.erase')}
+          onPress={() => closeAndRun(onEraseCopy)}
+        />
         <Button variant="neutral" label={t('common.cancel')} onPress={onClose} />
       </View>
     </Dialog>

@@ -32,7 +32,10 @@ function TextEntry<Value>({
 
   function submitText() {
     const result = schema.safeParse(text);
-    if (!result.success) return setError(result.error.issues[0]?.message);
+    if (!result.success) {
+      setError(result.error.issues[0]?.message);
+      return;
+    }
     onClose();
     onSubmit(result.data);
   }

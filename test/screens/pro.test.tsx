@@ -65,7 +65,7 @@ describe('Upgrade', () => {
     const { entitlements } = await renderApp({ path: '/upgrade' });
     entitlements.serverTimeoutMs = 30_000;
     await press(/^Buy Pro/);
-    expect(screen.getByRole('button', { name: /^Completing/, busy: true })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Buying Pro/, busy: true })).toBeOnTheScreen();
 
     await act(() => jest.advanceTimersByTimeAsync(30_000));
     entitlements.serverTimeoutMs = null;

@@ -47,6 +47,7 @@ const ACCEPTANCE_TESTS = '<rootDir>/test/acceptance/**/*.test.tsx';
 
 /** A `.test.ts` file runs in Node; a `.test.tsx` file runs under a React Native preset. */
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

@@ -22,7 +22,7 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           accessible
           role="group"
           aria-label={t('common.labelWithValue', { label, value })}
-          style={[styles.figure, isLargeText && styles.wideFigure]}
+          style={[styles.figure, (isLargeText || figures.length < 3) && styles.wideFigure]}
         >
           <Text variant="caption" color="textSecondary">
             {label}
@@ -37,7 +37,8 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  figure: { flexGrow: 1, minWidth: '29%', maxWidth: '100%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  // Equal widths keep the columns of stacked rows aligned.
+  figure: { minWidth: '29%', maxWidth: '100%' },
   wideFigure: { minWidth: '47%' },
 });

@@ -37,7 +37,10 @@ export function SyncControls() {
       />
       <PanelChoice
         title="On another device"
-        options={{ 'Add a calendar': pushCalendar, 'Erase the server’s copy': () => sync.account.erase() }}
+        options={{
+          'Add a calendar': pushCalendar,
+          'Erase the server’s copy': () => sync.account.erase(),
+        }}
         onSelect={(runAction) => runAction()}
       />
     </>

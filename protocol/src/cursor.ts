@@ -27,7 +27,10 @@ export function createEpochError(): ApiError {
 }
 
 export function createCursorBehindError(): ApiError {
-  return new ApiError('cursorBehind', 'requiresCurrentCursor is set, and changes follow the cursor');
+  return new ApiError(
+    'cursorBehind',
+    'requiresCurrentCursor is set, and changes follow the cursor',
+  );
 }
 
 /** Throws unless a pull from `cursor` delivers every change that `account` has had since. */

@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import type { Session } from '../../src/domain/records/session';
 import {
   buildReviewSession,
   buildRunningSession,

@@ -17,12 +17,18 @@ const BLOCK_LENGTH_MIN = 6 * MINUTES_PER_DAY;
 const blocksByZone = new Map<string, Map<number, OffsetBlock>>();
 
 /** A neighbour in `blocks` supplies the offset at the edge that it shares. */
-function computeBlock(timezone: string, blockIndex: number, blocks: ReadonlyMap<number, OffsetBlock>): OffsetBlock {
+function computeBlock(
+  timezone: string,
+  blockIndex: number,
+  blocks: ReadonlyMap<number, OffsetBlock>,
+): OffsetBlock {
   const zone = IANAZone.create(timezone);
   let lowMinute = blockIndex * BLOCK_LENGTH_MIN;
   let highMinute = lowMinute + BLOCK_LENGTH_MIN;
-  const offsetBeforeMin = blocks.get(blockIndex - 1)?.offsetAfterMin ?? zone.offset(lowMinute * MS_PER_MINUTE);
-  const offsetAfterMin = blocks.get(blockIndex + 1)?.offsetBeforeMin ?? zone.offset(highMinute * MS_PER_MINUTE);
+  const offsetBeforeMin =
+    blocks.get(blockIndex - 1)?.offsetAfterMin ?? zone.offset(lowMinute * MS_PER_MINUTE);
+  const offsetAfterMin =
+    blocks.get(blockIndex + 1)?.offsetBeforeMin ?? zone.offset(highMinute * MS_PER_MINUTE);
   if (Number.isNaN(offsetBeforeMin)) {
     throw new RangeError(`timezone "${timezone}" is not an IANA time zone`);
   }

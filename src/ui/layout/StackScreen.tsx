@@ -56,7 +56,7 @@ export function StackScreen({
           label={t(`common.${exit}`)}
           onPress={goBack}
         />
-        {title && (
+        {Boolean(title) && (
           <Text
             role="heading"
             variant="heading"

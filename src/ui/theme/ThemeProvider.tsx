@@ -1,12 +1,18 @@
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { DeviceState } from '../../domain/deviceState';
+import { Icon, toIconName } from '../Icon';
 import { createNavigationTheme, createPaperTheme } from './libraryThemes';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
+
+/** Paper's own icon is an unlabelled image to a screen reader. */
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => <Icon name={toIconName(name)} size={size} tint={color} />,
+};
 
 interface ThemeProviderProps {
   appearance: DeviceState['appearance'];
@@ -31,7 +37,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps) {
 
   return (
     <ThemeContext value={theme}>
-      <PaperProvider theme={paperTheme}>
+      <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
         <NavigationThemeProvider value={navigationTheme}>
           <StatusBar style={theme.isDark ? 'light' : 'dark'} />
           {children}

@@ -26,7 +26,8 @@ export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boo
       surface: colors.surface,
       onSurface: colors.text,
       surfaceVariant: colors.surfaceVariant,
-      onSurfaceVariant: colors.textSecondary,
+      // The date picker draws it at 70% opacity, too faint for `textSecondary`.
+      onSurfaceVariant: colors.text,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.error,

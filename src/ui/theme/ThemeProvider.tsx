@@ -1,6 +1,6 @@
 import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ComponentProps, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -10,9 +10,11 @@ import { createNavigationTheme, createPaperTheme } from './libraryThemes';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './theme';
 
 /** Paper's own icon is an unlabelled image to a screen reader. */
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, size, color }) => <Icon name={toIconName(name)} size={size} tint={color} />,
-};
+function PaperIcon({ name, size, color }: { name: string; size: number; color?: string }) {
+  return <Icon name={toIconName(name)} size={size} tint={color} />;
+}
+
+const PAPER_SETTINGS = { icon: PaperIcon };
 
 interface ThemeProviderProps {
   appearance: DeviceState['appearance'];

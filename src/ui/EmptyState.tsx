@@ -32,7 +32,7 @@ export function EmptyState({ icon, illustration, title, message, children }: Emp
           </Text>
         )}
       </View>
-      {children}
+      {Boolean(children) && <View style={styles.actions}>{children}</View>}
     </Card>
   );
 }
@@ -40,5 +40,6 @@ export function EmptyState({ icon, illustration, title, message, children }: Emp
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: SPACING.xl, paddingTop: SPACING.xxl },
   illustration: { alignItems: 'center' },
+  actions: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: SPACING.lg },
   texts: { gap: 6 },
 });

@@ -10,6 +10,7 @@ import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/records/settin
 import type { Shift } from '../../src/domain/records/shift';
 import type { Template } from '../../src/domain/records/template';
 import { WORKPLACE_DEFAULTS, type Workplace } from '../../src/domain/records/workplace';
+import { SESSION_DEFAULTS } from '../../src/domain/session/sessionDraft';
 import { toInstant } from '../../src/domain/time/zonedTime';
 
 /** Every builder refers to this workplace by default. Dated entities fall on Tuesday 2027-01-19, UTC. */
@@ -131,19 +132,12 @@ export function buildBreak(overrides: Partial<Break> = {}): Break {
 
 export function buildSession(overrides: Partial<Session> = {}): Session {
   return {
+    ...SESSION_DEFAULTS,
     id: randomUUID(),
-    shiftId: null,
     workplaceId: WORKPLACE_ID,
     startAt: parseInstant('2027-01-19 09:00'),
     endAt: parseInstant('2027-01-19 17:00'),
     timezone: 'UTC',
-    state: 'saved',
-    source: 'manual',
-    note: '',
-    breaks: [],
-    clockInAt: null,
-    clockOutAt: null,
-    rateOverride: null,
     ...overrides,
   };
 }

@@ -36,6 +36,17 @@ export async function setWatchCommandStatus(
   writer.changedTopics.add('watchCommands');
 }
 
+/**
+ * Overwrites every field but `id` with a constant. A watch that has missed the acknowledgement
+ * resends the command, which without its id would count as new and bring a deleted punch back.
+ */
+export async function eraseWatchCommands(writer: Writer): Promise<void> {
+  await writer.orm
+    .update(watchCommands)
+    .set({ status: 'erased', action: 'clockIn', tappedAt: 0, previousId: null, updatedAt: 0 });
+  writer.changedTopics.add('watchCommands');
+}
+
 export async function findWatchCommand(
   reader: Reader,
   id: string,
@@ -47,7 +58,7 @@ export async function findWatchCommand(
 /** The commands that have one of `statuses`, in tap order. */
 export function listWatchCommands(
   reader: Reader,
-  statuses: readonly Exclude<WatchCommandStatus, 'applied' | 'dismissed'>[],
+  statuses: readonly Extract<WatchCommandStatus, 'waiting' | 'rejected'>[],
 ): Promise<StoredWatchCommand[]> {
   return reader.orm
     .select()

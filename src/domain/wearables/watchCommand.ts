@@ -16,6 +16,7 @@ export type WatchCommand = z.output<typeof watchCommandSchema>;
 
 /**
  * `waiting` for the command that `previousId` names, `applied` to a session, `rejected` by the
- * clock rules, or `dismissed` by the user. Home lists the waiting and the rejected ones.
+ * clock rules, `dismissed` by the user, or `erased` with all data, which leaves only its id.
+ * Home lists the waiting and the rejected ones.
  */
-export type WatchCommandStatus = 'waiting' | 'applied' | 'rejected' | 'dismissed';
+export type WatchCommandStatus = 'waiting' | 'applied' | 'rejected' | 'dismissed' | 'erased';

@@ -14,6 +14,9 @@ interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
+/** Inter's tabular figures also widen the hyphen, which would pull `sign-in` or `2-2-3` apart. */
+const HYPHENATED_WORD_PATTERN = /\w-\w/;
+
 export function Text({
   variant = 'body',
   weight,
@@ -25,13 +28,20 @@ export function Text({
 }: TextProps) {
   const { colors } = useTheme();
   const fontStyle = getTextStyle(variant, use(TextScaleContext), weight, maxScale);
+  const isHyphenated =
+    typeof props.children === 'string' && HYPHENATED_WORD_PATTERN.test(props.children);
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale ?? TEXT_VARIANTS[variant].maxScale}
-      style={[styles.text, fontStyle, { color: colors[color], textAlign: align }, style]}
+      style={[
+        !isHyphenated && styles.tabular,
+        fontStyle,
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ text: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

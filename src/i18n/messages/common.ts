@@ -57,7 +57,7 @@ export const common = {
     purple: 'Purple',
     red: 'Red',
     yellow: 'Yellow',
-    gray: 'Gray',
+    gray: 'Grey',
   },
   timeEntry: {
     label: 'Time',

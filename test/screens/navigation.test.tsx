@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Appearance, BackHandler } from 'react-native';
+import { Appearance, BackHandler, Platform } from 'react-native';
 import { buildWorkplace } from '../builders/entities';
 import { flushUpdates, press, renderApp } from '../support/renderApp';
 
@@ -22,6 +22,7 @@ async function pressTwice(name: string) {
 
 /** Returns a function that calls the latest subscribed handler, as Android does. */
 function captureBackButton() {
+  jest.replaceProperty(Platform, 'OS', 'android');
   const handlers = new Set<() => unknown>();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
     handlers.add(handler);

@@ -1,10 +1,11 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { ROW_STYLE, RowContent } from '../ListRow';
-import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADIUS } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
+import { useMotionDuration } from '../theme/useMotionDuration';
 import { Touchable } from '../Touchable';
-import type { ReactNode } from 'react';
 
 interface SwitchProps {
   label: string;
@@ -14,13 +15,14 @@ interface SwitchProps {
 
 function SwitchIndicator({ isOn }: Pick<SwitchProps, 'isOn'>) {
   const styles = useStyles();
+  const transitionDuration = useMotionDuration();
   return (
     <View style={[styles.track, isOn && styles.trackOn]}>
       <Animated.View
         style={[
           styles.thumb,
           isOn && styles.thumbOn,
-          { transitionProperty: 'transform', transitionDuration: MOTION_DURATION_MS },
+          { transitionProperty: 'transform', transitionDuration },
         ]}
       />
     </View>

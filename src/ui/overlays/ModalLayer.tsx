@@ -1,10 +1,13 @@
 import { use, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useBackButton } from '../layout/useBackButton';
 import { MOTION_DURATION_MS } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
+import { useMotionDuration } from '../theme/useMotionDuration';
 import { PathnameContext } from './OverlayHost';
+
+const FADE_IN = { from: { opacity: 0 } };
 
 interface ModalLayerProps {
   label: string;
@@ -26,6 +29,7 @@ function useRouteChange(onChange: () => void) {
 /** The backdrop and dismissal behaviour that sheets and dialogs share. */
 export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
   const { colors } = useTheme();
+  const animationDuration = useMotionDuration();
   useBackButton(onDismiss);
   useRouteChange(onDismiss);
 
@@ -35,9 +39,8 @@ export function ModalLayer({ label, onDismiss, children }: ModalLayerProps) {
       aria-modal
       aria-label={label}
       onAccessibilityEscape={onDismiss}
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, { animationName: FADE_IN, animationDuration }]}
     >
       <Pressable
         aria-hidden

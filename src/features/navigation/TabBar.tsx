@@ -4,6 +4,7 @@ import { Animated, Platform, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { Icon } from '../../ui/Icon';
 import { useLayout } from '../../ui/layout/useLayout';
+import { useToastOffset } from '../../ui/overlays/useToastOffset';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
@@ -25,15 +26,15 @@ export function TabBar({ state, descriptors, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { isTablet } = useLayout();
   const activeRoute = state.routes[state.index];
+  const screenStyle = activeRoute && descriptors[activeRoute.key]?.options.tabBarStyle;
+  // A screen sets `tabBarStyle` only to hide the bar.
+  const offsetToast = useToastOffset(!isTablet && !screenStyle);
   const barStyle = isTablet
     ? [styles.rail, { paddingTop: insets.top + SPACING.lg, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }];
 
   return (
-    <Animated.View
-      role="tablist"
-      style={[barStyle, activeRoute && descriptors[activeRoute.key]?.options.tabBarStyle]}
-    >
+    <Animated.View role="tablist" onLayout={offsetToast} style={[barStyle, screenStyle]}>
       {TABS.map(({ routeName, href, name, icon }) => {
         const isActive = routeName === activeRoute?.name;
         const color = isActive ? 'primary' : 'textSecondary';

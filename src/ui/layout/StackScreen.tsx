@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/translate';
 import { IconButton } from '../IconButton';
+import { useToastOffset } from '../overlays/useToastOffset';
 import { Text } from '../Text';
 import { MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
@@ -36,6 +37,7 @@ export function StackScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const offsetToast = useToastOffset(Boolean(footer));
   const footerInset = Math.max(insets.bottom, SPACING.md);
   const contentStyle = {
     maxWidth: isWide ? WIDE_COLUMN_WIDTH : MAX_COLUMN_WIDTH,
@@ -80,7 +82,7 @@ export function StackScreen({
         {children}
       </KeyboardAwareScrollView>
       {footer && (
-        <KeyboardStickyView offset={{ opened: footerInset - SPACING.md }}>
+        <KeyboardStickyView onLayout={offsetToast} offset={{ opened: footerInset - SPACING.md }}>
           <View
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: footerInset }]}

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Pressable } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../Button';
@@ -9,6 +9,7 @@ import { HERO_COLORS } from '../theme/colors';
 import { MOTION_DURATION_MS, RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles, HERO_THEME, ThemeContext } from '../theme/theme';
 import { useRequiredContext } from '../useRequiredContext';
+import { SetToastOffsetContext } from './useToastOffset';
 
 interface Toast {
   message: string;
@@ -19,8 +20,6 @@ interface Toast {
 const SHORT_DURATION_MS = 4000;
 /** For an error or an action, which take longer to read and to reach. */
 const LONG_DURATION_MS = 10_000;
-/** Clears the tab bar and a form's footer. */
-const BOTTOM_OFFSET = 84;
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
 
@@ -29,7 +28,15 @@ export function useToast() {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
-function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }) {
+interface ToastViewProps {
+  toast: Toast;
+  /** The height of the focused screen's bottom bars, which include the bottom inset. */
+  offset: number;
+  onDismiss: () => void;
+}
+
+/** A tap anywhere but on its action dismisses it. */
+function ToastView({ toast, offset, onDismiss }: ToastViewProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const { message, isError, action } = toast;
@@ -49,10 +56,10 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
       entering={FadeInDown.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
       pointerEvents="box-none"
-      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.container, { bottom: Math.max(offset, bottom) + SPACING.sm }]}
     >
       <ThemeContext value={HERO_THEME}>
-        <View style={styles.toast}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.toast}>
           {isError && <Icon name="alert-circle-outline" color="error" />}
           <Text role="alert" weight="medium" maxScale={1.5} style={styles.message}>
             {message}
@@ -69,7 +76,7 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
               }}
             />
           )}
-        </View>
+        </Pressable>
       </ThemeContext>
     </Animated.View>
   );
@@ -77,11 +84,12 @@ function ToastView({ toast, onDismiss }: { toast: Toast; onDismiss: () => void }
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [offset, setOffset] = useState(0);
   const dismissToast = useCallback(() => setToast(null), []);
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <ToastView toast={toast} onDismiss={dismissToast} />}
+      <SetToastOffsetContext value={setOffset}>{children}</SetToastOffsetContext>
+      {toast && <ToastView toast={toast} offset={offset} onDismiss={dismissToast} />}
     </ToastContext>
   );
 }

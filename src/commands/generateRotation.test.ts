@@ -1,5 +1,4 @@
 import {
-  buildSession,
   buildSettings,
   buildShift,
   buildTemplate,
@@ -9,18 +8,16 @@ import {
 import { createRosterContext, DAY, NIGHT } from '../../test/builders/roster';
 import { createTestContext, readEntities } from '../../test/support/createTestContext';
 import {
+  createGeneratedWeek,
+  createUsedWeek,
+  FIRST_WEEK_DATES,
   generateWeeklyRotation,
   readShiftDates,
   readShiftOn,
   readShifts,
 } from '../../test/support/roster';
-import { deleteRotation } from './deleteRotation';
 import { deleteShift } from './deleteShift';
-import { removeFutureShifts } from './removeFutureShifts';
 import { restoreEntities } from './restoreEntities';
-import { undoRotationRemoval } from './undoRotationRemoval';
-
-const FIRST_WEEK = ['2027-01-18', '2027-01-19', '2027-01-20', '2027-01-21'];
 
 describe('generating', () => {
   test('a rotation without an end covers 12 months', async () => {
@@ -64,7 +61,7 @@ describe('generating', () => {
     const existing = buildShift({ date: '2027-01-19', templateId: DAY.id });
     const context = await createRosterContext({ entities: { Shift: [existing] } });
     await generateWeeklyRotation(context, { count: 1 });
-    expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
+    expect(await readShiftDates(context)).toEqual(FIRST_WEEK_DATES);
   });
 
   test('a shift copies the default reminder and the rotation’s calendar', async () => {
@@ -148,25 +145,8 @@ describe('local times', () => {
   });
 });
 
-describe('with a generated week', () => {
-  async function createGeneratedWeek() {
-    const context = await createRosterContext();
-    await generateWeeklyRotation(context, { count: 1 });
-    return context;
-  }
-
-  /** Monday's shift has started, Tuesday's is edited, Wednesday's is worked. */
-  async function createUsedWeek() {
-    const context = await createGeneratedWeek();
-    await restoreEntities(context, {
-      Shift: [{ ...(await readShiftOn(context, '2027-01-19')), editedAfterGenerate: true }],
-      Session: [buildSession({ shiftId: (await readShiftOn(context, '2027-01-20')).id })],
-    });
-    context.time.setNow(parseInstant('2027-01-18 08:00'));
-    return context;
-  }
-
-  test('generating again changes nothing', async () => {
+describe('generating again', () => {
+  test('an unedited cycle changes nothing', async () => {
     const context = await createGeneratedWeek();
     const result = await generateWeeklyRotation(context, { count: 1 });
     expect(result).toEqual({ isValid: true, savedCount: 0, deletedCount: 0 });
@@ -188,7 +168,7 @@ describe('with a generated week', () => {
     expect(templateIds).toEqual([DAY.id, DAY.id, NIGHT.id, DAY.id]);
   });
 
-  test('generating again does not bring back a deleted shift', async () => {
+  test('a deleted shift stays deleted', async () => {
     const context = await createGeneratedWeek();
     await deleteShift(context, (await readShiftOn(context, '2027-01-19')).id);
     await generateWeeklyRotation(context, { count: 2 });
@@ -202,73 +182,5 @@ describe('with a generated week', () => {
     await restoreEntities(context, { Shift: [moved] });
     await generateWeeklyRotation(context, { count: 1, days: [null, NIGHT.id] });
     expect(await readShiftDates(context)).toEqual(['2027-06-01']);
-  });
-
-  test.each([removeFutureShifts, deleteRotation])(
-    '%p keeps started, edited and worked shifts',
-    async (remove) => {
-      const context = await createUsedWeek();
-      await remove(context, 'rotation');
-      expect(await readShiftDates(context)).toEqual(['2027-01-18', '2027-01-19', '2027-01-20']);
-    },
-  );
-
-  test.each([removeFutureShifts, deleteRotation])('Undo reverses %p', async (remove) => {
-    const context = await createGeneratedWeek();
-    await undoRotationRemoval(context, await remove(context, 'rotation'));
-    expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
-    expect(await readEntities(context, 'Rotation')).toMatchObject([
-      { lastGeneratedDate: '2027-01-24' },
-    ]);
-  });
-
-  test('Generate after Remove future creates the shifts again', async () => {
-    const context = await createGeneratedWeek();
-    await removeFutureShifts(context, 'rotation');
-    await generateWeeklyRotation(context, { count: 1 });
-    expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
-  });
-});
-
-describe('with a second rotation that shares Monday and Tuesday', () => {
-  async function createOverlappingRotations() {
-    const context = await createRosterContext();
-    await generateWeeklyRotation(context, { count: 1 });
-    await generateWeeklyRotation(context, { id: 'second', count: 1, days: [DAY.id, DAY.id] });
-    return context;
-  }
-
-  test.each([removeFutureShifts, deleteRotation])(
-    '%p leaves the shared dates to the second rotation',
-    async (remove) => {
-      const context = await createOverlappingRotations();
-      await remove(context, 'rotation');
-      expect(await readShifts(context)).toMatchObject([
-        { date: '2027-01-18', rotationId: 'second' },
-        { date: '2027-01-19', rotationId: 'second' },
-      ]);
-    },
-  );
-
-  test('an earlier end leaves the later shared dates to the second rotation', async () => {
-    const context = await createOverlappingRotations();
-    await generateWeeklyRotation(context, { endDate: '2027-01-18' });
-    expect(await readShifts(context)).toMatchObject([
-      { date: '2027-01-18', rotationId: 'rotation' },
-      { date: '2027-01-19', rotationId: 'second' },
-    ]);
-  });
-
-  test('a shared date that the user emptied stays empty', async () => {
-    const context = await createOverlappingRotations();
-    await deleteShift(context, (await readShiftOn(context, '2027-01-19')).id);
-    await deleteRotation(context, 'rotation');
-    expect(await readShiftDates(context)).toEqual(['2027-01-18']);
-  });
-
-  test('Undo leaves no duplicate', async () => {
-    const context = await createOverlappingRotations();
-    await undoRotationRemoval(context, await deleteRotation(context, 'rotation'));
-    expect(await readShiftDates(context)).toEqual(FIRST_WEEK);
   });
 });

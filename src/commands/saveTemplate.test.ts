@@ -1,4 +1,9 @@
-import { buildCalendarGroup, buildShift, parseInstant } from '../../test/builders/entities';
+import {
+  buildCalendarGroup,
+  buildShift,
+  buildWorkplace,
+  parseInstant,
+} from '../../test/builders/entities';
 import { buildWeeklyRotation, createRosterContext, DAY } from '../../test/builders/roster';
 import { createTestContext, readEntities } from '../../test/support/createTestContext';
 import { readShifts } from '../../test/support/roster';
@@ -82,6 +87,14 @@ test('the starter templates are added once', async () => {
   await addStarterTemplates(context);
   await addStarterTemplates(context);
   const names = (await readEntities(context, 'Template')).map(({ name }) => name);
+  expect(names).toEqual(['Day', 'Evening', 'Night']);
+});
+
+test('the starter templates are added when the only templates belong to an archived workplace', async () => {
+  const context = await createRosterContext({
+    entities: { Workplace: [buildWorkplace({ archived: true })] },
+  });
+  const names = (await addStarterTemplates(context)).map(({ name }) => name);
   expect(names).toEqual(['Day', 'Evening', 'Night']);
 });
 

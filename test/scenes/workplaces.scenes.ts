@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 import { CAFE_ID, HOSPITAL_ID } from '../../dev/scenarios/nurseSetup';
-import {
-  buildPayPolicy,
-  buildPayslip,
-  buildPremium,
-  buildShift,
-  buildWorkplace,
-  WORKPLACE_ID,
-} from '../builders/entities';
-import { buildJanuarySessions, buildNightPremium } from '../builders/pay';
+import { buildPayPolicy, buildPremium, buildWorkplace, WORKPLACE_ID } from '../builders/entities';
 import { press } from '../browser/preview';
 import type { Scene } from './scene';
 
@@ -59,23 +51,6 @@ const DETAILED_WORKPLACE = {
 } satisfies Partial<Scene>;
 
 const EMPTY = { scenario: 'empty', deviceState: { hasCompletedOnboarding: true } };
-
-/** Three nights that come to 1,056.00, a shift with no session, and a payslip of `grossAmount`. */
-function createPayslipScene(name: string, grossAmount?: string): Scene {
-  const period = { fromDate: '2027-01-11', toDate: '2027-01-24' };
-  return {
-    ...EMPTY,
-    name,
-    path: `/payslip?workplaceId=${WORKPLACE_ID}&date=2027-01-19`,
-    entities: {
-      Workplace: [buildWorkplace()],
-      PayPolicy: [buildPayPolicy({ baseRate: '40', premiums: [buildNightPremium()] })],
-      Session: buildJanuarySessions([11, 12, 13], '22:00-06:00'),
-      Shift: [buildShift({ date: '2027-01-16' })],
-      Payslip: grossAmount ? [buildPayslip({ ...period, grossAmount, paidMin: 1440 })] : [],
-    },
-  };
-}
 
 export const scenes: Scene[] = [
   {
@@ -152,8 +127,4 @@ export const scenes: Scene[] = [
     path: `/workplaces/${WORKPLACE_ID}`,
     steps: (page) => press(page, /^Public holiday, /),
   },
-  createPayslipScene('payslip-new'),
-  { ...createPayslipScene('payslip-period'), steps: (page) => press(page, /· Change$/) },
-  createPayslipScene('payslip-lower', '960'),
-  createPayslipScene('payslip-equal', '1056'),
 ];

@@ -1,6 +1,7 @@
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon, type IconName } from './Icon';
+import { useLayout } from './layout/useLayout';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from './theme/metrics';
@@ -36,6 +37,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. Only for work that takes longer than a local write. */
   isLoading?: boolean;
+  /** Overrides the label's limit on enlargement. */
+  maxScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -48,9 +51,12 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  maxScale,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
+  // Large text needs the icon's room.
+  const hasIcon = !useLayout().isLargeText && !isLoading && icon !== undefined;
   const { background, foreground } = VARIANTS[variant];
   const { minHeight, textVariant, iconSize } = SIZES[size];
   return (
@@ -68,12 +74,13 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={iconSize} color={colors[foreground]} />}
-      {!isLoading && icon && <Icon name={icon} size={iconSize} color={foreground} />}
+      {hasIcon && <Icon name={icon} size={iconSize} color={foreground} />}
       <Text
         variant={textVariant}
         weight="semibold"
         color={foreground}
         align="center"
+        maxScale={maxScale}
         style={styles.label}
       >
         {label}

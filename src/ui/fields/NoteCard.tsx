@@ -1,9 +1,6 @@
 import type { Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { t } from '../../i18n/translate';
-import { Card } from '../Card';
 import { Section } from '../Section';
-import { SPACING } from '../theme/metrics';
 import { FormTextField } from './FormTextField';
 
 interface NoteCardProps {
@@ -15,18 +12,15 @@ interface NoteCardProps {
 export function NoteCard({ control, placeholder }: NoteCardProps) {
   return (
     <Section title={t('common.note')}>
-      <Card style={styles.card}>
-        <FormTextField
-          multiline
-          isLabelHidden
-          control={control}
-          name="note"
-          label={t('common.note')}
-          placeholder={placeholder}
-        />
-      </Card>
+      <FormTextField
+        multiline
+        isCard
+        isLabelHidden
+        control={control}
+        name="note"
+        label={t('common.note')}
+        placeholder={placeholder}
+      />
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: SPACING.sm } });

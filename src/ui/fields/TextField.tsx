@@ -19,6 +19,8 @@ export interface TextFieldProps extends Omit<ComponentProps<typeof TextInput>, '
   suffix?: string;
   /** For the one value of a dialog. */
   isLarge?: boolean;
+  /** Draws the field as a card of its own. */
+  isCard?: boolean;
 }
 
 /** A labelled text input for a `Card` or a `Dialog`. */
@@ -29,6 +31,7 @@ export function TextField({
   error,
   suffix,
   isLarge,
+  isCard,
   onBlur,
   ...input
 }: TextFieldProps) {
@@ -47,7 +50,12 @@ export function TextField({
         </Text>
       )}
       <View
-        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
+        style={[
+          styles.box,
+          isCard && styles.cardBox,
+          isFocused && styles.focusedBox,
+          Boolean(error) && styles.invalidBox,
+        ]}
       >
         <TextInput
           aria-label={label}
@@ -92,6 +100,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     borderColor: colors.surfaceVariant,
     backgroundColor: colors.surfaceVariant,
+  },
+  cardBox: {
+    padding: 2.5,
+    borderRadius: RADIUS.card,
+    borderColor: colors.surface,
+    backgroundColor: colors.surface,
   },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.error },

@@ -8,7 +8,7 @@ import { StackScreen } from './StackScreen';
 /** Says why a route has nothing to show, and leads to Home. */
 export function MessageScreen(props: { icon: IconName; title: string; message: string }) {
   return (
-    <StackScreen>
+    <StackScreen isCentered>
       <EmptyState {...props}>
         <Button
           variant="tonal"

@@ -2,47 +2,33 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../../i18n/translate';
-import { IconButton } from '../IconButton';
 import { useToastOffset } from '../overlays/useToastOffset';
-import { Text } from '../Text';
-import { MAX_COLUMN_WIDTH, MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MAX_COLUMN_WIDTH, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
-import { goBack } from './goBack';
+import { StackHeader, type StackHeaderProps } from './StackHeader';
+import { useLayout } from './useLayout';
 
-interface StackScreenProps {
-  title?: string;
-  /** `close` for a task that ends, such as a review; `back` for a level of a hierarchy. */
-  exit?: 'back' | 'close';
-  /** An `IconButton` or an `OverflowMenu`. */
-  action?: ReactNode;
+interface StackScreenProps extends StackHeaderProps {
   /** The main buttons. They stay visible, above the keyboard too. */
   footer?: ReactNode;
-  /** Lets a `TwoPane` in `children` use a tablet's width. */
+  /** Lets a `TwoPane` in `children` use a tablet's width, with `footer` under its second pane. */
   isWide?: boolean;
+  /** For a lone message, which would otherwise hang above an empty page. */
+  isCentered?: boolean;
   children: ReactNode;
 }
 
 const WIDE_COLUMN_WIDTH = 1040;
 
 /** A screen above the tabs: a header, scrolling cards and a footer. */
-export function StackScreen({
-  title,
-  exit = 'back',
-  action,
-  footer,
-  isWide,
-  children,
-}: StackScreenProps) {
+export function StackScreen({ footer, isWide, isCentered, children, ...header }: StackScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isTablet } = useLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const offsetToast = useToastOffset(Boolean(footer));
   const footerInset = Math.max(insets.bottom, SPACING.md);
-  const contentStyle = {
-    maxWidth: isWide ? WIDE_COLUMN_WIDTH : MAX_COLUMN_WIDTH,
-    paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom),
-  };
+  const columnStyle = [styles.column, { maxWidth: isWide ? WIDE_COLUMN_WIDTH : MAX_COLUMN_WIDTH }];
 
   return (
     <View
@@ -51,33 +37,18 @@ export function StackScreen({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={styles.header}>
-        <IconButton
-          icon={exit === 'close' ? 'close' : 'chevron-left'}
-          size={exit === 'close' ? 24 : 28}
-          label={t(`common.${exit}`)}
-          onPress={goBack}
-        />
-        {Boolean(title) && (
-          <Text
-            role="heading"
-            variant="heading"
-            align="center"
-            numberOfLines={2}
-            maxScale={1.4}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-        )}
-        <View style={styles.action}>{action}</View>
-      </View>
+      <StackHeader {...header} />
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SPACING.lg}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={styles.scrollView}
-        contentContainerStyle={[styles.content, contentStyle]}
+        contentContainerStyle={[
+          columnStyle,
+          styles.content,
+          { paddingBottom: SPACING.lg + (footer ? 0 : insets.bottom) },
+          isCentered && styles.centeredContent,
+        ]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -87,7 +58,11 @@ export function StackScreen({
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={[styles.footer, { paddingBottom: footerInset }]}
           >
-            <View style={styles.footerContent}>{footer}</View>
+            <View style={columnStyle}>
+              <View style={[styles.buttons, isWide && isTablet && styles.secondPane]}>
+                {footer}
+              </View>
+            </View>
           </View>
         </KeyboardStickyView>
       )}
@@ -97,34 +72,16 @@ export function StackScreen({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    minHeight: 52,
-    paddingHorizontal: 6,
-  },
-  title: { flex: 1 },
-  action: { minWidth: MIN_TOUCH_SIZE },
   scrollView: { flex: 1 },
-  content: {
-    alignSelf: 'center',
-    width: '100%',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.xs,
-  },
+  column: { alignSelf: 'center', width: '100%', paddingHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingTop: SPACING.xs },
+  centeredContent: { flexGrow: 1, justifyContent: 'center', paddingBottom: 96 },
   footer: {
     paddingTop: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  footerContent: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAX_COLUMN_WIDTH,
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-  },
+  buttons: { gap: SPACING.sm },
+  secondPane: { alignSelf: 'flex-end', width: '50%', paddingLeft: SPACING.xl / 2 },
 }));

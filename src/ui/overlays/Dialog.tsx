@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../layout/useLayout';
 import { Text } from '../Text';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
@@ -20,10 +21,16 @@ interface DialogProps {
 export function Dialog({ title, message, onClose, children }: DialogProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { isNarrow, isLargeText } = useLayout();
+  // Either margin differs from the screen's, so that the dialog's edges stand apart from the cards'.
+  const margin = isNarrow || isLargeText ? SPACING.sm : SPACING.xxl;
   return (
     <Overlay>
       <ModalLayer label={title} onDismiss={onClose}>
-        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.container}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.container, { paddingHorizontal: margin }]}
+        >
           <View
             style={[
               styles.dialog,
@@ -55,13 +62,15 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.lg,
+    pointerEvents: 'box-none',
   },
   dialog: {
     flexShrink: 1,
     width: '100%',
     maxWidth: 400,
     borderRadius: RADIUS.hero,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },

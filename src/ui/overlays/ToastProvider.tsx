@@ -55,7 +55,6 @@ function ToastView({ toast, offset, onDismiss }: ToastViewProps) {
     <Animated.View
       entering={FadeInDown.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      pointerEvents="box-none"
       style={[styles.container, { bottom: Math.max(offset, bottom) + SPACING.sm }]}
     >
       <ThemeContext value={HERO_THEME}>
@@ -95,7 +94,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createThemedStyles(() => ({
-  container: { position: 'absolute', left: SPACING.lg, right: SPACING.lg, alignItems: 'center' },
+  container: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,14 @@
 import { buildRunningSession, parseTuesdayTime } from '../../test/builders/clockedSessions';
-import { buildBreak, buildSession, parseInstant } from '../../test/builders/entities';
+import {
+  buildBreak,
+  buildSession,
+  buildShift,
+  parseInstant,
+  WORKPLACE_ID,
+} from '../../test/builders/entities';
 import { createTestContext, readEntities } from '../../test/support/createTestContext';
 import type { Session } from '../domain/records/session';
+import { changeRunningWorkplace } from './changeRunningWorkplace';
 import { clockOut } from './clockOut';
 import { correctRunningStart } from './correctRunningStart';
 import { endBreak } from './endBreak';
@@ -10,7 +17,7 @@ import { resumeSession } from './resumeSession';
 import { startBreak } from './startBreak';
 
 /** On a break since 12:00. */
-const buildPausedSession = () =>
+const buildSessionOnBreak = () =>
   buildRunningSession({ state: 'onBreak', breaks: [buildBreak({ endAt: null })] });
 
 function createContext(time: string, ...sessions: Session[]) {
@@ -32,7 +39,7 @@ describe('breaks', () => {
   });
 
   test('End break returns the session to running', async () => {
-    const context = await createContext('12:30', buildPausedSession());
+    const context = await createContext('12:30', buildSessionOnBreak());
 
     expect(await endBreak(context)).toMatchObject({
       session: { state: 'running', breaks: [{ endAt: parseTuesdayTime('12:30') }] },
@@ -40,7 +47,7 @@ describe('breaks', () => {
   });
 
   test('a break of zero minutes is dropped', async () => {
-    const context = await createContext('12:00', buildPausedSession());
+    const context = await createContext('12:00', buildSessionOnBreak());
     context.time.advanceBy(59_000);
 
     expect(await endBreak(context)).toMatchObject({ session: { breaks: [] } });
@@ -49,7 +56,7 @@ describe('breaks', () => {
 
 test.each([
   ['notClockedIn', clockOut, []],
-  ['alreadyOnBreak', startBreak, [buildPausedSession()]],
+  ['alreadyOnBreak', startBreak, [buildSessionOnBreak()]],
   ['notOnBreak', endBreak, [buildRunningSession()]],
   [
     'tooManyBreaks',
@@ -64,7 +71,7 @@ test.each([
 
 describe('Clock Out', () => {
   test('ends an open break at the same instant', async () => {
-    const context = await createContext('12:20', buildPausedSession());
+    const context = await createContext('12:20', buildSessionOnBreak());
 
     await clockOut(context);
 
@@ -75,7 +82,7 @@ describe('Clock Out', () => {
   });
 
   test('is refused for a delayed tap that precedes the latest punch', async () => {
-    const context = await createContext('13:00', buildPausedSession());
+    const context = await createContext('13:00', buildSessionOnBreak());
 
     expect(await clockOut(context, parseTuesdayTime('11:00'))).toEqual({
       isApplied: false,
@@ -84,7 +91,7 @@ describe('Clock Out', () => {
   });
 
   test('applies after the device’s clock was set back', async () => {
-    const context = await createContext('11:00', buildPausedSession());
+    const context = await createContext('11:00', buildSessionOnBreak());
 
     expect(await clockOut(context)).toMatchObject({
       session: { endAt: parseTuesdayTime('12:00') },
@@ -154,9 +161,32 @@ describe('correctRunningStart', () => {
     ['13:30', 'startInFuture'],
     ['12:10', 'startAfterBreak'],
   ])('refuses %s with %s', async (time, expectedCode) => {
-    const context = await createContext('13:00', buildPausedSession());
+    const context = await createContext('13:00', buildSessionOnBreak());
 
     expect(await correctRunningStart(context, time)).toBe(expectedCode);
+  });
+});
+
+describe('changeRunningWorkplace', () => {
+  test.each([
+    ['links to the shift there', 'cafe', 'cafeShift'],
+    ['removes the link where there is no shift', 'agency', null],
+    ['keeps the link at the same workplace', WORKPLACE_ID, 'lateShift'],
+  ])('%s', async (_description, workplaceId, shiftId) => {
+    const context = await createTestContext({
+      now: '2027-01-19 09:05',
+      entities: {
+        Shift: [
+          buildShift({ id: 'lateShift', startAt: parseTuesdayTime('13:00') }),
+          buildShift({ id: 'cafeShift', workplaceId: 'cafe' }),
+        ],
+        Session: [buildRunningSession({ shiftId: 'lateShift' })],
+      },
+    });
+
+    await changeRunningWorkplace(context, workplaceId);
+
+    expect(await readEntities(context, 'Session')).toMatchObject([{ workplaceId, shiftId }]);
   });
 });
 

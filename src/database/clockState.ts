@@ -31,11 +31,12 @@ export async function endSupersededSessions(writer: Writer): Promise<void> {
   await saveEntities(writer, 'Session', supersededSessions);
 }
 
-/** The shift that a Clock In at `punchAt` links to. */
+/** The shift that a Clock In at `punchAt` links to, at `workplaceId` or without it at any. */
 export async function findClockInShift(
   reader: Reader,
   punchAt: Instant,
   timezone: string,
+  workplaceId?: string,
 ): Promise<Shift | null> {
   const date = toLocalDate(punchAt, timezone);
   // A shift's date is in its own zone, which can be a day away from `timezone`.
@@ -43,7 +44,7 @@ export async function findClockInShift(
   const shifts = excludeShiftsOnLeave(
     await listShiftsByDate(reader, range),
     await listLeaves(reader, range),
-  ).filter(({ isSkipped }) => !isSkipped);
+  ).filter((shift) => !shift.isSkipped && (!workplaceId || shift.workplaceId === workplaceId));
   const linkedSessions = await listLinkedSessions(
     reader,
     shifts.map(({ id }) => id),

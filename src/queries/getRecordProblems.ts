@@ -1,4 +1,5 @@
 import type { Reader } from '../database/database';
+import { findEntities } from '../database/entities';
 import { listIntersectingSessions } from '../database/sessions';
 import { listOpenShifts } from '../database/shifts';
 import { hasEnded } from '../domain/pay/payInput';
@@ -26,9 +27,15 @@ export async function readRecordProblems(
   const sessions = await listIntersectingSessions(reader, toInstantRange(range, timezone));
   const isAtWorkplace = (record: { workplaceId: string }) =>
     !workplaceId || record.workplaceId === workplaceId;
+  const overlappingPairs = findOverlappingPairs(sessions.filter(hasEnded).filter(isAtWorkplace));
+  const overlapShiftIds = overlappingPairs
+    .flatMap(({ earlier, later }) => [earlier, later])
+    .flatMap(({ shiftId }) => shiftId ?? []);
   return {
     openShifts: shifts.filter((shift) => isDateInRange(shift.date, range) && isAtWorkplace(shift)),
-    overlappingPairs: findOverlappingPairs(sessions.filter(hasEnded).filter(isAtWorkplace)),
+    overlappingPairs,
+    /** The shifts that the sessions of `overlappingPairs` are linked to. */
+    overlapShifts: await findEntities(reader, 'Shift', overlapShiftIds),
   };
 }
 

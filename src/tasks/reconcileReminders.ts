@@ -24,25 +24,26 @@ export async function reconcileReminders(context: AppContext): Promise<void> {
   const pendingIds = await notifications.listPendingIds();
 
   const dueUntil = time.getNow() + MIN_LEAD_MS;
-  const due = reminders.filter(({ fireAt }) => fireAt <= dueUntil);
-  const upcoming = reminders.slice(due.length);
-  const soonest = upcoming.slice(0, MAX_SCHEDULED_COUNT);
-  const expectedIds = new Set([...due, ...soonest].map(({ id }) => id));
+  const dueReminders = reminders.filter(({ fireAt }) => fireAt <= dueUntil);
+  const futureReminders = reminders.slice(dueReminders.length);
+  const nextReminders = futureReminders.slice(0, MAX_SCHEDULED_COUNT);
+  const expectedIds = new Set([...dueReminders, ...nextReminders].map(({ id }) => id));
   const obsoleteIds = pendingIds.filter((id) => !expectedIds.has(id));
   await Promise.all(obsoleteIds.map((id) => notifications.cancel(id)));
-  if (soonest.length === 0 || permission === 'askable' || permission === 'blocked') return;
+  if (nextReminders.length === 0 || permission === 'askable' || permission === 'blocked') return;
 
   const formatter = createFormatter(locale.getLocale(), time.getTimezone());
-  const lastOfMany = upcoming.length > soonest.length ? soonest.at(-1) : undefined;
+  const lastBeforeLimit =
+    futureReminders.length > nextReminders.length ? nextReminders.at(-1) : undefined;
   await notifications.schedule(
-    soonest.map((reminder) => {
+    nextReminders.map((reminder) => {
       const identity = getShiftIdentity(reminder.shift, names);
       const { title, body } = getReminderText(reminder, identity, formatter);
       return {
         id: reminder.id,
         fireAt: reminder.fireAt,
         title,
-        body: reminder === lastOfMany ? t('reminders.notifications.lastBody', { body }) : body,
+        body: reminder === lastBeforeLimit ? t('reminders.notifications.lastBody', { body }) : body,
       };
     }),
   );

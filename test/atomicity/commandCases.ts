@@ -82,6 +82,7 @@ export const COMMAND_CASES: Record<string, CommandCase> = {
     fileName: 'setDefaultReminder',
     input: { previousMin: 60, reminderMin: 30 },
   },
+  changeRunningWorkplace: { input: 'cafe', entities: CLOCKED_IN },
   clockIn: { entities: {} },
   clockOut: { entities: CLOCKED_IN },
   copyWeek: {

@@ -78,6 +78,12 @@ export const scenes: Scene[] = [
   },
   { name: 'home-running', now: '2027-01-19 11:24', entities: { Session: [RUNNING_SESSION] } },
   {
+    name: 'home-change-workplace',
+    now: '2027-01-19 11:24',
+    entities: { Session: [RUNNING_SESSION] },
+    steps: (page) => press(page, 'Day · Riverside Hospital'),
+  },
+  {
     name: 'home-on-break',
     now: '2027-01-19 11:42',
     entities: {
@@ -173,7 +179,7 @@ export const scenes: Scene[] = [
         {
           ...REVIEW_SESSION,
           endAt: parseInstant('2027-01-20 08:10'),
-          clockOutAt: null,
+          clockOutAt: parseInstant('2027-01-20 08:10'),
           breaks: [],
         },
       ],

@@ -4,7 +4,7 @@ import {
   buildRunningSession,
   parseTuesdayTime,
 } from '../builders/clockedSessions';
-import { buildBreak, buildSession, buildShift } from '../builders/entities';
+import { buildBreak, buildSession, buildShift, buildWorkplace } from '../builders/entities';
 import { createTestContext, readEntities } from '../support/createTestContext';
 import {
   enterTime,
@@ -126,6 +126,18 @@ describe('Home', () => {
     expect(screen.getByText('1:30:00')).toBeOnTheScreen();
   });
 
+  test('a running session can move to another workplace', async () => {
+    await renderAt('2027-01-19 10:00', {
+      Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Corner Café' })],
+      Session: [buildRunningSession()],
+    });
+
+    await press('Riverside Hospital');
+    await press('Corner Café', 'radio');
+
+    expect(screen.getByRole('button', { name: 'Corner Café' })).toBeOnTheScreen();
+  });
+
   test('a 09:00–17:00 shift still running next morning asks, and offers 17:00', async () => {
     await renderAt('2027-01-20 07:00', {
       Shift: [DAY_SHIFT],
@@ -194,6 +206,13 @@ describe('missed punches', () => {
     expect(
       screen.getByRole('button', { name: /^This week. 15:30 paid of 15:30/ }),
     ).toBeOnTheScreen();
+  });
+
+  test('their screen totals the scheduled hours', async () => {
+    const path = '/missed-shifts?fromDate=2027-01-18&toDate=2027-01-20';
+    await renderAt('2027-01-20 09:00', twoShifts, path);
+
+    expect(screen.getByText('15:30')).toBeOnTheScreen();
   });
 
   test('Undo removes the sessions of "Worked as planned"', async () => {

@@ -152,6 +152,36 @@ test('an overlap error names the other session', async () => {
   );
 });
 
+test('one tap ends an overlap', async () => {
+  const other = buildSession({
+    startAt: parseTuesdayTime('16:00'),
+    endAt: parseTuesdayTime('20:00'),
+  });
+  await renderForm(buildReviewSession(), { Session: [other] });
+
+  await press('End at 16:00');
+
+  expect(screen.getByLabelText('Worked, 7:00')).toBeOnTheScreen();
+});
+
+test('a split that overlaps a session days later names that session', async () => {
+  const session = buildReviewSession({
+    startAt: parseInstant('2027-01-22 09:00'),
+    endAt: parseInstant('2027-01-29 08:00'),
+  });
+  const other = buildSession({
+    startAt: parseInstant('2027-01-29 07:00'),
+    endAt: parseInstant('2027-01-29 15:00'),
+  });
+  await renderForm(session, { Session: [other] });
+
+  await press('Split into 7 sessions and save');
+
+  expect(
+    screen.getByText(/^Overlaps your Riverside Hospital session on Fri, Jan 29/),
+  ).toBeOnTheScreen();
+});
+
 test('an overlap with another workplace warns', async () => {
   await renderForm(buildReviewSession(), { Session: [buildSession({ workplaceId: 'cafe' })] });
 
@@ -161,14 +191,14 @@ test('an overlap with another workplace warns', async () => {
 test.each([
   ['End at 17:00, as planned', ['Save'], ['2027-01-19 17:00']],
   ['Split into 2 sessions and save', [], ['2027-01-20 09:00', '2027-01-20 11:00']],
-])('a session of over 24 hours offers "%s"', async (remedy, nextButtons, expectedEnds) => {
+])('a session of over 24 hours offers "%s"', async (quickFix, nextButtons, expectedEnds) => {
   const session = buildReviewSession({
     shiftId: 'shift',
     endAt: parseInstant('2027-01-20 11:00'),
   });
   const context = await renderForm(session, { Shift: [DAY_SHIFT] });
 
-  for (const button of [remedy, ...nextButtons]) await press(button);
+  for (const button of [quickFix, ...nextButtons]) await press(button);
 
   expect(await readEntities(context, 'Session')).toMatchObject(
     expectedEnds.map((end) => ({ state: 'saved', endAt: parseInstant(end) })),

@@ -26,8 +26,9 @@ export function parseTime(text: string, defaultPeriod?: DayPeriod): ParseResult<
   }
 
   const initial = periodInitial ?? (hourText.startsWith('0') ? undefined : defaultPeriod?.[0]);
-  if (initial === undefined || hour > 12)
+  if (initial === undefined || hour > 12) {
     return acceptValue(fromMinuteOfDay(minuteOfDay % MINUTES_PER_DAY));
+  }
   const hourOfDay = (hour % 12) + (initial === 'p' ? 12 : 0);
   return acceptValue(fromMinuteOfDay(hourOfDay * MINUTES_PER_HOUR + minute));
 }

@@ -1,5 +1,4 @@
-import type { Instant, InstantRange } from '../time/instant';
-import { truncateToMinute } from '../time/instant';
+import { truncateToMinute, type Instant, type InstantRange } from '../time/instant';
 import { addDays } from '../time/localDate';
 import type { LocalTime } from '../time/localTime';
 import { toEditedInstant, toLocalDate } from '../time/zonedTime';

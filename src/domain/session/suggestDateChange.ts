@@ -4,7 +4,7 @@ import { toInstant, toLocalDate, toLocalTime, toShiftRange } from '../time/zoned
 import type { SessionDraft } from './sessionDraft';
 import { validateRange } from './validateSession';
 
-export interface DateChange {
+export interface EdgeChange {
   edge: 'startAt' | 'endAt';
   instant: Instant;
 }
@@ -16,7 +16,7 @@ export interface DateChange {
 export function suggestDateChange(
   draft: Pick<SessionDraft, 'startAt' | 'endAt' | 'clockInAt' | 'clockOutAt'>,
   timezone: string,
-): DateChange | null {
+): EdgeChange | null {
   const { startAt, endAt, clockInAt, clockOutAt } = draft;
   const isEndPunched = endAt === clockOutAt;
   // Two unedited punches have the right dates.

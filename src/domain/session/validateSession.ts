@@ -51,8 +51,9 @@ export function findOverlappingPairs(sessions: readonly EndedSession[]) {
   const lastEndingByWorkplace = new Map<string, EndedSession>();
   return sessions.flatMap((later) => {
     const earlier = lastEndingByWorkplace.get(later.workplaceId);
-    if (!earlier || later.endAt > earlier.endAt)
+    if (!earlier || later.endAt > earlier.endAt) {
       lastEndingByWorkplace.set(later.workplaceId, later);
+    }
     return earlier && doRangesOverlap(earlier, later) ? [{ earlier, later }] : [];
   });
 }

@@ -8,11 +8,12 @@ import { ButtonRow } from '../../ui/ButtonRow';
 import { HeroCard } from '../../ui/Card';
 import { useLayout } from '../../ui/layout/useLayout';
 import { SPACING } from '../../ui/theme/metrics';
+import { ActiveSessionTitle } from './ActiveSessionTitle';
 import { SessionDial } from './SessionDial';
-import { ShiftTitle } from './ShiftTitle';
 import { StartTimeButton } from './StartTimeButton';
 import { StartTimeDialog } from './StartTimeDialog';
 import type { ClockActions } from './useClockActions';
+import { WorkplaceSheet } from './WorkplaceSheet';
 
 export interface ActiveSessionProps {
   session: Session;
@@ -20,40 +21,74 @@ export interface ActiveSessionProps {
   actions: ClockActions;
 }
 
-export function ActiveSessionCard({ session, shift, actions }: ActiveSessionProps) {
+function ClockButtons({ isOnBreak, actions }: { isOnBreak: boolean; actions: ClockActions }) {
   const { isNarrow } = useLayout();
-  const [isEditingStart, setIsEditingStart] = useState(false);
-  const isOnBreak = session.state === 'onBreak';
-  const button = { size: 'large', style: styles.button } as const;
+  const breakIcon = isOnBreak ? 'play' : 'coffee-outline';
+  return (
+    <ButtonRow>
+      <Button
+        size="large"
+        variant={isOnBreak ? 'break' : 'neutral'}
+        icon={isNarrow ? undefined : breakIcon}
+        label={t(isOnBreak ? 'home.endBreak' : 'home.startBreak')}
+        onPress={isOnBreak ? actions.endBreak : actions.startBreak}
+        style={styles.button}
+      />
+      <Button
+        size="large"
+        variant={isOnBreak ? 'neutral' : 'contrast'}
+        icon={isNarrow ? undefined : 'stop'}
+        label={t('home.clockOut')}
+        onPress={actions.clockOut}
+        style={styles.button}
+      />
+    </ButtonRow>
+  );
+}
+
+/** With `isWide`, the title and the buttons stand beside the dial. */
+export function ActiveSessionCard({
+  session,
+  shift,
+  actions,
+  isWide,
+}: ActiveSessionProps & { isWide: boolean }) {
+  const [overlay, setOverlay] = useState<'startTime' | 'workplace' | null>(null);
+  const closeOverlay = () => setOverlay(null);
+
+  const title = (
+    <ActiveSessionTitle session={session} shift={shift} onPress={() => setOverlay('workplace')} />
+  );
+  const dial = (
+    <SessionDial session={session} shift={shift}>
+      <StartTimeButton startAt={session.startAt} onPress={() => setOverlay('startTime')} />
+    </SessionDial>
+  );
+  const buttons = <ClockButtons isOnBreak={session.state === 'onBreak'} actions={actions} />;
+
   return (
     <>
-      <HeroCard style={styles.card}>
-        <View style={styles.header}>
-          <View style={styles.title}>
-            <ShiftTitle workplaceId={session.workplaceId} templateId={shift?.templateId ?? null} />
+      {isWide ? (
+        <HeroCard style={styles.wideCard}>
+          {dial}
+          <View style={styles.wideControls}>
+            {title}
+            {buttons}
           </View>
-          <StartTimeButton startAt={session.startAt} onPress={() => setIsEditingStart(true)} />
-        </View>
-        <SessionDial session={session} shift={shift} />
-        <ButtonRow>
-          <Button
-            {...button}
-            variant={isOnBreak ? 'break' : 'neutral'}
-            icon={isNarrow ? undefined : isOnBreak ? 'play' : 'coffee-outline'}
-            label={t(isOnBreak ? 'home.endBreak' : 'home.startBreak')}
-            onPress={isOnBreak ? actions.endBreak : actions.startBreak}
-          />
-          <Button
-            {...button}
-            variant={isOnBreak ? 'neutral' : 'contrast'}
-            icon={isNarrow ? undefined : 'stop'}
-            label={t('home.clockOut')}
-            onPress={actions.clockOut}
-          />
-        </ButtonRow>
-      </HeroCard>
-      {isEditingStart && (
-        <StartTimeDialog startAt={session.startAt} onClose={() => setIsEditingStart(false)} />
+        </HeroCard>
+      ) : (
+        <HeroCard style={styles.card}>
+          {title}
+          {dial}
+          {buttons}
+        </HeroCard>
+      )}
+      {/* Outside `HeroCard`, whose colours they would take. */}
+      {overlay === 'startTime' && (
+        <StartTimeDialog startAt={session.startAt} onClose={closeOverlay} />
+      )}
+      {overlay === 'workplace' && (
+        <WorkplaceSheet workplaceId={session.workplaceId} onClose={closeOverlay} />
       )}
     </>
   );
@@ -61,14 +96,7 @@ export function ActiveSessionCard({ session, shift, actions }: ActiveSessionProp
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm },
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    columnGap: SPACING.md,
-  },
-  // The padding aligns the first line with the label of the start button.
-  title: { maxWidth: '100%', paddingTop: SPACING.md },
+  wideCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxxl, padding: SPACING.xxl },
+  wideControls: { flex: 1, gap: SPACING.lg },
   button: { paddingHorizontal: SPACING.sm },
 });

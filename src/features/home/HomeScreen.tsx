@@ -12,10 +12,10 @@ import { MissedShiftsCard } from '../missedPunches/MissedShiftsCard';
 import { OverlapCard } from '../missedPunches/OverlapCard';
 import { WatchPunchNotice } from '../wearables/WatchPunchNotice';
 import { ActiveSessionCard } from './ActiveSessionCard';
-import { ComingUp } from './ComingUp';
+import { UpcomingShifts } from './UpcomingShifts';
 import { ForgottenClockOutNotice } from './ForgottenClockOutNotice';
 import { NextShiftCard } from './NextShiftCard';
-import { RateInvitation } from './RateInvitation';
+import { RatePrompt } from './RatePrompt';
 import { RecentSessions } from './RecentSessions';
 import { ReviewCard } from './ReviewCard';
 import { TodayTotals } from './TodayTotals';
@@ -28,6 +28,9 @@ const ROW_COUNTS = {
   landscape: { upcoming: 9, recent: 2 },
   portrait: { upcoming: 11, recent: 6 },
 };
+
+/** With fewer upcoming shifts, a tablet's second pane has room for the recent sessions too. */
+const MIN_SHIFT_COUNT_TO_FILL_PANE = 6;
 
 /** Nothing here follows the clock: each card that does subscribes by itself. */
 function HomeContent({ data }: { data: HomeData }) {
@@ -48,7 +51,12 @@ function HomeContent({ data }: { data: HomeData }) {
   const clockCard = session ? (
     <>
       <ForgottenClockOutNotice key={session.id} session={session} shift={shift} actions={actions} />
-      <ActiveSessionCard session={session} shift={shift} actions={actions} />
+      <ActiveSessionCard
+        session={session}
+        shift={shift}
+        actions={actions}
+        isWide={isTabletPortrait}
+      />
     </>
   ) : (
     <NextShiftCard
@@ -57,6 +65,7 @@ function HomeContent({ data }: { data: HomeData }) {
       onClockIn={actions.clockIn}
     />
   );
+  const isSecondPaneFull = isTablet && data.upcomingShifts.length >= MIN_SHIFT_COUNT_TO_FILL_PANE;
   const recentSessions = <RecentSessions payInput={payInput} maxRowCount={rowCounts.recent} />;
 
   return (
@@ -70,20 +79,20 @@ function HomeContent({ data }: { data: HomeData }) {
             <ReviewCard sessions={reviewSessions} shifts={linkedShifts} />
             {hasFigures && <TodayTotals data={data} />}
             <MissedShiftsCard range={data.problemRange} openShifts={problems.openShifts} />
-            <OverlapCard pairs={problems.overlappingPairs} />
+            <OverlapCard problems={problems} />
             {hasFigures && <WeekCard data={data} />}
-            {isTablet && recentSessions}
+            {isSecondPaneFull && recentSessions}
           </>
         }
         secondary={
           <>
-            <ComingUp
+            <UpcomingShifts
               shifts={data.upcomingShifts}
               isClockedIn={session !== null}
               maxRowCount={rowCounts.upcoming}
             />
-            <RateInvitation />
-            {!isTablet && recentSessions}
+            <RatePrompt />
+            {!isSecondPaneFull && recentSessions}
           </>
         }
       />

@@ -46,27 +46,32 @@ function LargeTimeRange({ text }: { text: string }) {
   );
 }
 
-function getCountdown(waitMin: number, isToday: boolean): string {
-  if (waitMin === 0) return t('home.startsNow');
-  const duration = formatDurationInWords(Math.abs(waitMin));
-  if (waitMin < 0) return t('home.startedAgo', { duration });
+function getCountdown(leadMin: number, isToday: boolean): string {
+  if (leadMin === 0) return t('home.startsNow');
+  const duration = formatDurationInWords(Math.abs(leadMin));
+  if (leadMin < 0) return t('home.startedAgo', { duration });
   return t(isToday ? 'home.startsIn' : 'home.startsInShort', { duration });
 }
 
 function NextShift({ shift, now }: { shift: Shift; now: Instant }) {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const { description } = getShiftIdentity(shift, useReferenceData());
   const { formatRelativeDate, formatTimeRange, timezone } = useFormatter();
   const date = toLocalDate(shift.startAt, timezone);
   const today = toLocalDate(now, timezone);
-  const waitMin = getDurationMin({ startAt: now, endAt: shift.startAt });
-  const isLate = waitMin < 0;
-  const upcomingTitle =
-    date === today
-      ? t('home.nextShift')
-      : t('home.nextShiftOn', { date: formatRelativeDate(date, today) });
-  const title = isLate ? t('home.shiftInProgress') : upcomingTitle;
-  const countdown = getCountdown(waitMin, date === today);
+  const leadMin = getDurationMin({ startAt: now, endAt: shift.startAt });
+  const isLate = leadMin < 0;
+
+  function getTitle(): string {
+    if (isLate) return t(isNarrow ? 'home.inProgress' : 'home.shiftInProgress');
+    if (date === today) return t('home.nextShift');
+    const dateText = formatRelativeDate(date, today);
+    return isNarrow ? dateText : t('home.nextShiftOn', { date: dateText });
+  }
+
+  const title = getTitle();
+  const countdown = getCountdown(leadMin, date === today);
   const times = formatTimeRange(shift);
   const color = isLate ? 'statusBreak' : 'text';
 
@@ -77,7 +82,7 @@ function NextShift({ shift, now }: { shift: Shift; now: Instant }) {
       style={styles.summary}
     >
       <View style={styles.header}>
-        <Text variant="caption" weight="medium" color="textSecondary">
+        <Text variant="caption" weight="medium" color="textSecondary" maxScale={1.5}>
           {title}
         </Text>
         <View style={styles.countdown}>
@@ -94,7 +99,7 @@ function NextShift({ shift, now }: { shift: Shift; now: Instant }) {
 }
 
 interface NextShiftCardProps {
-  /** Earliest first. Those that have ended are passed over. */
+  /** Earliest first. Those that have ended are ignored. */
   shifts: readonly Shift[];
   /** Puts the button beside the shift. */
   isWide: boolean;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import type { Session } from '../../domain/records/session';
@@ -53,8 +54,15 @@ function Arc({ startFraction = 0, endFraction, color, lineCap = 'round' }: ArcPr
   );
 }
 
+interface SessionDialProps {
+  session: Session;
+  shift: Shift | null;
+  /** Drawn in the opening of the arc. */
+  children?: ReactNode;
+}
+
 /** The timer of the active session or its break, inside its progress towards the planned end. */
-export function SessionDial({ session, shift }: { session: Session; shift: Shift | null }) {
+export function SessionDial({ session, shift, children }: SessionDialProps) {
   const { formatTime } = useFormatter();
   const now = useNow();
   const openBreak = findOpenBreak(session);
@@ -66,9 +74,8 @@ export function SessionDial({ session, shift }: { session: Session; shift: Shift
   const breakStatus = openBreak && t(openBreak.paid ? 'home.onPaidBreak' : 'home.onBreak');
 
   function getCaption(): string {
-    if (openBreak || plannedEndAt === null) {
-      return t('home.since', { time: formatTime((openBreak ?? session).startAt) });
-    }
+    if (openBreak) return t('home.since', { time: formatTime(openBreak.startAt) });
+    if (plannedEndAt === null) return t('home.noPlannedEnd');
     const duration = formatDurationInWords(
       Math.abs(getDurationMin({ startAt: now, endAt: plannedEndAt })),
     );
@@ -113,12 +120,14 @@ export function SessionDial({ session, shift }: { session: Session; shift: Shift
           {getCaption()}
         </Text>
       </View>
+      <View style={styles.opening}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   dial: { alignSelf: 'center', width: DIAMETER, height: HEIGHT },
-  readout: { position: 'absolute', top: 72, left: 0, right: 0, alignItems: 'center', gap: 2 },
-  caption: { maxWidth: 184 },
+  readout: { position: 'absolute', top: 66, left: 0, right: 0, alignItems: 'center', gap: 2 },
+  caption: { maxWidth: 200 },
+  opening: { position: 'absolute', bottom: 0, left: 0, right: 0, alignItems: 'center' },
 });

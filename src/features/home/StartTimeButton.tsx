@@ -15,7 +15,7 @@ export function StartTimeButton({ startAt, onPress }: { startAt: Instant; onPres
       onPress={onPress}
       style={styles.button}
     >
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxScale={1.3}>
         {t('home.start.button', { time })}
       </Text>
       <Icon name="pencil-outline" size={16} color="textSecondary" />
@@ -29,7 +29,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
-    marginHorizontal: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
   },

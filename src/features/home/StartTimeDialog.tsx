@@ -11,11 +11,11 @@ import { TimeEntry } from '../../ui/fields/TimeEntry';
 import { Dialog } from '../../ui/overlays/Dialog';
 import { useFormatter } from '../../ui/useFormatter';
 
-/** Corrects the start of the active session. Mount it outside `HeroCard`, whose colours it would take. */
+/** Corrects the start of the active session. */
 export function StartTimeDialog({ startAt, onClose }: { startAt: Instant; onClose: () => void }) {
   const { timezone } = useFormatter();
   const [errorCode, setErrorCode] = useState<StartCorrectionErrorCode>();
-  const correct = useCommand(correctRunningStart, {
+  const correctStart = useCommand(correctRunningStart, {
     onSuccess: (code) => (code ? setErrorCode(code) : onClose()),
   });
   return (
@@ -23,7 +23,7 @@ export function StartTimeDialog({ startAt, onClose }: { startAt: Instant; onClos
       <TimeEntry
         initialTime={toLocalTime(startAt, timezone)}
         error={errorCode && t(`home.start.errors.${errorCode}`)}
-        onSubmit={correct.run}
+        onSubmit={correctStart.run}
         onCancel={onClose}
       />
     </Dialog>

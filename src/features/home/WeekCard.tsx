@@ -111,6 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'space-between',
     columnGap: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   // A day's touch target is wider than its badge; the margin aligns the outer badges.
   days: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -SPACING.xs },

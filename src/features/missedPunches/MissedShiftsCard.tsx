@@ -9,7 +9,7 @@ import { useMissedShifts } from './useMissedShifts';
 
 const MAX_ROW_COUNT = 2;
 
-/** It renders nothing until one of `openShifts` has ended. */
+/** It renders nothing until one of `openShifts` has ended, and saves no shift that it does not show. */
 export function MissedShiftsCard({
   openShifts,
   range,
@@ -19,6 +19,7 @@ export function MissedShiftsCard({
   const count = missed.shifts.length;
   if (count === 0) return null;
   const params = { ...range, ...(workplaceId ? { workplaceId } : {}) };
+  const isTruncated = count > MAX_ROW_COUNT;
   return (
     <AttentionCard
       icon="clock-alert-outline"
@@ -26,17 +27,17 @@ export function MissedShiftsCard({
       title={t('home.missed.title', { count })}
       message={t('home.missed.message', { count })}
     >
-      {missed.shifts.slice(0, count > MAX_ROW_COUNT ? 1 : MAX_ROW_COUNT).map((shift) => (
+      {missed.shifts.slice(0, isTruncated ? 1 : MAX_ROW_COUNT).map((shift) => (
         <MissedShiftRow key={shift.id} shift={shift} missed={missed} />
       ))}
-      {count > MAX_ROW_COUNT && (
+      {isTruncated && (
         <ActionRow
           icon="format-list-bulleted"
           label={t('home.missed.showAll', { count })}
           onPress={() => router.navigate({ pathname: '/missed-shifts', params })}
         />
       )}
-      {count > 1 && (
+      {!isTruncated && count > 1 && (
         <ActionRow
           icon="check-all"
           label={t('home.missed.allWorked', { count })}

@@ -1,18 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { dateField, idField } from '../../domain/records/fields';
+import type { Shift } from '../../domain/records/shift';
+import type { DateRange } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
-import { getRecordProblems, type RecordProblems } from '../../queries/getRecordProblems';
+import { getRecordProblems } from '../../queries/getRecordProblems';
 import { useAppQuery } from '../../state/useAppQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { EditorLoader } from '../../ui/layout/EditorLoader';
 import { goBack } from '../../ui/layout/goBack';
 import { StackScreen } from '../../ui/layout/StackScreen';
+import { useLayout } from '../../ui/layout/useLayout';
 import { ListCard } from '../../ui/ListCard';
 import { Section } from '../../ui/Section';
+import { SPACING } from '../../ui/theme/metrics';
 import { MissedShiftRow } from './MissedShiftRow';
-import { useMissedShifts } from './useMissedShifts';
+import { MissedShiftsSummary } from './MissedShiftsSummary';
+import { useMissedShifts, type MissedShifts } from './useMissedShifts';
 
 const MAX_ROW_COUNT = 30;
 
@@ -20,19 +26,27 @@ const paramsSchema = z
   .object({ fromDate: dateField, toDate: dateField, workplaceId: idField.optional() })
   .transform(({ workplaceId, ...range }) => ({ range, workplaceId }));
 
-function MissedShiftList({ openShifts }: Pick<RecordProblems, 'openShifts'>) {
+function MissedShiftGrid({ missed }: { missed: MissedShifts }) {
+  const { isTablet } = useLayout();
+  return (
+    <View style={[styles.column, isTablet && styles.grid]}>
+      {missed.shifts.slice(0, MAX_ROW_COUNT).map((shift) => (
+        <View key={shift.id} style={isTablet && styles.cell}>
+          <ListCard>
+            <MissedShiftRow shift={shift} missed={missed} />
+          </ListCard>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function MissedShiftList({ openShifts, range }: { openShifts: Shift[]; range: DateRange }) {
   const missed = useMissedShifts(openShifts);
   const count = missed.shifts.length;
-  const footer = count > 1 && (
-    <Button
-      icon="check-all"
-      label={t('home.missed.allWorked', { count })}
-      onPress={() => missed.markWorked(missed.shifts)}
-    />
-  );
-  return (
-    <StackScreen title={t('home.missed.screenTitle')} footer={footer}>
-      {count === 0 ? (
+  if (count === 0) {
+    return (
+      <StackScreen title={t('home.missed.screenTitle')}>
         <EmptyState
           icon="check-all"
           title={t('home.missed.doneTitle')}
@@ -40,22 +54,24 @@ function MissedShiftList({ openShifts }: Pick<RecordProblems, 'openShifts'>) {
         >
           <Button variant="tonal" label={t('common.done')} onPress={goBack} />
         </EmptyState>
-      ) : (
-        <Section
-          title={t('home.missed.listHint')}
-          footnote={
-            count > MAX_ROW_COUNT
-              ? t('home.missed.moreToCome', { count: MAX_ROW_COUNT })
-              : undefined
-          }
-        >
-          {missed.shifts.slice(0, MAX_ROW_COUNT).map((shift) => (
-            <ListCard key={shift.id}>
-              <MissedShiftRow shift={shift} missed={missed} />
-            </ListCard>
-          ))}
-        </Section>
-      )}
+      </StackScreen>
+    );
+  }
+
+  const footer = count > 1 && (
+    <Button
+      label={t('home.missed.allWorked', { count })}
+      onPress={() => missed.markWorked(missed.shifts)}
+    />
+  );
+  const footnote =
+    count > MAX_ROW_COUNT ? t('home.missed.moreToCome', { count: MAX_ROW_COUNT }) : undefined;
+  return (
+    <StackScreen isWide title={t('home.missed.screenTitle')} footer={footer}>
+      <MissedShiftsSummary shifts={missed.shifts} range={range} />
+      <Section title={t('home.missed.listHint')} footnote={footnote}>
+        <MissedShiftGrid missed={missed} />
+      </Section>
     </StackScreen>
   );
 }
@@ -68,7 +84,15 @@ export function MissedShiftsScreen() {
   );
   return (
     <EditorLoader title={t('home.missed.screenTitle')} query={query}>
-      {({ openShifts }) => <MissedShiftList openShifts={openShifts} />}
+      {({ openShifts }) =>
+        params && <MissedShiftList openShifts={openShifts} range={params.range} />
+      }
     </EditorLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { rowGap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md / 2 },
+  cell: { width: '50%', paddingHorizontal: SPACING.md / 2 },
+});

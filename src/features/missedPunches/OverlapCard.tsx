@@ -3,8 +3,9 @@ import type { RecordProblems } from '../../queries/getRecordProblems';
 import { AttentionCard } from '../session/AttentionCard';
 import { SessionRow } from '../session/SessionRow';
 
-/** Shows the latest of `pairs`. The others follow as the user resolves them. */
-export function OverlapCard({ pairs }: { pairs: RecordProblems['overlappingPairs'] }) {
+/** Shows the latest overlapping pair. The others follow as the user resolves them. */
+export function OverlapCard({ problems }: { problems: RecordProblems }) {
+  const { overlappingPairs: pairs, overlapShifts } = problems;
   const pair = pairs.at(-1);
   if (!pair) return null;
   return (
@@ -15,7 +16,7 @@ export function OverlapCard({ pairs }: { pairs: RecordProblems['overlappingPairs
       message={t('home.overlaps.message')}
     >
       {[pair.earlier, pair.later].map((session) => (
-        <SessionRow key={session.id} hasChevron session={session} />
+        <SessionRow key={session.id} hasChevron session={session} shifts={overlapShifts} />
       ))}
     </AttentionCard>
   );

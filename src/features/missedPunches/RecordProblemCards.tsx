@@ -11,10 +11,10 @@ export function RecordProblemCards(params: RecordProblemParams) {
   );
   return (
     <QueryView query={query}>
-      {({ openShifts, overlappingPairs }) => (
+      {(problems) => (
         <>
-          <MissedShiftsCard {...params} openShifts={openShifts} />
-          <OverlapCard pairs={overlappingPairs} />
+          <MissedShiftsCard {...params} openShifts={problems.openShifts} />
+          <OverlapCard problems={problems} />
         </>
       )}
     </QueryView>

@@ -12,7 +12,7 @@ import { TimeField } from '../../ui/fields/TimeField';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { useFormatter } from '../../ui/useFormatter';
-import { Remedies } from './Remedies';
+import { QuickFixes } from './QuickFixes';
 
 type Edge = 'startAt' | 'endAt';
 
@@ -58,8 +58,8 @@ export function BreakRow({ item, number, draft, onChange, onRemove }: BreakRowPr
       onChange={(time) => onChange({ ...item, [edge]: resolveTime(edge, time) })}
     />
   );
-  const moveRemedy = {
-    label: t('session.remedies.moveBreak', { date: formatStartDate(movedItem) }),
+  const moveQuickFix = {
+    label: t('session.quickFixes.moveBreak', { date: formatStartDate(movedItem) }),
     onPress: () => onChange(movedItem),
   };
 
@@ -93,7 +93,7 @@ export function BreakRow({ item, number, draft, onChange, onRemove }: BreakRowPr
           </View>
         </View>
       </FieldRow>
-      <Remedies remedies={isOnOtherDay ? [moveRemedy] : []} />
+      <QuickFixes quickFixes={isOnOtherDay ? [moveQuickFix] : []} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { FieldError } from '../../ui/fields/FieldError';
 import { NoteCard } from '../../ui/fields/NoteCard';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { Notice } from '../../ui/Notice';
 import { SPACING } from '../../ui/theme/metrics';
 import { PayExplanation } from '../payExplanation/PayExplanation';
@@ -21,6 +22,7 @@ import { useSessionForm } from './useSessionForm';
 /** Session Review and the Manual Session Editor. */
 export function SessionForm({ data }: { data: SessionEditorData }) {
   const { mode, canResume } = data;
+  const { isTablet } = useLayout();
   const form = useSessionForm(data);
   const actions = useSessionActions(form, mode);
   const describeSession = useDescribeSession();
@@ -33,7 +35,7 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
       size="small"
       label={t('session.resume')}
       accessibilityLabel={t('session.resumeLabel')}
-      onPress={actions.resume}
+      onPress={actions.resumeSession}
       style={styles.resume}
     />
   );
@@ -47,10 +49,10 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
           <Button
             variant="dangerText"
             label={t(mode === 'review' ? 'session.discard' : 'common.delete')}
-            onPress={actions.remove}
+            onPress={actions.deleteSession}
           />
         )}
-        <Button label={t('common.save')} onPress={actions.save} style={styles.save} />
+        <Button label={t('common.save')} onPress={actions.saveSession} style={styles.save} />
       </View>
     </>
   );
@@ -63,11 +65,11 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
       action={canResume && resumeButton}
       footer={footer}
     >
-      <SessionSummary form={form} />
+      {!isTablet && <SessionSummary form={form} />}
       <TwoPane
         primary={
           <>
-            <TimesCard form={form} onSplit={actions.split} />
+            <TimesCard form={form} onSplit={actions.splitSession} />
             {form.otherWorkplaceSession && (
               <Notice
                 tone="warning"
@@ -79,11 +81,12 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
               />
             )}
             <BreaksSection form={form} />
+            <NoteCard control={form.control} placeholder={t('session.notePlaceholder')} />
           </>
         }
         secondary={
           <>
-            <NoteCard control={form.control} placeholder={t('session.notePlaceholder')} />
+            {isTablet && <SessionSummary form={form} />}
             <RateCard form={form} />
             {form.estimate && !hasError && (
               <PayExplanation session={form.draft} estimate={form.estimate} />

@@ -5,10 +5,10 @@ import { useReferenceData } from '../../state/useSharedData';
 import { WorkplaceRow } from '../../ui/fields/WorkplaceRow';
 import { ListCard } from '../../ui/ListCard';
 import { InstantRow } from './InstantRow';
-import { Remedies } from './Remedies';
+import { QuickFixes } from './QuickFixes';
 import { ShiftLinkRow } from './ShiftLinkRow';
 import { useDescribeSession } from './useDescribeSession';
-import { useRangeRemedies } from './useRangeRemedies';
+import { useQuickFixes } from './useQuickFixes';
 import type { SessionFormState } from './useSessionForm';
 
 interface TimesCardProps {
@@ -20,7 +20,7 @@ export function TimesCard({ form, onSplit }: TimesCardProps) {
   const { draft, conflictingSession, linkableShifts, changeDraft } = form;
   const { workplaces } = useReferenceData();
   const describeSession = useDescribeSession();
-  const remedies = useRangeRemedies(form, onSplit);
+  const quickFixes = useQuickFixes(form, onSplit);
 
   const rangeCode = validateRange(draft);
   const overlapError =
@@ -28,16 +28,20 @@ export function TimesCard({ form, onSplit }: TimesCardProps) {
   const isStartOverlapped =
     conflictingSession !== undefined && conflictingSession.startAt <= draft.startAt;
   const endOverlapError = isStartOverlapped ? undefined : overlapError;
+  const areFixesForStart = isStartOverlapped && rangeCode === null;
 
   return (
     <ListCard>
-      <InstantRow
-        edge="start"
-        value={draft.startAt}
-        punchAt={draft.clockInAt}
-        error={isStartOverlapped ? overlapError : undefined}
-        onChange={(startAt) => changeDraft({ startAt })}
-      />
+      <View>
+        <InstantRow
+          edge="start"
+          value={draft.startAt}
+          punchAt={draft.clockInAt}
+          error={isStartOverlapped ? overlapError : undefined}
+          onChange={(startAt) => changeDraft({ startAt })}
+        />
+        {areFixesForStart && <QuickFixes quickFixes={quickFixes} />}
+      </View>
       <View>
         <InstantRow
           edge="end"
@@ -46,7 +50,7 @@ export function TimesCard({ form, onSplit }: TimesCardProps) {
           error={rangeCode ? t(`session.errors.${rangeCode}`) : endOverlapError}
           onChange={(endAt) => changeDraft({ endAt })}
         />
-        <Remedies remedies={remedies} />
+        {!areFixesForStart && <QuickFixes quickFixes={quickFixes} />}
       </View>
       <WorkplaceRow
         workplaces={workplaces}

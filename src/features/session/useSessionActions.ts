@@ -10,6 +10,7 @@ import { useCommand } from '../../state/useCommand';
 import { useUndoToast } from '../../state/useUndoToast';
 import { useConfirm } from '../../ui/overlays/ConfirmProvider';
 import { useToast } from '../../ui/overlays/ToastProvider';
+import { useDescribeSession } from './useDescribeSession';
 import type { SessionFormState } from './useSessionForm';
 
 export function useSessionActions(form: SessionFormState, mode: SessionEditorData['mode']) {
@@ -17,12 +18,13 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
   const confirm = useConfirm();
   const showToast = useToast();
   const showUndoToast = useUndoToast();
+  const describeSession = useDescribeSession();
   const [wasRefused, setWasRefused] = useState(false);
   // The screen stays mounted while it slides away, and a second tap must not go back twice.
-  const [isFinished, setIsFinished] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
 
-  function finish(navigate?: () => void) {
-    setIsFinished(true);
+  function closeForm(navigate?: () => void) {
+    setIsClosing(true);
     form.leaveScreen(navigate);
   }
 
@@ -30,11 +32,16 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
     onSuccess(result) {
       if (!result.isSaved) {
         setWasRefused(true);
+        // The form knows only the nearby sessions, and a draft to be split can reach past them.
+        if (result.code === 'overlap' && !form.conflictingSession) {
+          const message = t('session.errors.overlap', describeSession(result.conflictingSession));
+          showToast({ isError: true, message });
+        }
         return;
       }
       haptics.play('success');
       showToast({ message: t('session.saved', { count: result.sessions.length }) });
-      finish();
+      closeForm();
     },
   });
   const remove = useCommand(deleteSessions, {
@@ -43,7 +50,7 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
         t(mode === 'review' ? 'session.discarded' : 'session.deleted'),
         deletedEntities,
       );
-      finish();
+      closeForm();
     },
   });
   const resume = useCommand(resumeSession, {
@@ -53,7 +60,7 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
         return;
       }
       haptics.play('impact');
-      finish(() => router.dismissTo('/'));
+      closeForm(() => router.dismissTo('/'));
     },
   });
 
@@ -71,16 +78,16 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
     });
   }
 
-  const ignoreWhenFinished = (action: () => void) => () => {
-    if (!isFinished) action();
+  const ignoreWhileClosing = (action: () => void) => () => {
+    if (!isClosing) action();
   };
   return {
     wasRefused,
-    save: ignoreWhenFinished(() => form.submitDraft((draft) => save.run({ draft }))),
-    split: ignoreWhenFinished(() =>
+    saveSession: ignoreWhileClosing(() => form.submitDraft((draft) => save.run({ draft }))),
+    splitSession: ignoreWhileClosing(() =>
       form.submitDraft((draft) => save.run({ draft, allowsSplit: true })),
     ),
-    remove: ignoreWhenFinished(() => remove.run([form.draft.id])),
-    resume: ignoreWhenFinished(confirmResume),
+    deleteSession: ignoreWhileClosing(() => remove.run([form.draft.id])),
+    resumeSession: ignoreWhileClosing(confirmResume),
   };
 }

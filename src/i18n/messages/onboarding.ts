@@ -3,7 +3,7 @@ export const onboarding = {
   points: {
     privacy: {
       title: 'Everything stays on this device',
-      message: 'No account, no tracking. Sync is off unless you turn it on.',
+      message: 'No account, no tracking. Cloud sync is off unless you turn it on.',
     },
     offline: { title: 'Works with no signal', message: 'Plan, clock in and export anywhere.' },
     reminders: { title: 'Never miss a start', message: 'Get a reminder before each shift.' },

@@ -1,5 +1,5 @@
 export const session = {
-  titles: { new: 'Add session', review: 'Review session', edit: 'Edit session' },
+  titles: { new: 'Add hours', review: 'Review session', edit: 'Edit session' },
   start: 'Start',
   end: 'End',
   startDate: 'Start date',
@@ -63,10 +63,11 @@ export const session = {
     breakOutsideSession: 'The break must be inside the session, which runs {{times}}.',
     breakOnOtherDay: 'This break is on {{date}}, outside the session.',
     breaksOverlap: 'This break overlaps another. Change its times or remove it.',
-    overlap: 'Overlaps your {{workplace}} session on {{date}}, {{times}}. Change the times of one.',
+    overlap: 'Overlaps your {{workplace}} session on {{date}}, {{times}}. Shorten one of the two.',
   },
-  remedies: {
+  quickFixes: {
     changeDate: { startAt: 'Start on {{date}}', endAt: 'End on {{date}}' },
+    changeTime: { startAt: 'Start at {{time}}', endAt: 'End at {{time}}' },
     endAsPlanned: 'End at {{time}}, as planned',
     split: 'Split into {{count}} sessions and save',
     moveBreak: 'Move it to {{date}}',

@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { SPACING } from '../../ui/theme/metrics';
 
-export interface Remedy {
+export interface QuickFix {
   label: string;
   onPress: () => void;
 }
 
 /** One-tap fixes, under the error of a `FieldRow`. */
-export function Remedies({ remedies }: { remedies: Remedy[] }) {
-  if (remedies.length === 0) return null;
+export function QuickFixes({ quickFixes }: { quickFixes: QuickFix[] }) {
+  if (quickFixes.length === 0) return null;
   return (
-    <View style={styles.remedies}>
-      {remedies.map(({ label, onPress }) => (
+    <View style={styles.quickFixes}>
+      {quickFixes.map(({ label, onPress }) => (
         <Button key={label} variant="tonal" size="small" label={label} onPress={onPress} />
       ))}
     </View>
@@ -20,5 +20,5 @@ export function Remedies({ remedies }: { remedies: Remedy[] }) {
 }
 
 const styles = StyleSheet.create({
-  remedies: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  quickFixes: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });

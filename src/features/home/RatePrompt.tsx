@@ -7,7 +7,7 @@ import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 
 /** Shown until there is a workplace, and every current one has a rate. */
-export function RateInvitation() {
+export function RatePrompt() {
   const { workplaces, payPolicies } = useReferenceData();
   const currentWorkplaces = workplaces.filter(({ archived }) => !archived);
   const workplace = currentWorkplaces.find(({ id }) => !hasBaseRate(payPolicies, id));

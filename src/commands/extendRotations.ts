@@ -15,7 +15,7 @@ async function extendRotation(writer: Writer, rotation: Rotation): Promise<void>
   const { toDate } = getGenerationRange(rotation, today, false);
   if (rotation.lastGeneratedDate === null || rotation.lastGeneratedDate >= toDate) return;
   const templates = await listEntities(writer, 'Template');
-  // Advancing `lastGeneratedDate` now would lose the missing template's days for good.
+  // Advancing `lastGeneratedDate` now would skip the missing template's days permanently.
   if (hasMissingTemplate(rotation, templates)) return;
 
   const range = { fromDate: addDays(rotation.lastGeneratedDate, 1), toDate };

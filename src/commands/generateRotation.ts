@@ -1,7 +1,5 @@
-import type { Writer } from '../database/database';
 import { deleteEntities, saveEntities } from '../database/entities';
 import { listUneditedFutureShifts } from '../database/rosterShifts';
-import type { Template } from '../domain/records/template';
 import { validateCycle, type CycleErrorCode } from '../domain/roster/rotationCycle';
 import { readGenerationPlan, type GenerationRequest } from '../queries/getGenerationPlan';
 import type { AppContext } from '../services/services';
@@ -12,27 +10,26 @@ type GenerationResult =
   | { isValid: true; savedCount: number; deletedCount: number }
   | { isValid: false; code: CycleErrorCode };
 
-/** A starter template has no workplace until it is saved. */
-async function saveNewTemplates(context: AppContext, writer: Writer, templates: Template[]) {
-  if (templates.length === 0) return;
-  const workplaceId = await ensureWorkplace(context, writer);
-  await saveEntities(
-    writer,
-    'Template',
-    templates.map((template) => ({ ...template, workplaceId })),
-  );
+interface GenerationInput extends GenerationRequest {
+  name: string;
+  /** Replaces `workplaceId` in `newTemplates`. Without it, they get the default workplace. */
+  newTemplateWorkplaceId?: string | null;
 }
 
-/** Saves a new or edited rotation and brings its future unedited shifts in line with it. */
+/** Saves a new or edited rotation, and updates its future unedited shifts to match. */
 export function generateRotation(
   context: AppContext,
-  { name, ...request }: GenerationRequest & { name: string },
+  { name, newTemplateWorkplaceId, ...request }: GenerationInput,
 ): Promise<GenerationResult> {
   return context.database.write(async (writer) => {
     const code = validateCycle(request.rotation);
     if (code) return { isValid: false, code };
 
-    await saveNewTemplates(context, writer, request.newTemplates);
+    if (request.newTemplates.length > 0) {
+      const workplaceId = newTemplateWorkplaceId ?? (await ensureWorkplace(context, writer));
+      const templates = request.newTemplates.map((template) => ({ ...template, workplaceId }));
+      await saveEntities(writer, 'Template', templates);
+    }
     const { shiftsToSave, shiftIdsToDelete, lastGeneratedDate } = await readGenerationPlan(
       writer,
       { ...request, newTemplates: [] },

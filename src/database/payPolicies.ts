@@ -1,6 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import type { PayPolicy } from '../domain/records/payPolicy';
 import { findById } from '../domain/referenceData';
-import { isEqual } from '../domain/workplaces/payRules';
 import { getPolicyHistory } from '../domain/workplaces/policyHistory';
 import type { Writer } from './database';
 import { deleteEntities, listEntities, saveEntities } from './entities';

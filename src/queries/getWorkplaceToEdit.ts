@@ -2,6 +2,7 @@ import { listEntities } from '../database/entities';
 import { hasPricedWork } from '../database/workplaceUsage';
 import { WORKPLACE_DEFAULTS, type Workplace } from '../domain/records/workplace';
 import { findById } from '../domain/referenceData';
+import { pickUnusedColour } from '../domain/roster/pickUnusedColour';
 import { SHIFT_COLOURS } from '../domain/shiftColours';
 import { t } from '../i18n/translate';
 import type { AppContext } from '../services/services';
@@ -15,14 +16,11 @@ export interface WorkplaceToEdit {
 /** The first has the default name, so that a new user only types a rate. */
 function createWorkplace(context: AppContext, others: Workplace[]): Workplace {
   const { indigo, teal } = SHIFT_COLOURS;
-  const unusedColour = [indigo, teal, ...Object.values(SHIFT_COLOURS)].find(({ light }) =>
-    others.every(({ colour }) => colour !== light),
-  );
   return {
     ...WORKPLACE_DEFAULTS,
     id: context.createId(),
     name: others.length === 0 ? t('common.defaultWorkplaceName') : '',
-    colour: (unusedColour ?? indigo).light,
+    colour: pickUnusedColour(others, [indigo.light, teal.light]),
     currency: others.at(-1)?.currency ?? context.locale.getLocale().currency,
   };
 }

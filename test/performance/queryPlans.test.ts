@@ -29,6 +29,7 @@ const workplaceId = WORKPLACE_ID;
 
 /** The argument of each query that takes one. */
 const QUERY_PARAMS = {
+  getCalendarGroupUsage: date,
   getCalendarRange: { range, gridRange: range, filter: NO_FILTER },
   getDayDetails: { date, filter: NO_FILTER },
   getGenerationPlan: { rotation: ROTATION, newTemplates: [], includesPast: true },

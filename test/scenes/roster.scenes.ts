@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { NURSE_ROTATION_ID } from '../../dev/scenarios/nurse';
 import { DAY_TEMPLATE, HOSPITAL_ID, NIGHT_TEMPLATE } from '../../dev/scenarios/nurseSetup';
 import { enterTime, press, scrollToText } from '../browser/preview';
-import { buildCalendarGroup, buildRotation, buildTemplate } from '../builders/entities';
+import { buildCalendarGroup, buildRotation, buildShift, buildTemplate } from '../builders/entities';
 import type { Scene } from './scene';
 
 const LONG_TEMPLATE = buildTemplate({
@@ -48,6 +48,9 @@ const ROSTER_ENTITIES = {
   Rotation: [STOPPED_ROTATION],
   CalendarGroup: CALENDARS,
 };
+const ON_CALL_SHIFTS = ['01-23', '01-24', '02-06', '02-07', '02-13'].map((day) =>
+  buildShift({ date: `2027-${day}`, workplaceId: HOSPITAL_ID, calendarId: 'on-call' }),
+);
 const NURSE_ROTATION_PATH = `/rotations/${NURSE_ROTATION_ID}`;
 
 async function chooseDuPont(page: Page) {
@@ -78,6 +81,29 @@ export const scenes: Scene[] = [
     async steps(page) {
       await chooseDuPont(page);
       await scrollToText(page, 'Shifts in this cycle');
+    },
+  },
+  {
+    name: 'rotation-generating',
+    scenario: 'empty',
+    path: '/rotations/new?pattern=twentyFourFortyEight',
+    configure: (services) => {
+      const { openSqlDriver } = services;
+      services.openSqlDriver = async () => {
+        const driver = await openSqlDriver();
+        return {
+          ...driver,
+          execute: (sql, params) =>
+            sql.startsWith('insert into "rotations"')
+              ? new Promise(() => undefined)
+              : driver.execute(sql, params),
+        };
+      };
+    },
+    async steps(page) {
+      await page.getByRole('button', { name: 'Day 2, Off', exact: true }).last().click();
+      await press(page, /^Generate \d+/);
+      await page.getByText('Generating…').waitFor();
     },
   },
   { name: 'rotation-editor', path: NURSE_ROTATION_PATH },
@@ -127,7 +153,11 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'calendars-empty', scenario: 'empty', path: '/calendars' },
-  { name: 'calendars-list', path: '/calendars', entities: ROSTER_ENTITIES },
+  {
+    name: 'calendars-list',
+    path: '/calendars',
+    entities: { CalendarGroup: CALENDARS, Shift: ON_CALL_SHIFTS },
+  },
   { name: 'calendars-editor', path: '/calendars/on-call', entities: ROSTER_ENTITIES },
   {
     name: 'reminders-offsets',

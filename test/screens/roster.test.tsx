@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { NotificationPermission } from '../../src/services/notificationService';
-import { buildCalendarGroup, buildShift, parseInstant } from '../builders/entities';
+import { buildCalendarGroup, buildShift, buildWorkplace, parseInstant } from '../builders/entities';
 import { createRosterContext } from '../builders/roster';
 import { readEntities } from '../support/createTestContext';
 import {
@@ -57,6 +57,20 @@ describe('rotations', () => {
     expect(await readEntities(context, 'Template')).toMatchObject([
       { name: '24 h', startTime: '07:00', endTime: '07:00' },
     ]);
+  });
+
+  test('a template that a pattern creates belongs to the chosen workplace', async () => {
+    const context = await renderApp({
+      path: '/rotations/new?pattern=twentyFourFortyEight',
+      entities: {
+        Workplace: [buildWorkplace(), buildWorkplace({ id: 'fire', name: 'Station 9' })],
+      },
+    });
+    await chooseToday('Day 1, 24 h');
+    await press(/^Workplace/);
+    await press('Station 9', 'radio');
+    await press(/^Generate/);
+    expect(await readEntities(context, 'Template')).toMatchObject([{ workplaceId: 'fire' }]);
   });
 
   test('the end of a 24-hour shift follows its start', async () => {
@@ -117,10 +131,25 @@ test('Undo brings back a deleted template', async () => {
 
 test('the list of calendars shows a new name after Save', async () => {
   await renderApp({ path: '/calendars', entities: { CalendarGroup: [buildCalendarGroup()] } });
-  await press('On call');
+  await press(/^On call/);
   await typeText('Name', '  Standby ');
   await press('Save');
-  expect(screen.getByRole('button', { name: 'Standby' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Standby,/ })).toBeOnTheScreen();
+});
+
+test('a calendar counts its own shifts of the next 4 weeks', async () => {
+  const Shift = [
+    buildShift({ date: '2027-02-15', calendarId: 'on-call' }),
+    buildShift({ date: '2027-02-16', calendarId: 'on-call' }),
+    buildShift({ date: '2027-02-15' }),
+  ];
+  const CalendarGroup = [buildCalendarGroup({ id: 'on-call' })];
+  await renderApp({
+    path: '/calendars',
+    now: '2027-01-19 09:00',
+    entities: { CalendarGroup, Shift },
+  });
+  expect(screen.getByText('1 shift in the next 4 weeks')).toBeOnTheScreen();
 });
 
 describe('reminders', () => {

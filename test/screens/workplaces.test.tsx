@@ -4,6 +4,7 @@ import { getReport } from '../../src/queries/getReport';
 import type { AppContext } from '../../src/services/services';
 import {
   buildPayPolicy,
+  buildPremium,
   buildSession,
   buildShift,
   buildWorkplace,
@@ -101,6 +102,18 @@ test('a premium without a typed name is named after its weekday', async () => {
   expect(await readEntities(context, 'PayPolicy')).toMatchObject([
     { premiums: [{ name: 'Sunday', kind: 'weekday', weekdays: [7], value: '1.25' }] },
   ]);
+});
+
+test('a premium is removed after a confirmation', async () => {
+  const PayPolicy = [buildPayPolicy({ premiums: [buildPremium({ name: 'Sunday' })] })];
+  const context = await renderWorkplace({ PayPolicy });
+
+  await press(/^Sunday, /);
+  await press('Remove premium');
+  await press('Remove');
+  await press('Save');
+
+  expect(await readEntities(context, 'PayPolicy')).toMatchObject([{ premiums: [] }]);
 });
 
 test('a premium without a day is refused beside the days', async () => {

@@ -1,9 +1,14 @@
 import { SHIFT_COLOURS } from '../shiftColours';
 
-/** The first colour of the palette that none of `records` has, else the first colour. */
-export function pickUnusedColour(records: readonly { colour: string }[]): string {
-  const unused = Object.values(SHIFT_COLOURS).find(
-    ({ light }) => !records.some(({ colour }) => colour === light),
+const PALETTE = Object.values(SHIFT_COLOURS).map(({ light }) => light);
+
+/** The first of `preferredColours`, and then of the palette, that none of `records` has. */
+export function pickUnusedColour(
+  records: readonly { colour: string }[],
+  preferredColours: readonly string[] = [],
+): string {
+  const unusedColour = [...preferredColours, ...PALETTE].find((candidate) =>
+    records.every(({ colour }) => colour !== candidate),
   );
-  return (unused ?? SHIFT_COLOURS.orange).light;
+  return unusedColour ?? SHIFT_COLOURS.orange.light;
 }

@@ -1,11 +1,13 @@
 import type { Shift } from '../records/shift';
 import type { Template } from '../records/template';
+import type { DayInterval } from '../time/dayInterval';
 import type { LocalDate } from '../time/localDate';
 import { toMinuteOfDay, type LocalTime } from '../time/localTime';
 import { MINUTES_PER_DAY, MS_PER_MINUTE } from '../time/units';
 import { toShiftRange } from '../time/zonedTime';
 
 type TemplateTimes = Pick<Template, 'startTime' | 'endTime'>;
+type ShiftSource = TemplateTimes & Pick<Template, 'id' | 'unpaidBreakMin' | 'workplaceId'>;
 
 export function isOvernight({ startTime, endTime }: TemplateTimes): boolean {
   return endTime <= startTime;
@@ -22,6 +24,18 @@ export function getTemplateLengthMin(times: TemplateTimes): number {
   return differenceMin + (isOvernight(times) ? MINUTES_PER_DAY : 0);
 }
 
+/** The parts of a 24-hour clock that a shift covers. An overnight shift has two. */
+export function listTemplateIntervals(times: TemplateTimes): DayInterval[] {
+  const startMin = toMinuteOfDay(times.startTime);
+  const endMin = toMinuteOfDay(times.endTime);
+  if (!isOvernight(times)) return [{ startMin, endMin }];
+  const intervals = [
+    { startMin: 0, endMin },
+    { startMin, endMin: MINUTES_PER_DAY },
+  ];
+  return intervals.filter((interval) => interval.endMin > interval.startMin);
+}
+
 export function isBreakTooLong(
   template: TemplateTimes & Pick<Template, 'unpaidBreakMin'>,
 ): boolean {
@@ -29,7 +43,7 @@ export function isBreakTooLong(
 }
 
 /** What a shift copies from its template, so that editing the template changes no past figure. */
-function getTemplateFields(template: Template, date: LocalDate, timezone: string) {
+function getTemplateFields(template: ShiftSource, date: LocalDate, timezone: string) {
   const { startAt, endAt } = toShiftRange(date, template.startTime, template.endTime, timezone);
   return {
     startAt,
@@ -44,7 +58,7 @@ function getTemplateFields(template: Template, date: LocalDate, timezone: string
 type NewShiftFields = Pick<Shift, 'id' | 'date' | 'timezone' | 'reminderMin'> &
   Partial<Pick<Shift, 'calendarId' | 'rotationId'>>;
 
-export function createTemplateShift(template: Template, fields: NewShiftFields): Shift {
+export function createTemplateShift(template: ShiftSource, fields: NewShiftFields): Shift {
   return {
     ...fields,
     ...getTemplateFields(template, fields.date, fields.timezone),

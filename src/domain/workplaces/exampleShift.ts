@@ -1,8 +1,7 @@
 import { computeForecast, type Forecast } from '../pay/forecast';
-import type { Shift } from '../records/shift';
 import type { Template } from '../records/template';
+import { createTemplateShift } from '../roster/templateShift';
 import { addDays, type Weekday } from '../time/localDate';
-import { toShiftRange } from '../time/zonedTime';
 import type { WorkplaceDraft } from './workplaceDraft';
 
 export interface ExampleShift extends Pick<Template, 'startTime' | 'endTime' | 'unpaidBreakMin'> {
@@ -22,24 +21,13 @@ const EXAMPLE_SUNDAY = '1989-12-31';
 /** Prices `example` as the only shift of its overtime period. */
 export function priceExampleShift(
   { workplace, rules }: WorkplaceDraft,
-  { weekday, startTime, endTime, unpaidBreakMin }: ExampleShift,
+  example: ExampleShift,
 ): Forecast | null {
-  const date = addDays(EXAMPLE_SUNDAY, weekday);
-  const shift: Shift = {
-    id: 'example',
-    date,
-    ...toShiftRange(date, startTime, endTime, 'UTC'),
-    timezone: 'UTC',
-    unpaidBreakMin,
-    isSkipped: false,
-    workplaceId: workplace.id,
-    calendarId: null,
-    templateId: null,
-    rotationId: null,
-    editedAfterGenerate: false,
-    reminderMin: null,
-    note: '',
-  };
+  const date = addDays(EXAMPLE_SUNDAY, example.weekday);
+  const shift = createTemplateShift(
+    { ...example, id: 'example', workplaceId: workplace.id },
+    { id: 'example', date, timezone: 'UTC', reminderMin: null },
+  );
   return computeForecast(
     {
       weekStart: 1,

@@ -58,10 +58,16 @@ test('US hospital 8/80 pays 5,700.00 for ten 8-hour days and a 10-hour day at 60
   expect(getGross('usHospital', { baseRate: '60' }, sessions)).toBe('5700.00');
 });
 
-test('US firefighter pays 7,620.00 for five 24-hour shifts at 60.00', () => {
+test('US firefighter, 14 days, pays 7,620.00 for five 24-hour shifts at 60.00', () => {
   const sessions = [buildJanuarySessions([18, 21, 25, 28, 30], '08:00-08:00')];
 
-  expect(getGross('usFirefighter', { baseRate: '60' }, sessions)).toBe('7620.00');
+  expect(getGross('usFirefighter14', { baseRate: '60' }, sessions)).toBe('7620.00');
+});
+
+test('US firefighter, 28 days, pays no overtime for five 24-hour shifts in its first 14', () => {
+  const sessions = [buildJanuarySessions([18, 21, 25, 28, 30], '08:00-08:00')];
+
+  expect(getGross('usFirefighter28', { baseRate: '60' }, sessions)).toBe('7200.00');
 });
 
 test('Alberta pays 3,000.00 for six 8-hour days at 60.00', () => {
@@ -90,6 +96,27 @@ test('Japan pays 17,700 for 13 hours that end at midnight, at 1,200', () => {
 
 test('the next preset removes the premium that the Japan preset added', () => {
   expect(applyPreset(buildDraft('japan'), 'ontario', DEFAULTS).rules.premiums).toEqual([]);
+});
+
+describe('on a 14-day period from 4 January', () => {
+  const draft = {
+    workplace: buildWorkplace({ otPeriodDays: 14, otPeriodAnchor: '2027-01-04' }),
+    rules: toPayRules(buildPayPolicy()),
+  };
+
+  test('a 28-day preset keeps the first day', () => {
+    expect(applyPreset(draft, 'usFirefighter28', DEFAULTS).workplace).toMatchObject({
+      otPeriodDays: 28,
+      otPeriodAnchor: '2027-01-04',
+    });
+  });
+
+  test('a weekly preset follows the week again', () => {
+    expect(applyPreset(draft, 'usFederal', DEFAULTS).workplace).toMatchObject({
+      otPeriodDays: 7,
+      otPeriodAnchor: null,
+    });
+  });
 });
 
 test.each(PRESET_NAMES)('the rules of %s match that preset', (name) => {

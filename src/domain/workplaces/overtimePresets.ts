@@ -1,10 +1,11 @@
+import isEqual from 'fast-deep-equal';
 import { deriveId } from '../records/derivedIds';
 import { LIMITS } from '../records/limits';
 import type { OvertimeTier } from '../records/payPolicy';
 import type { Premium } from '../records/premium';
 import type { LocalDate } from '../time/localDate';
 import { DAYS_PER_WEEK, MINUTES_PER_HOUR } from '../time/units';
-import { isEqual, type PayRules } from './payRules';
+import type { PayRules } from './payRules';
 import { PREMIUM_DEFAULTS } from './premiumDefaults';
 import type { WorkplaceDraft } from './workplaceDraft';
 
@@ -38,7 +39,8 @@ const PRESETS = {
     },
   },
   usHospital: { dailyHours: 8, periodHours: 80, periodDays: 14, rules: US_RULES },
-  usFirefighter: { periodHours: 106, periodDays: 14, rules: US_RULES },
+  usFirefighter14: { periodHours: 106, periodDays: 14, rules: US_RULES },
+  usFirefighter28: { periodHours: 212, periodDays: 28, rules: US_RULES },
   alberta: { dailyHours: 8, periodHours: 44 },
   britishColumbia: {
     dailyHours: 8,
@@ -87,9 +89,11 @@ export function applyPreset(
 ): WorkplaceDraft {
   const preset: OvertimePreset = PRESETS[name];
   const otPeriodDays = preset.periodDays ?? DAYS_PER_WEEK;
-  const defaultAnchor = preset.periodDays ? defaults.periodAnchor : null;
-  const otPeriodAnchor =
-    otPeriodDays === workplace.otPeriodDays ? workplace.otPeriodAnchor : defaultAnchor;
+  // The user's own first day stays, unless a longer period goes back to following the week.
+  const weeklyAnchor = workplace.otPeriodDays === DAYS_PER_WEEK ? workplace.otPeriodAnchor : null;
+  const otPeriodAnchor = preset.periodDays
+    ? (workplace.otPeriodAnchor ?? defaults.periodAnchor)
+    : weeklyAnchor;
   const premiums = rules.premiums.filter(({ id }) => id !== PRESET_PREMIUM_ID);
   if (preset.premium && premiums.length < LIMITS.premiumCount) {
     premiums.push({ id: PRESET_PREMIUM_ID, name: defaults.premiumName, ...preset.premium });

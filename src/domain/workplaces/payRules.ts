@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { PAY_POLICY_DEFAULTS, type PayPolicy } from '../records/payPolicy';
 import type { Premium } from '../records/premium';
 import { findById } from '../referenceData';
@@ -11,11 +12,6 @@ export function toPayRules(policy: PayPolicy | undefined): PayRules {
   if (!policy) return DEFAULT_RULES;
   const { id, workplaceId, effectiveFrom, ...rules } = policy;
   return rules;
-}
-
-/** Compares JSON values whose keys are in the same order. */
-export function isEqual(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 export function listChangedRules(before: PayRules, after: PayRules): (keyof PayRules)[] {

@@ -1,14 +1,9 @@
 import { createPremiumMatcher } from '../pay/premiums';
 import type { Premium } from '../records/premium';
+import type { DayInterval } from '../time/dayInterval';
 import { getEpochDayWeekday, type Weekday } from '../time/localDate';
 import { toMinuteOfDay } from '../time/localTime';
 import { MINUTES_PER_DAY } from '../time/units';
-
-/** Minutes of the day. Includes `startMin` and excludes `endMin`. */
-interface DayInterval {
-  startMin: number;
-  endMin: number;
-}
 
 /** The parts of `weekday` in which a `weekday` or `timeWindow` premium applies. */
 export function listCoveredIntervals(premium: Premium, weekday: Weekday): DayInterval[] {

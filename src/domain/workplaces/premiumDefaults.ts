@@ -1,6 +1,5 @@
 import type { Premium } from '../records/premium';
 
-/** In the key order of `premiumSchema`, which `isEqual` depends on. */
 export const PREMIUM_DEFAULTS: Omit<Premium, 'id' | 'name'> = {
   kind: 'weekday',
   weekdays: null,

@@ -1,77 +1,66 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { deleteCalendarGroup } from '../../commands/deleteCalendarGroup';
 import { saveCalendarGroup } from '../../commands/saveCalendarGroup';
-import { nameInput } from '../../domain/input/inputSchemas';
 import type { CalendarGroup } from '../../domain/records/calendarGroup';
 import { findById } from '../../domain/referenceData';
 import { pickUnusedColour } from '../../domain/roster/pickUnusedColour';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
+import { useNamedDraftForm } from '../../state/useNamedDraftForm';
 import { useReferenceData } from '../../state/useSharedData';
 import { useUndoToast } from '../../state/useUndoToast';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
-import { ColourPicker } from '../../ui/fields/ColourPicker';
-import { FormTextField } from '../../ui/fields/FormTextField';
+import { NameAndColourCard } from '../../ui/fields/NameAndColourCard';
+import { IconButton } from '../../ui/IconButton';
 import { NotFoundScreen } from '../../ui/layout/NotFoundScreen';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
-import { ListCard } from '../../ui/ListCard';
-import { ActionRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-
-const formSchema = z.object({ name: nameInput, colour: z.string() });
 
 function CalendarGroupEditor({ group, isNew }: { group: CalendarGroup; isNew: boolean }) {
   const showUndoToast = useUndoToast();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { name: group.name, colour: group.colour },
-    resolver: zodResolver(formSchema),
-  });
-  const { value: colour, onChange: setColour } = useController({ control, name: 'colour' }).field;
-  const leave = useDiscardGuard(formState.isDirty);
-  const save = useCommand(saveCalendarGroup, { onSuccess: () => leave() });
+  const { control, draft, updateDraft, submitForm, leaveScreen } = useNamedDraftForm(() => ({
+    name: group.name,
+    draft: group,
+  }));
+  const save = useCommand(saveCalendarGroup, { onSuccess: () => leaveScreen() });
   const remove = useCommand(deleteCalendarGroup, {
     onSuccess(deleted) {
       showUndoToast(t('calendarGroups.deleted', { name: group.name }), deleted);
-      leave();
+      leaveScreen();
     },
   });
-  const submit = handleSubmit((values) => save.run({ ...group, ...values }));
 
   return (
     <StackScreen
       title={t(isNew ? 'calendarGroups.add' : 'calendarGroups.calendar')}
-      footer={<Button label={t('common.save')} onPress={() => void submit()} />}
-    >
-      <Card>
-        <FormTextField
-          control={control}
-          name="name"
-          label={t('common.name')}
-          placeholder={t('calendarGroups.namePlaceholder')}
-        />
-      </Card>
-      <Section title={t('common.colour')}>
-        <Card>
-          <ColourPicker value={colour} onChange={setColour} />
-        </Card>
-      </Section>
-      {!isNew && (
-        <ListCard>
-          <ActionRow
+      action={
+        !isNew && (
+          <IconButton
             icon="trash-can-outline"
-            color="error"
             label={t('calendarGroups.delete')}
             onPress={() => remove.run(group.id)}
           />
-        </ListCard>
-      )}
+        )
+      }
+      footer={
+        <Button
+          label={t('common.save')}
+          onPress={() => submitForm((name) => save.run({ ...draft, name }))}
+        />
+      }
+    >
+      <Section footnote={t(`calendarGroups.${isNew ? 'footnote' : 'deleteFootnote'}`)}>
+        <NameAndColourCard
+          control={control}
+          name="name"
+          placeholder={t('calendarGroups.namePlaceholder')}
+          autoFocus={isNew}
+          colour={draft.colour}
+          onChangeColour={(colour) => updateDraft({ colour })}
+        />
+      </Section>
     </StackScreen>
   );
 }

@@ -1,47 +1,55 @@
 import { router } from 'expo-router';
 import { t } from '../../i18n/translate';
-import { useReferenceData } from '../../state/useSharedData';
+import { getCalendarGroupUsage } from '../../queries/getCalendarGroupUsage';
+import { useAppQuery } from '../../state/useAppQuery';
+import { useToday } from '../../state/useNow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { IconTile } from '../../ui/IconTile';
+import { CardGrid } from '../../ui/layout/CardGrid';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { ListCard } from '../../ui/ListCard';
-import { ListRow } from '../../ui/ListRow';
+import { useLayout } from '../../ui/layout/useLayout';
+import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
-
-function openEditor(id: string) {
-  router.navigate({ pathname: '/calendars/[id]', params: { id } });
-}
+import { CalendarGroupCard } from './CalendarGroupCard';
 
 export function CalendarGroupsScreen() {
-  const { calendarGroups } = useReferenceData();
+  const today = useToday();
+  const query = useAppQuery(['calendarGroupUsage', today], (context) =>
+    getCalendarGroupUsage(context, today),
+  );
+  const hasTwoColumns = useLayout().isTablet && (query.data?.length ?? 0) > 1;
   return (
     <StackScreen
+      isWide={hasTwoColumns}
+      isCentered={query.data?.length === 0}
       title={t('calendarGroups.title')}
       footer={
-        <Button icon="plus" label={t('calendarGroups.add')} onPress={() => openEditor('new')} />
+        <Button
+          icon="plus"
+          label={t('calendarGroups.add')}
+          onPress={() => router.navigate('/calendars/new')}
+        />
       }
     >
-      {calendarGroups.length === 0 ? (
-        <EmptyState
-          icon="calendar-multiple"
-          title={t('calendarGroups.emptyTitle')}
-          message={t('calendarGroups.emptyMessage')}
-        />
-      ) : (
-        <Section footnote={t('calendarGroups.footnote')}>
-          <ListCard>
-            {calendarGroups.map(({ id, name, colour }) => (
-              <ListRow
-                key={id}
-                title={name}
-                leading={<IconTile icon="calendar-blank-outline" storedColour={colour} />}
-                onPress={() => openEditor(id)}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <QueryView query={query}>
+        {(usages) =>
+          usages.length === 0 ? (
+            <EmptyState
+              icon="calendar-multiple"
+              title={t('calendarGroups.emptyTitle')}
+              message={t('calendarGroups.emptyMessage')}
+            />
+          ) : (
+            <Section footnote={t('calendarGroups.footnote')}>
+              <CardGrid hasTwoColumns={hasTwoColumns}>
+                {usages.map((usage) => (
+                  <CalendarGroupCard key={usage.group.id} {...usage} />
+                ))}
+              </CardGrid>
+            </Section>
+          )
+        }
+      </QueryView>
     </StackScreen>
   );
 }

@@ -54,9 +54,7 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
     <Card>
       <View style={styles.header}>
         <Touchable label={title} onPress={() => setIsTypingLength(true)} style={styles.title}>
-          <Text variant="heading" style={styles.titleText}>
-            {title}
-          </Text>
+          <Text variant="heading">{title}</Text>
           <Icon name="pencil-outline" size={16} color="textSecondary" />
         </Touchable>
         <Stepper
@@ -134,8 +132,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.small,
   },
-  // Tabular figures also widen the hyphen.
-  titleText: { fontVariant: ['proportional-nums'] },
   paletteScrollView: { marginTop: -SPACING.xs, marginHorizontal: -SPACING.lg },
   palette: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
 });

@@ -11,6 +11,10 @@ import { Touchable } from '../../ui/Touchable';
 import { CycleTile } from './CycleTile';
 import { getCycleColumnCount } from './getCycleColumnCount';
 
+const TILE_SIZE = 40;
+/** Seven touch targets are wider than a card on a screen of less than 360 points. */
+const NARROW_COLUMN_COUNT = 6;
+
 interface CycleGridProps {
   days: Rotation['days'];
   templates: readonly Template[];
@@ -22,10 +26,13 @@ interface CycleGridProps {
 export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGridProps) {
   const styles = useStyles();
   const { isNarrow } = useLayout();
+  const columnCount = getCycleColumnCount(days.length, isNarrow ? NARROW_COLUMN_COUNT : undefined);
+  // The grid extends into the card's padding where the touch targets need the width.
+  const minWidth = columnCount * MIN_TOUCH_SIZE + 1;
   // Just under 100% in all, so that rounding never wraps the last day of a row.
-  const width = `${99.9 / getCycleColumnCount(days.length)}%` as const;
+  const width = `${99.9 / columnCount}%` as const;
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { minWidth }]}>
       {days.map((templateId, index) => {
         const template = findById(templates, templateId);
         const isToday = index === todayIndex;
@@ -39,7 +46,7 @@ export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGrid
               onPress={() => onPressDay(index)}
               style={styles.tile}
             >
-              <CycleTile template={template} size={isNarrow ? 34 : 42} hasOffLabel />
+              <CycleTile template={template} size={TILE_SIZE} hasOffLabel />
             </Touchable>
             <View aria-hidden style={[styles.number, isToday && styles.todayNumber]}>
               <Text
@@ -61,7 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -SPACING.xs,
+    alignSelf: 'center',
+    width: '100%',
     marginVertical: -SPACING.xs,
   },
   day: { alignItems: 'center', paddingBottom: SPACING.xs },
@@ -70,7 +78,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: 3,
     borderRadius: RADIUS.control,
   },
   number: { paddingHorizontal: 7, paddingVertical: 1, borderRadius: RADIUS.full },

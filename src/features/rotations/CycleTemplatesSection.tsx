@@ -3,16 +3,17 @@ import { View } from 'react-native';
 import type { Template } from '../../domain/records/template';
 import { STARTER_KINDS } from '../../domain/roster/starterTemplates';
 import { changeStartTime, isOvernight } from '../../domain/roster/templateShift';
-import { formatTemplateTimes } from '../../i18n/templateText';
 import { t } from '../../i18n/translate';
+import { useReferenceData } from '../../state/useSharedData';
 import { FieldRow } from '../../ui/fields/FieldRow';
 import { TimeField } from '../../ui/fields/TimeField';
+import { WorkplaceRow } from '../../ui/fields/WorkplaceRow';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { Section } from '../../ui/Section';
-import { useFormatter } from '../../ui/useFormatter';
 import { TemplateBadge } from '../templates/TemplateBadge';
+import { useTemplateDescriber } from '../templates/useTemplateDescriber';
 import { toGenerationRequest, type DraftProps } from './rotationDraft';
 
 interface StarterTimesRowProps {
@@ -45,12 +46,14 @@ export function CycleTemplatesSection({
   onChange,
   templates,
 }: DraftProps & { templates: readonly Template[] }) {
-  const formatter = useFormatter();
-  const [replaced, setReplaced] = useState<Template | null>(null);
+  const { workplaces } = useReferenceData();
+  const describeTemplate = useTemplateDescriber();
+  const [replacedTemplate, setReplacedTemplate] = useState<Template | null>(null);
   const { days, starters } = draft;
   const usedTemplates = templates.filter(({ id }) => days.includes(id));
   if (usedTemplates.length === 0) return null;
   const hasNewTemplates = toGenerationRequest(draft).newTemplates.length > 0;
+  const hasWorkplaceChoice = workplaces.filter(({ archived }) => !archived).length > 1;
 
   return (
     <Section
@@ -64,12 +67,12 @@ export function CycleTemplatesSection({
             <View key={template.id}>
               <ListRow
                 title={template.name}
-                subtitle={kind ? undefined : formatTemplateTimes(template, formatter)}
+                subtitle={kind ? undefined : describeTemplate(template)}
                 leading={<TemplateBadge template={template} />}
                 value={t('rotations.shifts.dayCount', {
                   count: days.filter((id) => id === template.id).length,
                 })}
-                onPress={() => setReplaced(template)}
+                onPress={() => setReplacedTemplate(template)}
               />
               {kind && (
                 <StarterTimesRow
@@ -80,21 +83,28 @@ export function CycleTemplatesSection({
             </View>
           );
         })}
+        {hasNewTemplates && hasWorkplaceChoice && (
+          <WorkplaceRow
+            workplaces={workplaces}
+            value={draft.starterWorkplaceId}
+            onChange={(starterWorkplaceId) => onChange({ starterWorkplaceId })}
+          />
+        )}
       </ListCard>
-      {replaced && (
+      {replacedTemplate && (
         <OptionSheet
-          label={t('rotations.shifts.replace', { name: replaced.name })}
+          label={t('rotations.shifts.replace', { name: replacedTemplate.name })}
           options={templates.map((template) => ({
             value: template.id,
             label: template.name,
-            description: formatTemplateTimes(template, formatter),
+            description: describeTemplate(template),
             leading: <TemplateBadge template={template} />,
           }))}
-          value={replaced.id}
+          value={replacedTemplate.id}
           onChange={(newId) =>
-            onChange({ days: days.map((id) => (id === replaced.id ? newId : id)) })
+            onChange({ days: days.map((id) => (id === replacedTemplate.id ? newId : id)) })
           }
-          onClose={() => setReplaced(null)}
+          onClose={() => setReplacedTemplate(null)}
         />
       )}
     </Section>

@@ -7,15 +7,14 @@ import {
 } from '../../domain/roster/rotationPatterns';
 import { STARTER_TEMPLATES } from '../../domain/roster/starterTemplates';
 import { t } from '../../i18n/translate';
+import { DayStrip } from '../../ui/DayStrip';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { useTheme } from '../../ui/theme/theme';
 
 function PatternRow({ name }: { name: PatternName }) {
-  const { colors, getShiftColor } = useTheme();
   const kinds = listPatternKinds(name);
   const title = t(`rotations.patterns.${name}`);
   const summary = t('rotations.patternSummary', {
@@ -31,20 +30,8 @@ function PatternRow({ name }: { name: PatternName }) {
           <Text variant="caption" color="textSecondary">
             {summary}
           </Text>
-          <View style={styles.days}>
-            {kinds.map((kind, index) => (
-              <View
-                key={index}
-                style={[
-                  styles.day,
-                  {
-                    backgroundColor: kind
-                      ? getShiftColor(STARTER_TEMPLATES[kind].colour)
-                      : colors.divider,
-                  },
-                ]}
-              />
-            ))}
+          <View style={styles.strip}>
+            <DayStrip colours={kinds.map((kind) => kind && STARTER_TEMPLATES[kind].colour)} />
           </View>
         </>
       }
@@ -67,7 +54,4 @@ export function PatternList() {
   );
 }
 
-const styles = StyleSheet.create({
-  days: { flexDirection: 'row', gap: 2, marginVertical: SPACING.xs },
-  day: { flex: 1, maxWidth: 18, height: 8, borderRadius: 3 },
-});
+const styles = StyleSheet.create({ strip: { marginVertical: SPACING.xs } });

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import type { Rotation } from '../../domain/records/rotation';
 import type { Template } from '../../domain/records/template';
 import { findById } from '../../domain/referenceData';
@@ -8,11 +7,8 @@ import type { LocalDate } from '../../domain/time/localDate';
 import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
-import { Icon } from '../../ui/Icon';
-import { ListCard } from '../../ui/ListCard';
+import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
-import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
 import { CycleStrip } from './CycleStrip';
 
@@ -45,31 +41,19 @@ export function RotationCard({ rotation, today }: { rotation: Rotation; today: L
   const { templates } = useReferenceData();
   const status = describeStatus(rotation, templates, today, useFormatter());
   return (
-    <ListCard>
-      <Touchable
-        label={t('common.labelWithValue', { label: rotation.name, value: status.text })}
-        onPress={() =>
-          router.navigate({ pathname: '/rotations/[id]', params: { id: rotation.id } })
-        }
-        style={styles.content}
-      >
-        <View style={styles.header}>
-          <View style={styles.texts}>
-            <Text variant="heading">{rotation.name}</Text>
-            <Text variant="caption" color={status.isWarning ? 'statusBreak' : 'textSecondary'}>
-              {status.text}
-            </Text>
-          </View>
-          <Icon name="chevron-right" size={20} color="textSecondary" />
-        </View>
-        <CycleStrip templates={rotation.days.map((id) => findById(templates, id))} />
-      </Touchable>
-    </ListCard>
+    <LinkCard
+      label={t('common.labelWithValue', { label: rotation.name, value: status.text })}
+      onPress={() => router.navigate({ pathname: '/rotations/[id]', params: { id: rotation.id } })}
+      titles={
+        <>
+          <Text variant="heading">{rotation.name}</Text>
+          <Text variant="caption" color={status.isWarning ? 'statusBreak' : 'textSecondary'}>
+            {status.text}
+          </Text>
+        </>
+      }
+    >
+      <CycleStrip templates={rotation.days.map((id) => findById(templates, id))} />
+    </LinkCard>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: SPACING.md, padding: SPACING.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  texts: { flex: 1, gap: 2 },
-});

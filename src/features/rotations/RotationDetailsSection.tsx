@@ -16,7 +16,7 @@ import type { RotationForm } from './useRotationForm';
 export function RotationDetailsSection({ form, today }: { form: RotationForm; today: LocalDate }) {
   const { calendarGroups } = useReferenceData();
   const { formatDate, timezone: deviceTimezone } = useFormatter();
-  const { draft, changeDraft } = form;
+  const { draft, updateDraft } = form;
   const { fromDate } = getGenerationRange(draft, today, true);
   return (
     <Section title={t('rotations.details.title')}>
@@ -32,7 +32,7 @@ export function RotationDetailsSection({ form, today }: { form: RotationForm; to
         {calendarGroups.length > 0 && (
           <CalendarGroupRow
             value={draft.calendarId}
-            onChange={(calendarId) => changeDraft({ calendarId })}
+            onChange={(calendarId) => updateDraft({ calendarId })}
           />
         )}
         {draft.timezone !== deviceTimezone && (
@@ -43,7 +43,7 @@ export function RotationDetailsSection({ form, today }: { form: RotationForm; to
               label: value.replaceAll('_', ' '),
             }))}
             value={draft.timezone}
-            onChange={(timezone) => changeDraft({ timezone })}
+            onChange={(timezone) => updateDraft({ timezone })}
           />
         )}
         {fromDate < today && !form.isGenerated && (
@@ -53,7 +53,7 @@ export function RotationDetailsSection({ form, today }: { form: RotationForm; to
               date: formatDate(fromDate, 'dayMonthYear'),
             })}
             isOn={draft.includesPast}
-            onChange={(includesPast) => changeDraft({ includesPast })}
+            onChange={(includesPast) => updateDraft({ includesPast })}
           />
         )}
       </ListCard>

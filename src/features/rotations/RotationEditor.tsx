@@ -27,16 +27,18 @@ interface RotationEditorProps {
 export function RotationEditor({ stored, initialPattern }: RotationEditorProps) {
   const today = useToday();
   const { isTablet } = useLayout();
-  const { templates } = useReferenceData();
+  const referenceData = useReferenceData();
   const form = useRotationForm(stored, initialPattern);
   const [isAskingToday, setIsAskingToday] = useState(initialPattern !== undefined);
-  const { draft, changeDraft, errorCode } = form;
-  const choices = listTemplateChoices(draft, templates);
-  const draftProps = { draft, onChange: changeDraft };
+  const { draft, updateDraft, errorCode } = form;
+  const choices = listTemplateChoices(draft, referenceData);
+  const draftProps = { draft, onChange: updateDraft };
   const templatesSection = <CycleTemplatesSection {...draftProps} templates={choices} />;
 
   function selectPattern(patternName: PatternName | null) {
-    changeDraft(patternName ? getPatternChanges(draft, patternName, templates) : { patternName });
+    updateDraft(
+      patternName ? getPatternChanges(draft, patternName, referenceData) : { patternName },
+    );
     setIsAskingToday(patternName !== null);
   }
 
@@ -44,9 +46,13 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
     <StackScreen
       isWide
       title={t('rotations.editorTitle')}
-      action={stored && <RotationMenu rotation={stored} onRemoved={() => form.leave()} />}
+      action={stored && <RotationMenu rotation={stored} onRemoved={() => form.leaveScreen()} />}
       footer={
-        <Button label={form.submitLabel} isLoading={form.isGenerating} onPress={form.submit} />
+        <Button
+          label={form.submitLabel}
+          isLoading={form.isGenerating}
+          onPress={form.submitRotation}
+        />
       }
     >
       <PatternChips

@@ -4,7 +4,7 @@ import { undoRotationRemoval } from '../../commands/undoRotationRemoval';
 import type { Rotation } from '../../domain/records/rotation';
 import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
-import { OverflowMenu } from '../../ui/overlays/OverflowMenu';
+import { OverflowMenu, type MenuAction } from '../../ui/overlays/OverflowMenu';
 import { useToast } from '../../ui/overlays/ToastProvider';
 
 interface RotationMenuProps {
@@ -31,23 +31,19 @@ export function RotationMenu({ rotation, onRemoved }: RotationMenuProps) {
     onSuccess: (removal) => finishRemoval('deleted', removal),
   });
 
-  return (
-    <OverflowMenu
-      actions={[
-        {
-          label: t('rotations.removeFuture'),
-          description: t('rotations.removeFutureHint'),
-          icon: 'calendar-remove-outline',
-          onPress: () => removeFuture.run(rotation.id),
-        },
-        {
-          label: t('rotations.delete'),
-          description: t('rotations.deleteHint'),
-          icon: 'trash-can-outline',
-          isDestructive: true,
-          onPress: () => remove.run(rotation.id),
-        },
-      ]}
-    />
-  );
+  const removeFutureAction: MenuAction = {
+    label: t('rotations.removeFuture'),
+    description: t('rotations.removeFutureHint'),
+    icon: 'calendar-remove-outline',
+    onPress: () => removeFuture.run(rotation.id),
+  };
+  const deleteAction: MenuAction = {
+    label: t('rotations.delete'),
+    description: t('rotations.deleteHint'),
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: () => remove.run(rotation.id),
+  };
+  const isStopped = rotation.lastGeneratedDate === null;
+  return <OverflowMenu actions={isStopped ? [deleteAction] : [removeFutureAction, deleteAction]} />;
 }

@@ -1,6 +1,7 @@
 import type { Rotation } from '../../domain/records/rotation';
 import type { Template } from '../../domain/records/template';
 import { findById, type ReferenceData } from '../../domain/referenceData';
+import { listActiveTemplates } from '../../domain/roster/listActiveTemplates';
 import {
   applyPattern,
   type PatternName,
@@ -17,6 +18,8 @@ import type { AppContext } from '../../services/services';
 /** The editor's values, apart from the name. */
 export type RotationDraft = GenerationRequest['rotation'] & {
   starters: StarterSet;
+  /** Where the starters in `days` are saved. Null until a workplace exists. */
+  starterWorkplaceId: string | null;
   /** Null for a custom cycle. */
   patternName: PatternName | null;
   includesPast: boolean;
@@ -46,11 +49,12 @@ function createStarterSet({ createId }: AppContext): StarterSet {
 /** Without `stored`, an empty week that starts with the current one. */
 export function createDraft(
   context: AppContext,
-  { settings, templates }: ReferenceData,
+  { settings, templates, defaultWorkplaceId }: ReferenceData,
   stored: Rotation | undefined,
 ): RotationDraft {
   const editorFields = {
     starters: createStarterSet(context),
+    starterWorkplaceId: defaultWorkplaceId,
     patternName: null,
     includesPast: false,
   };
@@ -80,18 +84,22 @@ export function resizeCycle(days: Rotation['days'], length: number): Rotation['d
 export function getPatternChanges(
   draft: RotationDraft,
   patternName: PatternName,
-  templates: readonly Template[],
+  referenceData: ReferenceData,
 ): Partial<RotationDraft> {
-  const activeTemplates = templates.filter(({ archived }) => !archived);
+  const activeTemplates = listActiveTemplates(referenceData);
   return { patternName, ...applyPattern(patternName, activeTemplates, draft.starters) };
 }
 
-/** The templates that a day can be given. Without a stored one, the starters stand in. */
+/** The templates that a day can be given. Without a stored one, the starters are offered. */
 export function listTemplateChoices(
   { days, starters }: RotationDraft,
-  templates: readonly Template[],
+  referenceData: ReferenceData,
 ): Template[] {
-  const stored = templates.filter(({ id, archived }) => !archived || days.includes(id));
+  const { templates } = referenceData;
+  const activeTemplates = listActiveTemplates(referenceData);
+  const stored = templates.filter(
+    (template) => activeTemplates.includes(template) || days.includes(template.id),
+  );
   const offered = Object.values(starters).filter(
     (starter) =>
       !findById(templates, starter.id) &&
@@ -101,7 +109,7 @@ export function listTemplateChoices(
 }
 
 export function toGenerationRequest(draft: RotationDraft): GenerationRequest {
-  const { starters, patternName, includesPast, ...rotation } = draft;
+  const { starters, starterWorkplaceId, patternName, includesPast, ...rotation } = draft;
   const newTemplates = Object.values(starters).filter(({ id }) => draft.days.includes(id));
   return { rotation, newTemplates, includesPast };
 }

@@ -1,8 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { generateRotation } from '../../commands/generateRotation';
 import { allowBlank, nameInput } from '../../domain/input/inputSchemas';
 import type { Rotation } from '../../domain/records/rotation';
@@ -13,17 +10,12 @@ import { getGenerationPlan } from '../../queries/getGenerationPlan';
 import { useAppContext } from '../../state/useAppContext';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
+import { useNamedDraftForm } from '../../state/useNamedDraftForm';
 import { useReferenceData } from '../../state/useSharedData';
-import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
 import { useToast } from '../../ui/overlays/ToastProvider';
-import {
-  createDraft,
-  getPatternChanges,
-  toGenerationRequest,
-  type RotationDraft,
-} from './rotationDraft';
+import { createDraft, getPatternChanges, toGenerationRequest } from './rotationDraft';
 
-const formSchema = z.object({ name: allowBlank(nameInput), draft: z.custom<RotationDraft>() });
+const optionalNameInput = allowBlank(nameInput).transform((name) => name ?? '');
 
 function describeSkippedDays(count: number, isGenerated: boolean): string | undefined {
   if (count === 0) return undefined;
@@ -31,22 +23,25 @@ function describeSkippedDays(count: number, isGenerated: boolean): string | unde
   return isGenerated ? `${note} ${t('rotations.preview.refill')}` : note;
 }
 
+function getSubmitLabel(count: number, isGenerated: boolean, isGenerating: boolean): string {
+  if (isGenerating) return t(isGenerated ? 'rotations.updating' : 'rotations.generating');
+  if (!isGenerated) return t('rotations.generate', { count });
+  return count === 0 ? t('common.save') : t('rotations.update', { count });
+}
+
 export function useRotationForm(stored?: Rotation, initialPattern?: PatternName) {
   const context = useAppContext();
   const referenceData = useReferenceData();
   const showToast = useToast();
-  const [defaultValues] = useState(() => {
+  const { submitForm, ...form } = useNamedDraftForm(() => {
     const initialDraft = createDraft(context, referenceData, stored);
     const patternChanges =
-      initialPattern && getPatternChanges(initialDraft, initialPattern, referenceData.templates);
+      initialPattern && getPatternChanges(initialDraft, initialPattern, referenceData);
     return { name: stored?.name ?? '', draft: { ...initialDraft, ...patternChanges } };
-  });
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues,
-    resolver: zodResolver(formSchema),
-  });
-  const { value: draft, onChange: setDraft } = useController({ control, name: 'draft' }).field;
-  const leave = useDiscardGuard(formState.isDirty);
+  }, optionalNameInput);
+  const { draft } = form;
+  // The plan is empty once it is stored, and the button must not show that while the screen closes.
+  const [isClosing, setIsClosing] = useState(false);
 
   const isGenerated = Boolean(stored?.lastGeneratedDate);
   const defaultName = t(
@@ -67,28 +62,33 @@ export function useRotationForm(stored?: Rotation, initialPattern?: PatternName)
       const countMessage = t(isGenerated ? 'rotations.updated' : 'rotations.generated', { count });
       context.haptics.play('success');
       showToast({ message: count === 0 ? t('rotations.saved') : countMessage });
-      leave(stored ? undefined : () => router.dismissTo('/calendar'));
+      setIsClosing(true);
+      form.leaveScreen(stored ? undefined : () => router.dismissTo('/calendar'));
     },
   });
-  const submit = handleSubmit(({ name }) =>
-    generate.run({ ...request, name: name ?? defaultName }),
-  );
 
-  const count = plan ? plan.shiftsToSave.length + plan.shiftIdsToDelete.length : 0;
-  const countLabel = t(isGenerated ? 'rotations.update' : 'rotations.generate', { count });
+  function submitRotation() {
+    submitForm((name) =>
+      generate.run({
+        ...request,
+        name: name || defaultName,
+        newTemplateWorkplaceId: draft.starterWorkplaceId,
+      }),
+    );
+  }
+
+  const errorCode = validateCycle(draft);
+  const isGenerating = isClosing || (generate.isPending && errorCode === null);
+  const changeCount = plan ? plan.shiftsToSave.length + plan.shiftIdsToDelete.length : 0;
   return {
-    control,
-    draft,
-    changeDraft: (changes: Partial<RotationDraft>) => setDraft({ ...draft, ...changes }),
+    ...form,
     defaultName,
     isGenerated,
-    isGenerating: generate.isPending,
-    isSubmitted: formState.isSubmitted,
-    errorCode: validateCycle(draft),
+    isGenerating,
+    errorCode,
     skippedNote: plan && describeSkippedDays(plan.skippedCount, isGenerated),
-    submitLabel: count === 0 && isGenerated ? t('common.save') : countLabel,
-    submit: () => void submit(),
-    leave,
+    submitLabel: getSubmitLabel(changeCount, isGenerated, isGenerating),
+    submitRotation,
   };
 }
 

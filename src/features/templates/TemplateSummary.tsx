@@ -1,15 +1,24 @@
+import { useWatch } from 'react-hook-form';
 import { getTemplateLengthMin } from '../../domain/roster/templateShift';
 import { formatDurationInWords, formatHours } from '../../i18n/durations';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { formatTemplateTimes } from '../../i18n/templateText';
 import { t } from '../../i18n/translate';
+import type { NameControl } from '../../state/useNamedDraftForm';
 import { useReferenceData } from '../../state/useSharedData';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { useFormatter } from '../../ui/useFormatter';
 import { TemplateBadge } from './TemplateBadge';
 import type { TemplateDraft } from './useTemplateForm';
 
-export function TemplateSummary({ name, draft }: { name: string; draft: TemplateDraft }) {
+export function TemplateSummary({
+  control,
+  draft,
+}: {
+  control: NameControl;
+  draft: TemplateDraft;
+}) {
+  const name = useWatch({ control, name: 'name' });
   const formatter = useFormatter();
   const referenceData = useReferenceData();
   const { unpaidBreakMin, workplaceId } = draft;

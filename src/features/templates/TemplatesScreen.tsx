@@ -1,88 +1,94 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import type { Template } from '../../domain/records/template';
-import { getShiftIdentity } from '../../i18n/shiftIdentity';
-import { formatTemplateTimes } from '../../i18n/templateText';
+import { listActiveTemplates } from '../../domain/roster/listActiveTemplates';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
 import { StackScreen } from '../../ui/layout/StackScreen';
+import { TwoPane } from '../../ui/layout/TwoPane';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
-import { useFormatter } from '../../ui/useFormatter';
 import { StarterTemplatesOffer } from './StarterTemplatesOffer';
 import { TemplateBadge } from './TemplateBadge';
+import { TemplateTimeline } from './TemplateTimeline';
+import { useTemplateDescriber } from './useTemplateDescriber';
 
 function openEditor(id: string) {
   router.navigate({ pathname: '/templates/[id]', params: { id } });
 }
 
 function TemplateList({ templates }: { templates: readonly Template[] }) {
-  const referenceData = useReferenceData();
-  const formatter = useFormatter();
+  const describeTemplate = useTemplateDescriber();
   return (
     <ListCard>
-      {templates.map((template) => {
-        const { id, workplaceId } = template;
-        const { workplaceName } = getShiftIdentity({ templateId: id, workplaceId }, referenceData);
-        return (
-          <ListRow
-            key={id}
-            title={template.name}
-            subtitle={`${formatTemplateTimes(template, formatter)}\n${workplaceName}`}
-            leading={<TemplateBadge template={template} />}
-            onPress={() => openEditor(id)}
-          />
-        );
-      })}
+      {templates.map((template) => (
+        <ListRow
+          key={template.id}
+          title={template.name}
+          subtitle={describeTemplate(template)}
+          leading={<TemplateBadge template={template} />}
+          onPress={() => openEditor(template.id)}
+        />
+      ))}
     </ListCard>
   );
 }
 
 export function TemplatesScreen() {
-  const { templates } = useReferenceData();
-  const activeTemplates = templates.filter(({ archived }) => !archived);
-  const archivedTemplates = templates.filter(({ archived }) => archived);
-  const hasActive = activeTemplates.length > 0;
+  const referenceData = useReferenceData();
+  const activeTemplates = listActiveTemplates(referenceData);
+  const archivedTemplates = referenceData.templates.filter(
+    (template) => !activeTemplates.includes(template),
+  );
+  const hasActiveTemplates = activeTemplates.length > 0;
+  const archivedSection = archivedTemplates.length > 0 && (
+    <Section title={t('templates.archivedTitle')} footnote={t('templates.archivedFootnote')}>
+      <TemplateList templates={archivedTemplates} />
+    </Section>
+  );
+
   return (
     <StackScreen
+      isWide={hasActiveTemplates}
+      isCentered={referenceData.templates.length === 0}
       title={t('templates.title')}
       footer={
         <Button
           icon="plus"
-          variant={hasActive ? 'primary' : 'tonal'}
+          variant={hasActiveTemplates ? 'primary' : 'tonal'}
           label={t('templates.add')}
           onPress={() => openEditor('new')}
         />
       }
     >
-      {hasActive ? (
-        <TemplateList templates={activeTemplates} />
+      {hasActiveTemplates ? (
+        <TwoPane
+          primary={
+            <Section title={t('templates.listTitle')}>
+              <TemplateList templates={activeTemplates} />
+            </Section>
+          }
+          secondary={
+            <>
+              <TemplateTimeline templates={activeTemplates} />
+              {archivedSection}
+            </>
+          }
+        />
       ) : (
-        <Card style={styles.offer}>
-          <Text role="heading" variant="heading" align="center">
-            {t('templates.emptyTitle')}
-          </Text>
-          <Text color="textSecondary" align="center" style={styles.offerMessage}>
-            {t('templates.emptyMessage')}
-          </Text>
-          <StarterTemplatesOffer />
-        </Card>
-      )}
-      {archivedTemplates.length > 0 && (
-        <Section title={t('templates.archivedTitle')} footnote={t('templates.archivedFootnote')}>
-          <TemplateList templates={archivedTemplates} />
-        </Section>
+        <>
+          <EmptyState
+            icon="gesture-tap"
+            title={t('templates.emptyTitle')}
+            message={t('templates.emptyMessage')}
+          >
+            <StarterTemplatesOffer />
+          </EmptyState>
+          {archivedSection}
+        </>
       )}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  offer: { gap: 6, padding: SPACING.xl, paddingTop: SPACING.xxl },
-  offerMessage: { marginBottom: SPACING.md },
-});

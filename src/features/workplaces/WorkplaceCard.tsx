@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Workplace } from '../../domain/records/workplace';
 import { DAYS_PER_WEEK } from '../../domain/time/units';
 import type { PayRules } from '../../domain/workplaces/payRules';
@@ -9,19 +9,16 @@ import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
-import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
+import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme/metrics';
-import { createThemedStyles } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
 import { formatBaseRate } from './payTexts';
 import { formatPremiumPay } from './premiums/premiumTexts';
 import { Tag } from './Tag';
 
-function listThresholdTexts(rules: PayRules, days: number): string[] {
-  const periodKey = days === DAYS_PER_WEEK ? 'weekly' : 'period';
+function listThresholdTexts(rules: PayRules, dayCount: number): string[] {
+  const periodKey = dayCount === DAYS_PER_WEEK ? 'weekly' : 'period';
   const thresholds = [
     { key: 'daily', thresholdMin: rules.dailyOTThresholdMin },
     { key: periodKey, thresholdMin: rules.weeklyOTThresholdMin },
@@ -29,7 +26,7 @@ function listThresholdTexts(rules: PayRules, days: number): string[] {
   return thresholds.flatMap(({ key, thresholdMin }) =>
     thresholdMin === null
       ? []
-      : t(`workplaces.list.${key}`, { hours: formatHours(thresholdMin), days }),
+      : t(`workplaces.list.${key}`, { hours: formatHours(thresholdMin), days: dayCount }),
   );
 }
 
@@ -44,7 +41,6 @@ function listRuleTexts(rules: PayRules, workplace: Workplace, formatter: Formatt
 }
 
 export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
-  const styles = useStyles();
   const formatter = useFormatter();
   const { id, name, colour, currency, archived } = workplace;
   const policy = getPolicyOnDate(getPolicyHistory(useReferenceData().payPolicies, id), useToday());
@@ -53,26 +49,26 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
   const tags = archived ? [] : listRuleTexts(policy, workplace, formatter);
 
   return (
-    <Touchable
+    <LinkCard
       label={[name, hasRate ? `${rate} ${t('workplaces.perHour')}` : rate, ...tags].join(', ')}
       onPress={() => router.navigate(`/workplaces/${id}`)}
-      style={styles.card}
-    >
-      <View style={styles.header}>
+      leading={
         <IconTile
           icon={archived ? 'archive-outline' : 'briefcase-outline'}
           storedColour={colour}
           size={48}
         />
-        <View style={styles.titles}>
+      }
+      titles={
+        <>
           <Text weight="semibold">{name}</Text>
           <Text variant={hasRate ? 'figure' : 'body'} color={hasRate ? 'text' : 'statusBreak'}>
             {rate}
             {hasRate && <Text color="textSecondary"> {t('workplaces.perHour')}</Text>}
           </Text>
-        </View>
-        <Icon name="chevron-right" size={20} color="textSecondary" />
-      </View>
+        </>
+      }
+    >
       {tags.length > 0 && (
         <View style={styles.tags}>
           {tags.map((tag, index) => (
@@ -80,19 +76,8 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
           ))}
         </View>
       )}
-    </Touchable>
+    </LinkCard>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexGrow: 1,
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-}));
+const styles = StyleSheet.create({ tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });

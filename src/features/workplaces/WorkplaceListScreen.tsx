@@ -1,43 +1,32 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import type { Workplace } from '../../domain/records/workplace';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { CardGrid } from '../../ui/layout/CardGrid';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { useLayout } from '../../ui/layout/useLayout';
 import { Section } from '../../ui/Section';
-import { SPACING } from '../../ui/theme/metrics';
 import { WorkplaceCard } from './WorkplaceCard';
-
-function WorkplaceGrid({
-  workplaces,
-  hasTwoColumns,
-}: {
-  workplaces: Workplace[];
-  hasTwoColumns: boolean;
-}) {
-  return (
-    <View style={styles.grid}>
-      {workplaces.map((workplace) => (
-        <View key={workplace.id} style={[styles.cell, hasTwoColumns && styles.halfCell]}>
-          <WorkplaceCard workplace={workplace} />
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function WorkplaceListScreen() {
   const { workplaces } = useReferenceData();
   const activeWorkplaces = workplaces.filter(({ archived }) => !archived);
   const archivedWorkplaces = workplaces.filter(({ archived }) => archived);
   const hasTwoColumns = useLayout().isTablet && activeWorkplaces.length > 1;
+  const renderCards = (listedWorkplaces: Workplace[]) => (
+    <CardGrid hasTwoColumns={hasTwoColumns}>
+      {listedWorkplaces.map((workplace) => (
+        <WorkplaceCard key={workplace.id} workplace={workplace} />
+      ))}
+    </CardGrid>
+  );
 
   return (
     <StackScreen
       isWide={hasTwoColumns}
+      isCentered={workplaces.length === 0}
       title={t('workplaces.title')}
       footer={
         <Button
@@ -54,28 +43,11 @@ export function WorkplaceListScreen() {
           message={t('workplaces.list.emptyMessage')}
         />
       ) : (
-        <Section footnote={t('workplaces.list.footnote')}>
-          <WorkplaceGrid workplaces={activeWorkplaces} hasTwoColumns={hasTwoColumns} />
-        </Section>
+        <Section footnote={t('workplaces.list.footnote')}>{renderCards(activeWorkplaces)}</Section>
       )}
       {archivedWorkplaces.length > 0 && (
-        <Section title={t('workplaces.list.archived')}>
-          <WorkplaceGrid workplaces={archivedWorkplaces} hasTwoColumns={hasTwoColumns} />
-        </Section>
+        <Section title={t('workplaces.list.archived')}>{renderCards(archivedWorkplaces)}</Section>
       )}
     </StackScreen>
   );
 }
-
-const CELL_PADDING = SPACING.md / 2;
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: SPACING.md,
-    marginHorizontal: -CELL_PADDING,
-  },
-  cell: { width: '100%', paddingHorizontal: CELL_PADDING },
-  halfCell: { width: '50%' },
-});

@@ -1,5 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { useFormState } from 'react-hook-form';
-import { isEqual, listChangedRules } from '../../domain/workplaces/payRules';
+import { listChangedRules } from '../../domain/workplaces/payRules';
 import { t } from '../../i18n/translate';
 import { Button } from '../../ui/Button';
 import { StackScreen } from '../../ui/layout/StackScreen';
@@ -30,23 +31,23 @@ function RuleSections() {
 export function WorkplaceScreen() {
   const { initial, workplace, storedRules, rules, form } = useWorkplaceEditor();
   const { isDirty } = useFormState({ control: form.control });
-  const leave = useDiscardGuard(
+  const leaveScreen = useDiscardGuard(
     isDirty ||
       !isEqual(initial.workplace, workplace) ||
       listChangedRules(storedRules, rules).length > 0,
   );
-  const { submit, scopeDialog } = useSaveWorkplace(() => leave());
+  const { submitWorkplace, scopeDialog } = useSaveWorkplace(() => leaveScreen());
   const needsName = initial.workplace.name === '';
 
   return (
     <StackScreen
       isWide
       title={initial.isNew ? t('workplaces.newTitle') : workplace.name}
-      action={!initial.isNew && <WorkplaceMenu onDeleted={leave} />}
+      action={!initial.isNew && <WorkplaceMenu onDeleted={leaveScreen} />}
       footer={
         <>
           <ExampleSummary />
-          <Button label={t('common.save')} onPress={submit} />
+          <Button label={t('common.save')} onPress={submitWorkplace} />
         </>
       }
     >

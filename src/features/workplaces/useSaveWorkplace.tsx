@@ -27,7 +27,7 @@ export function useSaveWorkplace(onSaved: () => void) {
     }
   }
 
-  const submit = form.handleSubmit(({ name }) => {
+  const submitForm = form.handleSubmit(({ name }) => {
     Keyboard.dismiss();
     const validWorkplace = { ...workplace, name };
     const undatedChanges = listUndatedChanges(initial.workplace, workplace);
@@ -58,5 +58,5 @@ export function useSaveWorkplace(onSaved: () => void) {
       onClose={() => setWorkplaceAwaitingScope(null)}
     />
   );
-  return { submit: () => void submit(), scopeDialog };
+  return { submitWorkplace: () => void submitForm(), scopeDialog };
 }

@@ -5,7 +5,11 @@ export const calendarGroups = {
   namePlaceholder: 'On call, Training, Agency…',
   emptyTitle: 'Group your shifts',
   emptyMessage: 'Put shifts in a calendar such as On call or Training, and filter by it.',
-  footnote: 'Choose a calendar when you edit a shift or a rotation. Deleting one keeps its shifts.',
+  footnote: 'Choose a calendar when you edit a shift or a rotation.',
+  deleteFootnote: 'Deleting a calendar keeps its shifts.',
+  shiftCount_zero: 'No shifts in the next 4 weeks',
+  shiftCount_one: '{{count}} shift in the next 4 weeks',
+  shiftCount_other: '{{count}} shifts in the next 4 weeks',
   delete: 'Delete calendar',
   deleted: '{{name}} deleted. Its shifts are kept.',
 } as const;

@@ -97,6 +97,8 @@ export const rotations = {
   generate_other: 'Generate {{count}} shifts',
   update_one: 'Update {{count}} shift',
   update_other: 'Update {{count}} shifts',
+  generating: 'Generating…',
+  updating: 'Saving…',
   generated_one: '{{count}} shift added',
   generated_other: '{{count}} shifts added',
   updated_one: '{{count}} shift updated',

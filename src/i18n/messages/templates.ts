@@ -1,11 +1,14 @@
 export const templates = {
   title: 'Templates',
+  listTitle: 'Your templates',
+  timeline: 'Across the day',
   editorTitle: 'Template',
   add: 'New template',
   emptyTitle: 'Start with the usual three',
   emptyMessage: 'A template adds a shift in one tap. You can change each one later.',
   archivedTitle: 'Archived',
-  archivedFootnote: 'Kept on their shifts, but not offered for new ones.',
+  archivedFootnote:
+    'Kept on their shifts, but not offered for new ones. Archiving a workplace moves its templates here too.',
   starters: { day: 'Day', evening: 'Evening', night: 'Night', fullDay: '24 h' },
   addStarters: 'Use these templates',
   block: { hours: '{{hours}}h', minutes: '{{minutes}}m' },
@@ -17,6 +20,7 @@ export const templates = {
   breakTooLong: 'Make the break shorter than the shift.',
   scheduled: '{{hours}} scheduled',
   scheduledWithBreak: '{{hours}} scheduled, after a {{duration}} break',
+  appearance: 'Colour and icon',
   icon: 'Icon',
   icons: {
     'white-balance-sunny': 'Sun',

@@ -28,7 +28,8 @@ export const workplaces = {
     deleted: 'Workplace deleted',
     keepArchived: 'Keep archived',
     archivedTitle: 'This workplace is archived',
-    archivedMessage: 'Its shifts and pay are kept. It is not offered for new shifts.',
+    archivedMessage:
+      'It is not offered for new shifts. Its pay and planned shifts are kept, and a rotation runs until you stop it.',
     inUseTitle: 'This workplace is in use',
     inUseMessage:
       'Shifts, templates or other records belong to it, so it can’t be deleted. Archiving keeps them and stops offering it for new shifts.',
@@ -59,6 +60,7 @@ export const workplaces = {
     first: 'From the start',
     from: 'From {{date}}',
     current: 'Now',
+    currentRate: 'Hourly rate now',
     upcoming: 'Upcoming',
     overtime: 'overtime',
     premiums: 'premiums',
@@ -117,14 +119,18 @@ export const workplaces = {
     workday: 'The workday has a fixed start',
     workdayHint: 'Otherwise a whole shift counts towards the day it starts.',
     workdayStart: 'Workday starts at',
-    period: 'Overtime has its own period',
-    periodHint: 'Such as 14 days. Otherwise it follows your week.',
-    periodDays: 'Days in the period',
-    periodAnchor: 'First day of a period',
-    periodAnchorHint: 'Check this date with your employer: it decides which hours are overtime.',
     payday: 'When you are paid',
     defaultPayPeriod: 'As in Settings',
     method: 'With a premium',
+  },
+  period: {
+    title: 'Overtime period',
+    isOwn: 'Overtime has its own period',
+    isOwnHint: 'Such as 14 or 28 days. Otherwise it follows your week.',
+    dayCount: 'Days in the period',
+    anchor: 'First day of a period',
+    anchorHint: 'Check this date with your employer: it decides which hours are overtime.',
+    current: 'The current overtime period is {{range}}.',
   },
   methods: {
     add: {
@@ -142,7 +148,7 @@ export const workplaces = {
     averageRate: {
       label: 'Use my average rate',
       description:
-        'The overtime extra is worked out on your average rate for the week, premiums included, as in US federal law.',
+        'The overtime extra is worked out on your average rate for the period, premiums included, as in US federal law.',
     },
   },
   tiers: {
@@ -181,7 +187,14 @@ export const workplaces = {
       label: 'US hospital 8/80',
       description: '× 1.5 after 8 hours a day or 80 in 14 days.',
     },
-    usFirefighter: { label: 'US firefighter', description: '× 1.5 after 106 hours in 14 days.' },
+    usFirefighter14: {
+      label: 'US firefighter, 14 days',
+      description: '× 1.5 after 106 hours in 14 days.',
+    },
+    usFirefighter28: {
+      label: 'US firefighter, 28 days',
+      description: '× 1.5 after 212 hours in 28 days.',
+    },
     alberta: { label: 'Alberta', description: '× 1.5 after 8 hours a day or 44 a week.' },
     britishColumbia: {
       label: 'British Columbia',
@@ -211,7 +224,9 @@ export const workplaces = {
     add: 'Add premium',
     newTitle: 'New premium',
     remove: 'Remove premium',
-    removed: 'Premium removed',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage: 'The change takes effect when you save the workplace.',
+    confirmRemoval: 'Remove',
     flat: '+ {{rate}}/h',
     allDay: 'All day',
     dateCount_one: '{{count}} date',

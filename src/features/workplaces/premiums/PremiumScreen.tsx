@@ -8,7 +8,7 @@ import { IconButton } from '../../../ui/IconButton';
 import { StackScreen } from '../../../ui/layout/StackScreen';
 import { TwoPane } from '../../../ui/layout/TwoPane';
 import { useDiscardGuard } from '../../../ui/layout/useDiscardGuard';
-import { useToast } from '../../../ui/overlays/ToastProvider';
+import { useConfirm } from '../../../ui/overlays/ConfirmProvider';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 import { PremiumFlagsSection } from './PremiumFlagsSection';
 import { PremiumPaySection } from './PremiumPaySection';
@@ -20,25 +20,30 @@ export function PremiumScreen() {
   const { rules, updateRules } = useWorkplaceEditor();
   const [stored] = useState(() => findById(rules.premiums, premiumId));
   const form = usePremiumForm(stored);
-  const leave = useDiscardGuard(form.hasChanges);
-  const showToast = useToast();
+  const leaveScreen = useDiscardGuard(form.hasChanges);
+  const confirm = useConfirm();
   const { premiums } = rules;
 
-  function keepPremium(premium: Premium) {
+  function applyPremium(premium: Premium) {
     updateRules({
       premiums: findById(premiums, premium.id)
         ? premiums.map((other) => (other.id === premium.id ? premium : other))
         : [...premiums, premium],
     });
-    leave();
+    leaveScreen();
   }
 
-  function removePremium() {
-    updateRules({ premiums: premiums.filter(({ id }) => id !== premiumId) });
-    leave();
-    showToast({
-      message: t('workplaces.premiums.removed'),
-      action: { label: t('common.undo'), onPress: () => updateRules({ premiums }) },
+  // An Undo toast would outlive the workplace's draft, and do nothing after Save.
+  function confirmRemoval({ id, name }: Premium) {
+    confirm({
+      title: t('workplaces.premiums.removeTitle', { name }),
+      message: t('workplaces.premiums.removeMessage'),
+      confirmLabel: t('workplaces.premiums.confirmRemoval'),
+      isDestructive: true,
+      onConfirm() {
+        updateRules({ premiums: premiums.filter((other) => other.id !== id) });
+        leaveScreen();
+      },
     });
   }
 
@@ -50,13 +55,12 @@ export function PremiumScreen() {
         stored && (
           <IconButton
             icon="trash-can-outline"
-            color="error"
             label={t('workplaces.premiums.remove')}
-            onPress={removePremium}
+            onPress={() => confirmRemoval(stored)}
           />
         )
       }
-      footer={<Button label={t('common.done')} onPress={() => form.submit(keepPremium)} />}
+      footer={<Button label={t('common.done')} onPress={() => form.submitPremium(applyPremium)} />}
     >
       <TwoPane
         primary={<PremiumScheduleSection form={form} />}

@@ -1,26 +1,22 @@
-import { View, type DimensionValue } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sumBy } from '../../../domain/collections';
 import type { Premium } from '../../../domain/records/premium';
-import { MINUTES_PER_DAY } from '../../../domain/time/units';
 import { listCoveredIntervals } from '../../../domain/workplaces/premiumCoverage';
 import { formatHours } from '../../../i18n/durations';
 import { t } from '../../../i18n/translate';
+import { DayAxis, DayTrack } from '../../../ui/DayTimeline';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme/metrics';
-import { createThemedStyles } from '../../../ui/theme/theme';
+import { useTheme } from '../../../ui/theme/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useWeekdays } from '../useWeekdays';
 
-const AXIS_TIMES = ['00:00', '06:00', '12:00', '18:00'];
-
-function toDayPercent(minutes: number): DimensionValue {
-  return `${(100 * minutes) / MINUTES_PER_DAY}%`;
-}
+const LABEL_WIDTH = 36;
 
 /** One bar for each weekday, filled where `premium` applies. */
 export function WeekCoverage({ premium }: { premium: Premium }) {
-  const styles = useStyles();
-  const { formatWeekday, formatLocalTime } = useFormatter();
+  const { colors } = useTheme();
+  const { formatWeekday } = useFormatter();
   // The engine reads a window with no weekdays as daily, but here it means that none is chosen yet.
   const isEmpty = premium.weekdays?.length === 0;
   const days = useWeekdays().map((weekday) => ({
@@ -46,47 +42,22 @@ export function WeekCoverage({ premium }: { premium: Premium }) {
             {formatWeekday(weekday)}
           </Text>
           <View style={styles.track}>
-            {intervals.map(({ startMin, endMin }) => (
-              <View
-                key={startMin}
-                style={[
-                  styles.interval,
-                  { left: toDayPercent(startMin), width: toDayPercent(endMin - startMin) },
-                ]}
-              />
-            ))}
-            {AXIS_TIMES.map((time, index) => (
-              <View key={time} style={[styles.quarter, index > 0 && styles.gridLine]} />
-            ))}
+            <DayTrack intervals={intervals} color={colors.primary} />
           </View>
         </View>
       ))}
-      <View style={styles.row}>
-        <View style={styles.label} />
-        {AXIS_TIMES.map((time) => (
-          <Text key={time} variant="micro" color="textSecondary" style={styles.quarter}>
-            {formatLocalTime(time).replace(':00\u00A0', '\u00A0')}
-          </Text>
-        ))}
+      <View style={styles.axis}>
+        <DayAxis />
       </View>
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   chart: { gap: SPACING.xs },
   summary: { marginBottom: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  label: { width: 36 },
-  track: {
-    flex: 1,
-    flexDirection: 'row',
-    height: 14,
-    borderRadius: SPACING.xs,
-    backgroundColor: colors.surfaceVariant,
-    overflow: 'hidden',
-  },
-  interval: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.primary },
-  quarter: { flex: 1 },
-  gridLine: { borderLeftWidth: 1, borderLeftColor: colors.surface },
-}));
+  label: { width: LABEL_WIDTH },
+  track: { flex: 1 },
+  axis: { paddingLeft: LABEL_WIDTH },
+});

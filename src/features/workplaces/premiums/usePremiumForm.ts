@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { allowBlank, nameInput } from '../../../domain/input/inputSchemas';
 import type { Premium } from '../../../domain/records/premium';
-import { isEqual } from '../../../domain/workplaces/payRules';
 import { PREMIUM_DEFAULTS } from '../../../domain/workplaces/premiumDefaults';
 import { t } from '../../../i18n/translate';
 import { useAppContext } from '../../../state/useAppContext';
@@ -27,7 +27,7 @@ function toSchedule({ kind, weekdays, windowStart, windowEnd, dates }: Premium) 
   };
 }
 
-export type PremiumSchedule = ReturnType<typeof toSchedule>;
+type PremiumSchedule = ReturnType<typeof toSchedule>;
 
 function fromSchedule(schedule: PremiumSchedule) {
   const { kind, weekdays, windowWeekdays, windowStart, windowEnd, dates } = schedule;
@@ -79,15 +79,15 @@ export function usePremiumForm(stored: Premium | undefined) {
     hasChanges: formState.isDirty || !isEqual([options, schedule], [initial, toSchedule(initial)]),
     updateSchedule: (changes: Partial<PremiumSchedule>) => setSchedule({ ...schedule, ...changes }),
     updateOptions: (changes: Partial<Premium>) => setOptions({ ...options, ...changes }),
-    submit(onSubmit: (premium: Premium) => void) {
+    submitPremium(onSubmit: (premium: Premium) => void) {
       void handleSubmit(({ name, value }) => {
+        if (!scheduleError) {
+          onSubmit({ ...premium, name: name ?? suggestedName, value });
+          return;
+        }
         // The error beside the days may be scrolled out of view.
-        if (scheduleError)
-          showToast({
-            isError: true,
-            message: t('workplaces.premiums.incomplete', { error: scheduleError }),
-          });
-        else onSubmit({ ...premium, name: name ?? suggestedName, value });
+        const message = t('workplaces.premiums.incomplete', { error: scheduleError });
+        showToast({ isError: true, message });
       })();
     },
   };

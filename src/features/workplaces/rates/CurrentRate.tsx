@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Decimal } from '../../../domain/records/fields';
-import { getPolicyOnDate, listRateChanges } from '../../../domain/workplaces/policyHistory';
 import { t } from '../../../i18n/translate';
 import { Button } from '../../../ui/Button';
 import { TextEntryDialog } from '../../../ui/fields/TextEntryDialog';
@@ -12,6 +11,7 @@ import { useFormatter } from '../../../ui/useFormatter';
 import { createRateInput } from '../payInputs';
 import { formatBaseRate } from '../payTexts';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
+import { describeCurrentRate } from './describeCurrentRate';
 
 /** With less room beside it, the button moves under the rate. */
 const MIN_TEXT_WIDTH = 120;
@@ -22,27 +22,17 @@ export function CurrentRate() {
   const { textScale } = useLayout();
   const [isEditing, setIsEditing] = useState(false);
   const formatRate = (rate: Decimal | null) => formatBaseRate(rate, workplace.currency, formatter);
-
-  function getCaption(): string {
-    if (rules.baseRate !== storedRules.baseRate) {
-      return t('workplaces.rate.unsaved', { rate: formatRate(storedRules.baseRate) });
-    }
-    const rateChanges = listRateChanges(history);
-    const current = getPolicyOnDate(rateChanges, today);
-    if (!current.effectiveFrom) return t('workplaces.rate.base');
-    const date = formatter.formatDate(current.effectiveFrom, 'dayMonthYear');
-    const previousRate = rateChanges[rateChanges.indexOf(current) - 1]?.baseRate;
-    return previousRate
-      ? t('workplaces.rate.sinceWas', { date, rate: formatRate(previousRate) })
-      : t('workplaces.rate.since', { date });
-  }
+  const caption =
+    rules.baseRate === storedRules.baseRate
+      ? describeCurrentRate(history, today, workplace.currency, formatter)
+      : t('workplaces.rate.unsaved', { rate: formatRate(storedRules.baseRate) });
 
   return (
     <View style={styles.row}>
       <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * textScale }]}>
         <Text variant="title">{formatRate(rules.baseRate)}</Text>
         <Text variant="caption" color="textSecondary">
-          {getCaption()}
+          {caption}
         </Text>
       </View>
       <Button

@@ -5,6 +5,7 @@ import { t } from '../../../i18n/translate';
 import { useCommand } from '../../../state/useCommand';
 import { Button } from '../../../ui/Button';
 import { StackScreen } from '../../../ui/layout/StackScreen';
+import { TwoPane } from '../../../ui/layout/TwoPane';
 import { ListCard } from '../../../ui/ListCard';
 import { Dialog } from '../../../ui/overlays/Dialog';
 import { useToast } from '../../../ui/overlays/ToastProvider';
@@ -12,6 +13,7 @@ import { Section } from '../../../ui/Section';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 import { DatedRateForm } from './DatedRateForm';
 import { RateHistoryRow } from './RateHistoryRow';
+import { RateSummary } from './RateSummary';
 
 export function RateHistoryScreen() {
   const { workplace, history, storedRules, today } = useWorkplaceEditor();
@@ -39,6 +41,7 @@ export function RateHistoryScreen() {
 
   return (
     <StackScreen
+      isWide
       title={t('workplaces.history.title')}
       footer={
         <Button
@@ -48,13 +51,22 @@ export function RateHistoryScreen() {
         />
       }
     >
-      <Section title={workplace.name} footnote={t('workplaces.history.footnote')}>
-        <ListCard>
-          {[...history].reverse().map((policy) => (
-            <RateHistoryRow key={policy.id} policy={policy} onPress={() => setOpenRate(policy)} />
-          ))}
-        </ListCard>
-      </Section>
+      <TwoPane
+        primary={<RateSummary />}
+        secondary={
+          <Section footnote={t('workplaces.history.footnote')}>
+            <ListCard>
+              {[...history].reverse().map((policy) => (
+                <RateHistoryRow
+                  key={policy.id}
+                  policy={policy}
+                  onPress={() => setOpenRate(policy)}
+                />
+              ))}
+            </ListCard>
+          </Section>
+        }
+      />
       {openRate && (
         <Dialog
           title={t(`workplaces.history.${policyId ? 'correct' : 'add'}`)}

@@ -7,6 +7,7 @@ import { ExampleSection } from '../example/ExampleSection';
 import { ExampleSummary } from '../example/ExampleSummary';
 import { CountingSection } from './CountingSection';
 import { MethodRow } from './MethodRow';
+import { OvertimePeriodSection } from './OvertimePeriodSection';
 import { OvertimeSection } from './OvertimeSection';
 import { PayPeriodSection } from './PayPeriodSection';
 import { PresetSection } from './PresetSection';
@@ -31,6 +32,7 @@ export function MoreRulesScreen() {
             <OvertimeSection>
               <MethodRow />
             </OvertimeSection>
+            <OvertimePeriodSection />
             <TiersSection />
           </>
         }

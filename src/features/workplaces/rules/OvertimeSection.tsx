@@ -13,26 +13,26 @@ import { TextEntryRow } from './TextEntryRow';
 
 interface ThresholdRowProps {
   /** The number of days over which the threshold counts. */
-  days: number;
+  dayCount: number;
   thresholdMin: number | null;
   onChange: (thresholdMin: number | null) => void;
 }
 
-function ThresholdRow({ days, thresholdMin, onChange }: ThresholdRowProps) {
-  const periodKey = days === DAYS_PER_WEEK ? 'weekly' : 'period';
-  const key = days === 1 ? 'daily' : periodKey;
+function ThresholdRow({ dayCount, thresholdMin, onChange }: ThresholdRowProps) {
+  const periodKey = dayCount === DAYS_PER_WEEK ? 'weekly' : 'period';
+  const key = dayCount === 1 ? 'daily' : periodKey;
   const hours = thresholdMin === null ? '' : formatHours(thresholdMin);
   return (
     <TextEntryRow
-      label={t(`workplaces.overtime.${key}`, { days })}
+      label={t(`workplaces.overtime.${key}`, { days: dayCount })}
       valueText={hours ? t('workplaces.overtime.after', { hours }) : t('workplaces.off')}
       title={t(`workplaces.overtime.${key}Title`)}
-      message={t(`workplaces.overtime.${key}Message`, { days })}
+      message={t(`workplaces.overtime.${key}Message`, { days: dayCount })}
       hint={t('workplaces.overtime.thresholdHint')}
       suffix={t('workplaces.hours')}
       keyboardType="numbers-and-punctuation"
       initialText={hours}
-      schema={allowBlank(createHoursInput(days))}
+      schema={allowBlank(createHoursInput(dayCount))}
       onSubmit={onChange}
     />
   );
@@ -47,12 +47,12 @@ export function OvertimeSection({ children }: { children: ReactNode }) {
     <Section title={t('workplaces.overtime.title')}>
       <ListCard>
         <ThresholdRow
-          days={1}
+          dayCount={1}
           thresholdMin={rules.dailyOTThresholdMin}
           onChange={(dailyOTThresholdMin) => updateRules({ dailyOTThresholdMin })}
         />
         <ThresholdRow
-          days={workplace.otPeriodDays}
+          dayCount={workplace.otPeriodDays}
           thresholdMin={rules.weeklyOTThresholdMin}
           onChange={(weeklyOTThresholdMin) => updateRules({ weeklyOTThresholdMin })}
         />

@@ -1,6 +1,6 @@
 import { computeReport } from '../domain/pay/computeReport';
 import type { ReportParams } from '../domain/pay/report';
-import type { ProgressListener } from '../domain/progress';
+import { scaleProgress, type ProgressListener } from '../domain/progress';
 import { toLocalDate } from '../domain/time/zonedTime';
 import { createFormatter } from '../i18n/formatter';
 import { getPayInput } from '../queries/getPayInput';
@@ -33,13 +33,11 @@ async function createTimesheetPdf(
   const today = toLocalDate(time.getNow(), formatter.timezone);
   const timesheet = await createTimesheet(
     { report, workplaces: input.workplaces, formatter, today },
-    (fraction) => onProgress(fraction * TEXT_SHARE),
+    scaleProgress(onProgress, 0, TEXT_SHARE),
   );
   const fonts = await files.readFonts();
   const { renderTimesheetPdf } = await import('../timesheet/renderTimesheetPdf');
-  return renderTimesheetPdf(timesheet, fonts, (fraction) =>
-    onProgress(TEXT_SHARE + fraction * (1 - TEXT_SHARE)),
-  );
+  return renderTimesheetPdf(timesheet, fonts, scaleProgress(onProgress, TEXT_SHARE, 1));
 }
 
 /** Opens the share sheet with the timesheet, if `params.range` has a saved session. */

@@ -7,7 +7,12 @@ import {
   buildWorkplace,
   WORKPLACE_ID,
 } from '../../test/builders/entities';
-import { buildNightPremium, buildSessionAt, WEEK } from '../../test/builders/pay';
+import {
+  buildJanuarySessions,
+  buildNightPremium,
+  buildSessionAt,
+  WEEK,
+} from '../../test/builders/pay';
 import { createTestContext, readEntities } from '../../test/support/createTestContext';
 import { savePayslip } from '../commands/savePayslip';
 import { comparePayslip, type PayslipFigures } from '../domain/payslip/comparePayslip';
@@ -69,7 +74,31 @@ test('a shortfall that equals a premium line names that premium', async () => {
     },
   );
 
-  expect(causes).toMatchObject([{ kind: 'equalsLine', line: { name: 'Night' } }]);
+  expect(causes).toMatchObject([{ kind: 'equalsLine', lines: [{ name: 'Night' }] }]);
+});
+
+describe('with a rise in the period', () => {
+  const rules = { dailyOTThresholdMin: 420 };
+  /** 8:00 at 20.00 and 8:00 at 22.00, each with 1:00 of overtime: 170.00 + 187.00. */
+  const entities = {
+    PayPolicy: [
+      buildPayPolicy(rules),
+      buildPayPolicy({ ...rules, baseRate: '22', effectiveFrom: '2027-01-20' }),
+    ],
+    Session: buildJanuarySessions([19, 20], '09:00-17:00'),
+  };
+
+  test('a payslip at the previous rate names the rise, and nothing else', async () => {
+    const { causes } = await checkPayslip({ grossAmount: '340', paidMin: 960 }, entities);
+
+    expect(causes).toEqual([{ kind: 'previousRate', date: '2027-01-20', rate: '20' }]);
+  });
+
+  test('a shortfall that equals the overtime at both rates names the overtime', async () => {
+    const { causes } = await checkPayslip({ grossAmount: '336' }, entities);
+
+    expect(causes).toMatchObject([{ kind: 'equalsLine', lines: [{ rate: '10' }, { rate: '11' }] }]);
+  });
 });
 
 test('hours that include paid leave count as matching', async () => {
@@ -87,7 +116,12 @@ test.each<[string, Partial<PayslipFigures>, EntitySet]>([
   [
     'rateChange',
     {},
-    { PayPolicy: [buildPayPolicy({ baseRate: '21', effectiveFrom: '2027-01-18' })] },
+    {
+      PayPolicy: [
+        buildPayPolicy({ baseRate: '19' }),
+        buildPayPolicy({ baseRate: '21', effectiveFrom: '2027-01-18' }),
+      ],
+    },
   ],
   ['breaksPaid', { paidMin: 480 }, { Session: [buildSession({ breaks: [buildBreak()] })] }],
   [
@@ -99,6 +133,7 @@ test.each<[string, Partial<PayslipFigures>, EntitySet]>([
   ['hours', { grossAmount: '150', paidMin: 450 }, {}],
   ['overtime', { grossAmount: '170', overtimeMin: 60 }, {}],
   ['sameHours', { grossAmount: '152', paidMin: 480 }, {}],
+  ['centRounding', { grossAmount: '159.98' }, {}],
   ['afterTax', { grossAmount: '120' }, {}],
   ['extraPay', { grossAmount: '200' }, {}],
 ])('%s is the first cause when only its condition holds', async (kind, figures, entities) => {

@@ -1,16 +1,16 @@
+import { findEntity } from '../database/entities';
 import { findPayslip } from '../database/payslips';
 import { listUnsavedSessions } from '../database/sessions';
 import { readSettings } from '../database/settings';
 import { listOpenShifts } from '../database/shifts';
-import { findEntity } from '../database/entities';
 import { computeReport } from '../domain/pay/computeReport';
 import type { PeriodRecords } from '../domain/payslip/likelyCauses';
+import { estimateAtPreviousRate } from '../domain/payslip/previousRate';
 import type { Payslip } from '../domain/records/payslip';
 import type { Workplace } from '../domain/records/workplace';
 import { isDateInRange, type LocalDate } from '../domain/time/localDate';
 import { getPayPeriodRange, getPayPeriodRule } from '../domain/time/payPeriod';
 import { toInstantRange, toLocalDate } from '../domain/time/zonedTime';
-import { getPolicyHistory } from '../domain/workplaces/policyHistory';
 import type { AppContext } from '../services/services';
 import { readPayInput } from './getPayInput';
 
@@ -44,7 +44,7 @@ export function getPayslipCheck(
           session.workplaceId === workplaceId &&
           isDateInRange(toLocalDate(session.startAt, session.timezone), range),
       ),
-      policyHistory: getPolicyHistory(input.payPolicies, workplaceId),
+      previousRate: estimateAtPreviousRate(input, { range, workplaceId }),
     };
   });
 }

@@ -1,12 +1,13 @@
 import { readClockState } from '../database/clockState';
-import type { Reader } from '../database/database';
 import { computeReport } from '../domain/pay/computeReport';
 import { computeForecast, type Forecast } from '../domain/pay/forecast';
 import type { PayInput } from '../domain/pay/payInput';
 import type { Report, ReportParams } from '../domain/pay/report';
+import { isAtWorkplace, listReportEntries } from '../domain/pay/reportEntries';
 import type { Session } from '../domain/records/session';
 import { listClockSessions } from '../domain/session/clockState';
 import type { Instant } from '../domain/time/instant';
+import type { DateRange } from '../domain/time/localDate';
 import { toLocalDate } from '../domain/time/zonedTime';
 import type { AppContext } from '../services/services';
 import { readPayInput } from './getPayInput';
@@ -23,23 +24,18 @@ export interface ReportOverview {
   unsavedSessions: UnsavedSession[];
 }
 
-function isInReport(session: Session, { range, workplaceId }: ReportParams, now: Instant): boolean {
-  const { startAt, endAt, timezone } = session;
-  return (
-    (!workplaceId || session.workplaceId === workplaceId) &&
-    toLocalDate(startAt, timezone) <= range.toDate &&
-    toLocalDate(endAt ?? now, timezone) >= range.fromDate
-  );
-}
-
-/** Reads what the pay of `session` depends on. A session without an end runs until `now`. */
-function readSessionPayInput(reader: Reader, session: Session, now: Instant): Promise<PayInput> {
-  const { startAt, endAt, timezone, workplaceId } = session;
-  const range = {
+/** A session without an end runs until `now`. */
+function getSessionDates({ startAt, endAt, timezone }: Session, now: Instant): DateRange {
+  return {
     fromDate: toLocalDate(startAt, timezone),
     toDate: toLocalDate(Math.max(startAt, endAt ?? now), timezone),
   };
-  return readPayInput(reader, { range, workplaceId });
+}
+
+function isInReport(session: Session, params: ReportParams, now: Instant): boolean {
+  const { fromDate, toDate } = getSessionDates(session, now);
+  const { range } = params;
+  return isAtWorkplace(session, params) && fromDate <= range.toDate && toDate >= range.fromDate;
 }
 
 /** Everything that the Report tab shows for `params`. */
@@ -52,7 +48,10 @@ export async function getReportOverview(
     const sessions = listClockSessions(await readClockState(reader));
     const readUnsaved = async (session: Session) => ({
       session,
-      input: await readSessionPayInput(reader, session, now),
+      input: await readPayInput(reader, {
+        range: getSessionDates(session, now),
+        workplaceId: session.workplaceId,
+      }),
     });
     const shownSessions = sessions.filter((session) => isInReport(session, params, now));
     return {
@@ -61,9 +60,10 @@ export async function getReportOverview(
       input: await readPayInput(reader, params),
     };
   });
+  const entries = listReportEntries(input, params);
   return {
-    report: computeReport(input, params),
-    forecast: computeForecast(input, params, allUnsaved, now),
+    report: computeReport(input, params, entries),
+    forecast: computeForecast(input, params, allUnsaved, now, entries),
     unsavedSessions,
   };
 }

@@ -1,11 +1,13 @@
-import Fraction from 'fraction.js';
 import { groupBy } from '../domain/collections';
 import type { MinuteTotals } from '../domain/pay/minuteTotals';
+import { sumDecimals } from '../domain/pay/money';
 import type { LeaveRow, Report, SessionRow } from '../domain/pay/report';
 import type { CurrencyPay } from '../domain/pay/totalPay';
+import { MINUTES_PER_HOUR } from '../domain/time/units';
 import { toLocalDate } from '../domain/time/zonedTime';
 import { formatHours } from '../i18n/durations';
 import type { Formatter } from '../i18n/formatter';
+import type { timesheet } from '../i18n/messages/timesheet';
 import { getPayLineLabel } from '../i18n/payLines';
 import { t } from '../i18n/translate';
 import { describeSession } from './describeSession';
@@ -21,38 +23,51 @@ export interface TimesheetContext {
   formatRowDate: (date: string) => string;
 }
 
-function createTextColumn(title: string, weight: number): TableColumn {
-  return { title, weight, align: 'left' };
-}
+/** A column's title, and its `weight`. */
+type ColumnSpec = [name: keyof typeof timesheet.columns, weight: number];
 
-function createNumberColumn(title: string, weight: number): TableColumn {
-  return { title, weight, align: 'right' };
+/** Text is aligned left, and precedes the numbers, which are aligned right. */
+function createColumns(textColumns: ColumnSpec[], numberColumns: ColumnSpec[]): TableColumn[] {
+  return [...textColumns, ...numberColumns].map(([name, weight], index) => ({
+    title: t(`timesheet.columns.${name}`),
+    weight,
+    align: index < textColumns.length ? 'left' : 'right',
+  }));
 }
 
 function formatMinutes({ workedMin, unpaidBreakMin, paidMin, overtimeMin }: MinuteTotals) {
   return [workedMin, unpaidBreakMin, paidMin, overtimeMin].map(formatHours);
 }
 
-export function createPayTable(pay: CurrencyPay[], { formatter }: TimesheetContext): Table {
+function addWorkplaceName(label: string, workplaceId: string, context: TimesheetContext): string {
+  return [label, ...context.listWorkplaceFacts(workplaceId)].join(' · ');
+}
+
+export function createPayTable(pay: CurrencyPay[], context: TimesheetContext): Table {
+  const { formatDecimal, formatMoney, formatRate } = context.formatter;
   return {
     title: t('timesheet.pay'),
-    columns: [
-      createTextColumn(t('timesheet.columns.item'), 48),
-      createNumberColumn(t('timesheet.columns.hours'), 12),
-      createNumberColumn(t('timesheet.columns.rate'), 20),
-      createNumberColumn(t('timesheet.columns.amount'), 20),
-    ],
+    columns: createColumns(
+      [['item', 44]],
+      [
+        ['hours', 10],
+        ['decimalHours', 14],
+        ['rate', 16],
+        ['amount', 16],
+      ],
+    ),
     rows: pay.flatMap(({ currency, gross, lines }): TableRow[] => [
       ...lines.map((line) => ({
         cells: [
-          getPayLineLabel(line),
+          addWorkplaceName(getPayLineLabel(line), line.workplaceId, context),
           formatHours(line.durationMin),
-          `× ${formatter.formatRate(line.rate, currency)}`,
-          formatter.formatMoney(line.amount, currency),
+          formatDecimal((line.durationMin / MINUTES_PER_HOUR).toFixed(2)),
+          `× ${formatRate(line.rate, currency)}`,
+          formatMoney(line.amount, currency),
         ],
       })),
       {
-        cells: [t('timesheet.gross', { currency }), '', '', formatter.formatMoney(gross, currency)],
+        cells: [t('timesheet.gross', { currency }), '', '', '', formatMoney(gross, currency)],
         isTotal: true,
       },
     ]),
@@ -82,22 +97,25 @@ export function createSessionTable(
   { totals, sessionRows }: Report,
   { formatter }: TimesheetContext,
 ): Table {
-  const grossTexts = [...groupBy(sessionRows, (row) => row.currency)].map(([currency, group]) => {
-    const gross = group.reduce((sum, row) => sum.add(row.gross), new Fraction(0));
-    return formatter.formatMoney(gross.toString(), currency);
-  });
+  const grossTexts = [...groupBy(sessionRows, (row) => row.currency)].map(([currency, group]) =>
+    formatter.formatMoney(sumDecimals(group.map(({ gross }) => gross)), currency),
+  );
   const totalCells = [t('timesheet.total'), '', ...formatMinutes(totals), grossTexts.join(' + ')];
   return {
     title: t('timesheet.sessions'),
-    columns: [
-      createTextColumn(t('timesheet.columns.date'), 17),
-      createTextColumn(t('timesheet.columns.times'), 24),
-      createNumberColumn(t('common.figures.worked'), 10),
-      createNumberColumn(t('timesheet.columns.breaks'), 11),
-      createNumberColumn(t('common.figures.paid'), 11),
-      createNumberColumn(t('common.figures.overtime'), 11),
-      createNumberColumn(t('common.figures.gross'), 16),
-    ],
+    columns: createColumns(
+      [
+        ['date', 17],
+        ['times', 24],
+      ],
+      [
+        ['worked', 10],
+        ['breaks', 11],
+        ['paid', 11],
+        ['overtime', 11],
+        ['gross', 16],
+      ],
+    ),
     rows: [...rows, { cells: totalCells, isTotal: true }],
   };
 }
@@ -105,18 +123,20 @@ export function createSessionTable(
 export function createLeaveTable(leaveRows: LeaveRow[], context: TimesheetContext): Table {
   return {
     title: t('timesheet.leave'),
-    columns: [
-      createTextColumn(t('timesheet.columns.date'), 17),
-      createTextColumn(t('timesheet.columns.kind'), 45),
-      createNumberColumn(t('common.figures.paid'), 11),
-      createNumberColumn(t('common.figures.gross'), 27),
-    ],
+    columns: createColumns(
+      [
+        ['date', 17],
+        ['kind', 45],
+      ],
+      [
+        ['paid', 11],
+        ['gross', 27],
+      ],
+    ),
     rows: leaveRows.map(({ leave, gross, currency }) => ({
       cells: [
         context.formatRowDate(leave.date),
-        [t(`leave.kinds.${leave.kind}`), ...context.listWorkplaceFacts(leave.workplaceId)].join(
-          ' · ',
-        ),
+        addWorkplaceName(t(`leave.kinds.${leave.kind}`), leave.workplaceId, context),
         formatHours(leave.paidMin),
         context.formatter.formatMoney(gross, currency),
       ],

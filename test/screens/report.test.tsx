@@ -77,6 +77,17 @@ test('each currency has its own gross', async () => {
   expectLabel('Estimated gross before tax, €30.00');
 });
 
+test('with two workplaces, the lines stand under their names', async () => {
+  await renderReport({
+    ...TWO_WORKPLACES,
+    Workplace: [buildWorkplace(), { ...CAFE, currency: 'USD' }],
+  });
+
+  expect(screen.getByLabelText('Estimated gross before tax, $190.00').parent).toHaveTextContent(
+    /Corner CaféBase.*\$30.00Riverside HospitalBase.*\$160.00/,
+  );
+});
+
 test('the export follows the workplace filter', async () => {
   const { files } = await renderReport(TWO_WORKPLACES);
 

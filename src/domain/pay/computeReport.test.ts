@@ -130,11 +130,43 @@ describe('money', () => {
       policy: { dailyOTThresholdMin: 480, premiums: [buildNightPremium(), buildPremium()] },
       sessions: [buildSessionAt('2027-01-23 20:00-06:00')],
     });
-    expect(pay[0]?.lines).toEqual([
+    expect(pay[0]?.lines).toMatchObject([
       { kind: 'base', name: null, durationMin: 600, rate: '20', amount: '200.00' },
       { kind: 'premium', name: 'Night', durationMin: 480, rate: '4', amount: '32.00' },
       { kind: 'premium', name: 'Sunday', durationMin: 360, rate: '5', amount: '30.00' },
       { kind: 'overtime', name: null, durationMin: 120, rate: '10', amount: '20.00' },
+    ]);
+  });
+
+  test('two workplaces with one rate have a line each', () => {
+    const payPolicies = [buildPayPolicy(), buildPayPolicy({ workplaceId: 'cafe' })];
+    const { pay } = computeTestReport({ ...buildTwoWorkplaces('USD'), payPolicies });
+    expect(pay[0]?.lines).toMatchObject([
+      { workplaceId: WORKPLACE_ID, amount: '160.00' },
+      { workplaceId: 'cafe', amount: '40.00' },
+    ]);
+  });
+
+  test('after a rise, the rates of one premium are consecutive lines', () => {
+    const premiums = [
+      buildNightPremium({ mode: 'multiplier', value: '1.1', isAdditive: true }),
+      buildPremium(),
+    ];
+    const { pay } = computeTestReport(
+      {
+        payPolicies: [
+          buildPayPolicy({ premiums }),
+          buildPayPolicy({ premiums, effectiveFrom: '2027-01-18', baseRate: '22' }),
+        ],
+        sessions: buildJanuarySessions([17, 24], '20:00-23:00'),
+      },
+      { range: { fromDate: '2027-01-01', toDate: '2027-01-31' } },
+    );
+    expect(pay[0]?.lines.flatMap(({ name }) => name ?? [])).toEqual([
+      'Sunday',
+      'Sunday',
+      'Night',
+      'Night',
     ]);
   });
 
@@ -180,7 +212,7 @@ describe('leave', () => {
       buildPayPolicy(),
       buildPayPolicy({ effectiveFrom: '2027-01-19', baseRate: '22' }),
     ];
-    expect(computeTestReport({ payPolicies, leaves: [buildLeave()] }).pay[0]?.lines).toEqual([
+    expect(computeTestReport({ payPolicies, leaves: [buildLeave()] }).pay[0]?.lines).toMatchObject([
       { kind: 'leave', name: null, durationMin: 480, rate: '22', amount: '176.00' },
     ]);
   });

@@ -4,15 +4,25 @@ import {
   buildShift,
   parseInstant,
 } from '../../../test/builders/entities';
-import { buildPayInput, WEEK, type PayInputOverrides } from '../../../test/builders/pay';
+import {
+  buildPayInput,
+  buildSessionAt,
+  WEEK,
+  type PayInputOverrides,
+} from '../../../test/builders/pay';
 import type { Session } from '../records/session';
+import { listDates } from '../time/localDate';
 import { computeForecast } from './forecast';
 
 const NOW = parseInstant('2027-01-20 12:00');
 const FRIDAY = '2027-01-22';
 
-function computeTestForecast(input: PayInputOverrides, unsavedSessions: Session[] = []) {
-  return computeForecast(buildPayInput(input), { range: WEEK }, unsavedSessions, NOW);
+function computeTestForecast(
+  input: PayInputOverrides,
+  unsavedSessions: Session[] = [],
+  range = WEEK,
+) {
+  return computeForecast(buildPayInput(input), { range }, unsavedSessions, NOW);
 }
 
 test('remaining shifts are priced with the saved sessions, less their planned breaks', () => {
@@ -26,6 +36,34 @@ test('remaining shifts are priced with the saved sessions, less their planned br
     totals: { paidMin: 930, overtimeMin: 30 },
     pay: [{ gross: '315.00' }],
   });
+});
+
+test('in a long range, every earlier week keeps its overtime', () => {
+  const range = { fromDate: '2026-11-30', toDate: WEEK.toDate };
+  const sessions = listDates({ ...range, toDate: '2027-01-19' }).map((date) =>
+    buildSessionAt(`${date} 09:00-17:00`),
+  );
+  const shifts = [buildShift({ date: FRIDAY })];
+
+  const forecast = computeTestForecast(
+    { policy: { weeklyOTThresholdMin: 2400 }, sessions, shifts },
+    [],
+    range,
+  );
+
+  expect(forecast).toMatchObject({
+    totals: { paidMin: 24_960, overtimeMin: 6720 },
+    pay: [{ gross: '9440.00' }],
+  });
+});
+
+test('a remaining shift changes the average rate of overtime already worked', () => {
+  const forecast = computeTestForecast({
+    policy: { dailyOTThresholdMin: 480, otCalculationMethod: 'averageRate' },
+    sessions: [buildSessionAt('2027-01-18 08:00-18:00', { rateOverride: '38' })],
+    shifts: [buildShift({ date: FRIDAY })],
+  });
+  expect(forecast?.pay).toMatchObject([{ gross: '570.00' }]);
 });
 
 test('a shift in progress counts in full', () => {
@@ -52,6 +90,13 @@ test.each<[string, PayInputOverrides]>([
     {
       shifts: [buildShift({ id: 'worked', date: '2027-01-20' })],
       sessions: [buildSession({ shiftId: 'worked' })],
+    },
+  ],
+  [
+    'lies within a saved session',
+    {
+      shifts: [buildShift({ date: '2027-01-20' })],
+      sessions: [buildSessionAt('2027-01-20 01:00-17:00')],
     },
   ],
 ])('there is no forecast when the only shift %s', (_, input) => {

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { ClassifiedSpan } from './classifyOvertime';
 
 export interface MinuteTotals {
@@ -8,11 +9,7 @@ export interface MinuteTotals {
   overtimeMin: number;
 }
 
-export function toMinuteTotals(
-  workedMin: number,
-  paidMin: number,
-  overtimeMin: number,
-): MinuteTotals {
+function toMinuteTotals(workedMin: number, paidMin: number, overtimeMin: number): MinuteTotals {
   return {
     workedMin,
     unpaidBreakMin: workedMin - paidMin,
@@ -32,6 +29,14 @@ export function sumMinutes(spans: readonly ClassifiedSpan[]): MinuteTotals {
     if (overtimeTier) overtimeMin += lengthMin;
   });
   return toMinuteTotals(workedMin, paidMin, overtimeMin);
+}
+
+export function sumRowMinutes(rows: readonly { minutes: MinuteTotals }[]): MinuteTotals {
+  return toMinuteTotals(
+    sumBy(rows, ({ minutes }) => minutes.workedMin),
+    sumBy(rows, ({ minutes }) => minutes.paidMin),
+    sumBy(rows, ({ minutes }) => minutes.overtimeMin),
+  );
 }
 
 /** The spans of `sessions` lie in the `dayCount` epoch days that start with `fromDay`. */

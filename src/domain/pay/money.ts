@@ -1,4 +1,4 @@
-import type Fraction from 'fraction.js';
+import Fraction from 'fraction.js';
 import { getOrInsert } from '../collections';
 import type { Decimal } from '../records/fields';
 import { LIMITS } from '../records/limits';
@@ -25,6 +25,10 @@ export function divideHalfUp(dividend: bigint, divisor: bigint): bigint {
 export function toDecimal(minorUnits: bigint, digits: number): Decimal {
   const text = String(minorUnits).padStart(digits + 1, '0');
   return digits === 0 ? text : `${text.slice(0, -digits)}.${text.slice(-digits)}`;
+}
+
+export function sumDecimals(decimals: readonly Decimal[]): Decimal {
+  return decimals.reduce((sum, decimal) => sum.add(decimal), new Fraction(0)).toString();
 }
 
 /** For display only: an average rate can have more places than a stored decimal. */

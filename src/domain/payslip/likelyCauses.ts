@@ -1,16 +1,16 @@
 import Fraction from 'fraction.js';
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
+import { getCurrencyDigits, sumDecimals } from '../pay/money';
 import type { Report, SessionRow } from '../pay/report';
 import type { PayLine } from '../pay/totalPay';
 import type { Decimal } from '../records/fields';
-import type { PayPolicy } from '../records/payPolicy';
 import type { Session } from '../records/session';
 import type { Shift } from '../records/shift';
 import { getDurationMin } from '../time/instant';
 import { isDateInRange, type LocalDate } from '../time/localDate';
 import { toLocalDate } from '../time/zonedTime';
-import { listRateChanges } from '../workplaces/policyHistory';
 import { getEstimatedGross, type PayslipComparison } from './comparePayslip';
+import type { PreviousRateEstimate } from './previousRate';
 
 /** What the app knows about one workplace in one pay period. */
 export interface PeriodRecords {
@@ -18,14 +18,16 @@ export interface PeriodRecords {
   /** The shifts that have ended with no session, oldest first. */
   missedShifts: Shift[];
   unsavedSessions: Session[];
-  policyHistory: PayPolicy[];
+  previousRate: PreviousRateEstimate | null;
 }
 
 export type LikelyCause =
-  | { kind: 'noRate' | 'noSessions' | 'sameHours' | 'afterTax' | 'extraPay' }
+  | { kind: 'noRate' | 'noSessions' | 'sameHours' | 'afterTax' | 'extraPay' | 'centRounding' }
   | { kind: 'missedShifts'; count: number; shift: Shift }
   | { kind: 'unsavedSessions'; count: number; session: Session }
-  | { kind: 'equalsLine'; line: PayLine }
+  /** `lines` are one premium, the overtime or the leave, at each of its rates. */
+  | { kind: 'equalsLine'; lines: PayLine[] }
+  | { kind: 'previousRate'; date: LocalDate; rate: Decimal }
   | { kind: 'equalsSession' | 'crossesPeriod'; row: SessionRow }
   | { kind: 'rateChange'; date: LocalDate }
   | {
@@ -35,6 +37,9 @@ export type LikelyCause =
 
 /** Rounding both punches to a quarter of an hour moves a session's length by less than this. */
 const MAX_ROUNDING_MIN = 15;
+
+/** Payroll that rounds each line or each day can differ by this many cents, or other minor units. */
+const MAX_ROUNDING_UNITS = 5;
 
 /** A gross below this share of the estimate may be the take-home pay, typed by mistake. */
 const AFTER_TAX_SHARE = 0.9;
@@ -50,15 +55,31 @@ function listRecordGaps({ report, missedShifts, unsavedSessions }: PeriodRecords
   return isEmpty && causes.length === 0 ? [{ kind: 'noSessions' }] : causes;
 }
 
-/** The parts of the estimate whose amount is exactly what the payslip lacks. */
-function listExactMatches({ pay, sessionRows }: Report, shortfall: Decimal): LikelyCause[] {
-  const isShortfall = (amount: Decimal) => new Fraction(amount).equals(shortfall);
-  const line = pay[0]?.lines.find(({ kind, amount }) => kind !== 'base' && isShortfall(amount));
-  const row = sessionRows.findLast(({ gross }) => isShortfall(gross));
-  return [
-    ...(line ? [{ kind: 'equalsLine', line } as const] : []),
-    ...(row ? [{ kind: 'equalsSession', row } as const] : []),
-  ];
+function isWithinRounding(first: Decimal, second: Decimal, { pay: [pay] }: Report): boolean {
+  const minorUnitsPerUnit = 10 ** (pay ? getCurrencyDigits(pay.currency) : 0);
+  return new Fraction(first).sub(second).abs().mul(minorUnitsPerUnit).lte(MAX_ROUNDING_UNITS);
+}
+
+/** The parts of the estimate whose amount is what the payslip lacks. */
+function listShortfallMatches(
+  { report, previousRate }: PeriodRecords,
+  shortfall: Decimal,
+): LikelyCause[] {
+  const causes: LikelyCause[] = [];
+  const isShortfall = (amount: Decimal) => isWithinRounding(amount, shortfall, report);
+  if (previousRate) {
+    const { changeDate: date, rate, gross } = previousRate;
+    const riseAmount = new Fraction(getEstimatedGross(report)).sub(gross).toString();
+    if (isShortfall(riseAmount)) causes.push({ kind: 'previousRate', date, rate });
+  }
+  const extraLines = report.pay[0]?.lines.filter(({ kind }) => kind !== 'base') ?? [];
+  const lines = [...groupBy(extraLines, ({ kind, name }) => `${kind}/${name ?? ''}`).values()].find(
+    (group) => isShortfall(sumDecimals(group.map(({ amount }) => amount))),
+  );
+  if (lines) causes.push({ kind: 'equalsLine', lines });
+  const row = report.sessionRows.findLast(({ gross }) => isShortfall(gross));
+  if (row) causes.push({ kind: 'equalsSession', row });
+  return causes;
 }
 
 function explainPaidHours({ totals, sessionRows }: Report, differenceMin: number): LikelyCause {
@@ -84,17 +105,15 @@ function listHourCauses(report: Report, comparison: PayslipComparison): LikelyCa
 }
 
 /** What payroll may have put in another period than the app does. */
-function listBoundaryCauses({ report, policyHistory }: PeriodRecords): LikelyCause[] {
+function listBoundaryCauses({ report, previousRate }: PeriodRecords): LikelyCause[] {
   const { range, sessionRows } = report;
   const row = sessionRows.find(({ session: { startAt, endAt, timezone } }) =>
     [startAt, endAt - 1].some((instant) => !isDateInRange(toLocalDate(instant, timezone), range)),
   );
-  const date = listRateChanges(policyHistory)
-    .map(({ effectiveFrom }) => effectiveFrom)
-    .find((effectiveFrom) => effectiveFrom && isDateInRange(effectiveFrom, range));
+  const date = previousRate?.changeDate;
   return [
     ...(row ? [{ kind: 'crossesPeriod', row } as const] : []),
-    ...(date ? [{ kind: 'rateChange', date } as const] : []),
+    ...(date && isDateInRange(date, range) ? [{ kind: 'rateChange', date } as const] : []),
   ];
 }
 
@@ -106,17 +125,20 @@ export function listLikelyCauses(
   const { report } = records;
   const { outcome, difference } = comparison;
   if (outcome === 'equal') return [];
-  const exactMatches = outcome === 'lower' ? listExactMatches(report, difference) : [];
+  if (report.pay.length > 0 && isWithinRounding(difference, '0', report)) {
+    return [{ kind: 'centRounding' }];
+  }
+  const matches = outcome === 'lower' ? listShortfallMatches(records, difference) : [];
   const recordGaps = listRecordGaps(records);
-  const causes = [
-    ...exactMatches,
-    ...recordGaps,
-    ...listHourCauses(report, comparison),
-    ...listBoundaryCauses(records),
-  ];
-  if (outcome === 'higher')
+  const hourCauses = listHourCauses(report, comparison);
+  // A match accounts for the whole difference, so the causes that only guess are left out.
+  if (matches.length > 0) {
+    return [...matches, ...recordGaps, ...hourCauses.filter(({ kind }) => kind !== 'sameHours')];
+  }
+  const causes = [...recordGaps, ...hourCauses, ...listBoundaryCauses(records)];
+  if (outcome === 'higher') {
     return recordGaps.length > 0 ? causes : [...causes, { kind: 'extraPay' }];
+  }
   const paidShare = 1 - Number(difference) / Number(getEstimatedGross(report));
-  const mayBeAfterTax = exactMatches.length === 0 && paidShare < AFTER_TAX_SHARE;
-  return mayBeAfterTax ? [...causes, { kind: 'afterTax' }] : causes;
+  return paidShare < AFTER_TAX_SHARE ? [...causes, { kind: 'afterTax' }] : causes;
 }

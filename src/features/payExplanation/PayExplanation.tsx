@@ -14,7 +14,7 @@ import { useTheme } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { getPayColor } from './payColors';
 import { PayIntervalRow } from './PayIntervalRow';
-import { PayLineRow } from './PayLineRow';
+import { PayLines } from './PayLines';
 
 interface PayExplanationProps {
   session: SessionDraft;
@@ -62,14 +62,7 @@ export function PayExplanation({ session, estimate }: PayExplanationProps) {
         {lines.length > 0 && (
           <>
             <Divider />
-            {lines.map((line, index) => (
-              <PayLineRow
-                key={index}
-                line={line}
-                currency={currency}
-                color={getPayColor(line, lines, theme)}
-              />
-            ))}
+            <PayLines lines={lines} currency={currency} />
             <View style={styles.total}>
               <Text weight="semibold">{t('report.explanation.total')}</Text>
               <Text variant="figure">{formatMoney(gross, currency)}</Text>

@@ -12,6 +12,7 @@ const RULE_CAUSES: LikelyCause['kind'][] = [
   'noRate',
   'sameHours',
   'rateChange',
+  'previousRate',
   'rounding',
   'overtime',
 ];
@@ -25,6 +26,8 @@ const CAUSE_ICONS: Record<LikelyCause['kind'], IconName> = {
   equalsSession: 'equal',
   crossesPeriod: 'weather-night',
   rateChange: 'trending-up',
+  previousRate: 'trending-up',
+  centRounding: 'approximately-equal',
   breaksPaid: 'coffee-outline',
   breaksDeducted: 'coffee-outline',
   rounding: 'timer-outline',
@@ -38,7 +41,7 @@ const CAUSE_ICONS: Record<LikelyCause['kind'], IconName> = {
 /** The values that the messages of `cause` interpolate. Each message uses only some of them. */
 function getMessageValues(cause: LikelyCause, currency: string, formatter: Formatter) {
   const { formatDate } = formatter;
-  const values = { count: 0, date: '', hours: '', name: '', terms: '' };
+  const values = { count: 0, date: '', hours: '', name: '', rate: '', terms: '' };
   if ('count' in cause) values.count = cause.count;
   if ('shift' in cause) values.date = formatDate(cause.shift.date);
   if ('date' in cause) values.date = formatDate(cause.date, 'dayMonth');
@@ -46,9 +49,12 @@ function getMessageValues(cause: LikelyCause, currency: string, formatter: Forma
   if ('row' in cause) {
     values.date = formatDate(toLocalDate(cause.row.session.startAt, cause.row.session.timezone));
   }
-  if ('line' in cause) {
-    values.name = getPayLineLabel(cause.line);
-    values.terms = formatHoursAtRate(cause.line, currency, formatter);
+  if ('rate' in cause) values.rate = formatter.formatRate(cause.rate, currency);
+  if ('lines' in cause) {
+    values.name = cause.lines.map(getPayLineLabel)[0] ?? '';
+    values.terms = cause.lines
+      .map((line) => formatHoursAtRate(line, currency, formatter))
+      .join(' + ');
   }
   return values;
 }

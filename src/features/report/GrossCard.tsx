@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { sumBy } from '../../domain/collections';
 import type { Report } from '../../domain/pay/report';
 import { findById } from '../../domain/referenceData';
 import { formatHours } from '../../i18n/durations';
@@ -52,6 +53,7 @@ export function GrossCard({ report, workplaceId }: GrossCardProps) {
   const { currency } =
     findById(workplaces, workplaceId ?? defaultWorkplaceId) ?? locale.getLocale();
   const shownPay = earnedPay.length > 0 ? earnedPay : [{ currency, gross: '0', lines: [] }];
+  const workplaceCount = sumBy(earnedPay, ({ grossByWorkplace }) => grossByWorkplace.length);
   return (
     <>
       <HeroCard style={styles.card}>
@@ -65,7 +67,7 @@ export function GrossCard({ report, workplaceId }: GrossCardProps) {
                 <Divider />
               </View>
             )}
-            <GrossBreakdown currency={pay.currency} gross={pay.gross} lines={pay.lines} />
+            <GrossBreakdown pay={pay} hasWorkplaceNames={workplaceCount > 1} />
           </Fragment>
         ))}
       </HeroCard>

@@ -64,13 +64,21 @@ export const payslip = {
       title_other: '{{count}} sessions are not saved',
       message: 'Only saved sessions are in the estimate.',
     },
+    centRounding: {
+      title: 'This is only rounding',
+      message: 'Payroll often rounds each line or each day. The estimate rounds only its total.',
+    },
+    previousRate: {
+      title: 'Your pay rise may be missing',
+      message: 'The payslip equals your hours at {{rate}}, the rate you had before {{date}}.',
+    },
     equalsLine: {
       title: '“{{name}}” may be missing',
-      message: 'The difference is exactly that line of your estimate: {{terms}}.',
+      message: 'The difference equals that part of your estimate: {{terms}}.',
     },
     equalsSession: {
       title: 'A session may be missing',
-      message: 'The difference is exactly the pay of one session, such as {{date}}.',
+      message: 'The difference equals the pay of one session, such as {{date}}.',
     },
     crossesPeriod: {
       title: 'A shift crosses into another period',

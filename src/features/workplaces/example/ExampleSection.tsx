@@ -7,10 +7,8 @@ import { TimeField } from '../../../ui/fields/TimeField';
 import { ListCard } from '../../../ui/ListCard';
 import { Section } from '../../../ui/Section';
 import { Text } from '../../../ui/Text';
-import { HERO_THEME } from '../../../ui/theme/theme';
 import { useFormatter } from '../../../ui/useFormatter';
-import { getPayColor } from '../../payExplanation/payColors';
-import { PayLineRow } from '../../payExplanation/PayLineRow';
+import { PayLines } from '../../payExplanation/PayLines';
 import { useWeekdays } from '../useWeekdays';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 import { useExamplePay } from './useExamplePay';
@@ -35,14 +33,7 @@ export function ExampleSection() {
           </Text>
           <Text variant="title">{formatter.formatMoney(pay.gross, pay.currency)}</Text>
         </View>
-        {pay.lines.map((line, index) => (
-          <PayLineRow
-            key={index}
-            line={line}
-            currency={pay.currency}
-            color={getPayColor(line, pay.lines, HERO_THEME)}
-          />
-        ))}
+        <PayLines lines={pay.lines} currency={pay.currency} />
       </HeroCard>
       <ListCard>
         <SelectRow

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HeroCard } from './Card';
+import { useLayout } from './layout/useLayout';
 import { Text } from './Text';
 import { SPACING } from './theme/metrics';
 
@@ -15,6 +16,7 @@ interface SummaryCardProps {
 
 /** The head of an editor: what saving the form will store. */
 export function SummaryCard({ badge, title, subtitle, figure, caption }: SummaryCardProps) {
+  const { isNarrow } = useLayout();
   return (
     <HeroCard>
       <View style={styles.header}>
@@ -29,7 +31,9 @@ export function SummaryCard({ badge, title, subtitle, figure, caption }: Summary
         </View>
       </View>
       <View>
-        <Text variant="title">{figure}</Text>
+        <Text variant={isNarrow ? 'figure' : 'title'} weight="bold">
+          {figure}
+        </Text>
         {caption && (
           <Text variant="caption" color="textSecondary">
             {caption}

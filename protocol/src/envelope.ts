@@ -7,11 +7,16 @@ const keyField = z
   .max(64)
   .regex(/^[^\p{Cc}\p{Cs}]*$/u, { error: 'must hold no control character or unpaired surrogate' });
 
+export const dateTimeSchema = z.iso.datetime({
+  offset: true,
+  error: 'must be a date and time such as 2027-01-19T08:00:00Z',
+});
+
 /** A record as backups and sync carry it. `type` may be one that only a newer app knows. */
 export const envelopeSchema = z.object({
   type: keyField,
   id: keyField,
-  updatedAt: z.iso.datetime({ offset: true }),
+  updatedAt: dateTimeSchema,
   deleted: z.boolean(),
   data: z.record(z.string(), z.unknown()),
 });

@@ -3,7 +3,9 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
+import { createFakeStores } from '../../dev/server/fakeStores';
 import { verifyPurchase } from '../../src/adapters/server/entitlementRequests';
+import { createSyncService } from '../../src/adapters/sync/createSyncService';
 import { startTestServer, type TestServer } from '../../test/support/startTestServer';
 import { parseConfig } from '../src/config';
 import { createProductionStores, storeConfigShape } from '../src/stores/productionStores';
@@ -91,6 +93,44 @@ test('the 400 of a refused service account is retryable', async () => {
   };
   await expect(createStores().google.verifyProof('paid-token')).rejects.toMatchObject({
     code: 'storeUnavailable',
+  });
+});
+
+describe('while Google is unreachable', () => {
+  const throwConnectionError = () => Promise.reject(new TypeError('fetch failed'));
+
+  function startServerWithFetch(sendRequest: typeof fetch) {
+    const { google } = createProductionStores(parseStoreConfig(), sendRequest);
+    return startTestServer({ stores: { ...createFakeStores(), google } });
+  }
+
+  test('sync does not wait for the poll at start-up', async () => {
+    const timeoutEvent = Promise.withResolvers<null>();
+    const otherServer = await startServerWithFetch(() =>
+      timeoutEvent.promise.then(throwConnectionError),
+    );
+    try {
+      const service = createSyncService(await otherServer.createBuyerClient());
+      expect(await service.pull(null)).toMatchObject({ records: [] });
+    } finally {
+      timeoutEvent.resolve(null);
+      await otherServer.stop();
+    }
+  });
+
+  test('the failed poll at start-up is logged', async () => {
+    const otherServer = await startServerWithFetch(throwConnectionError);
+    await otherServer.stop();
+    expect(otherServer.logLines).toEqual([expect.stringContaining('maintenance job failed')]);
+  });
+
+  test('the sign-in is attempted once', async () => {
+    const sendRequest = jest.fn(throwConnectionError);
+    const { google } = createProductionStores(parseStoreConfig(), sendRequest);
+    await expect(google.verifyProof('paid-token')).rejects.toMatchObject({
+      code: 'storeUnavailable',
+    });
+    expect(sendRequest).toHaveBeenCalledTimes(1);
   });
 });
 

@@ -1,13 +1,12 @@
 import { getRecordKey } from '@shift-planner/protocol';
 import type { Writer } from '../database/database';
 import {
-  findRecordVersions,
+  findVersionsByKey,
+  indexByRecordKey,
   loadRecords,
   storeRecords,
-  type RecordVersion,
 } from '../database/records';
 import type { Backup } from '../domain/backup/backupFile';
-import { groupBy } from '../domain/collections';
 import { processInChunks, type ProgressListener } from '../domain/progress';
 import type { DecodedRecord } from '../domain/records/envelope';
 import { hasSavePrecedence } from '../domain/sync/resolveConflict';
@@ -17,19 +16,10 @@ async function selectRestoredRecords(
   writer: Writer,
   records: DecodedRecord[],
 ): Promise<DecodedRecord[]> {
-  const localVersions = new Map<string, RecordVersion>();
-  for (const [type, typeRecords] of groupBy(records, (record) => record.type)) {
-    const versions = await findRecordVersions(
-      writer,
-      type,
-      typeRecords.map(({ id }) => id),
-    );
-    for (const version of versions) localVersions.set(getRecordKey(version), version);
-  }
-  const sessionVersions = [...localVersions.values()].filter(({ type }) => type === 'Session');
-  const localSessions = new Map(
-    (await loadRecords(writer, sessionVersions)).map((session) => [getRecordKey(session), session]),
-  );
+  const versions = await findVersionsByKey(writer, records);
+  const localVersions = indexByRecordKey(versions);
+  const sessionVersions = versions.filter(({ type }) => type === 'Session');
+  const localSessions = indexByRecordKey(await loadRecords(writer, sessionVersions));
 
   return records.flatMap((record) => {
     const key = getRecordKey(record);

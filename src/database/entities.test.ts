@@ -2,11 +2,11 @@ import { buildSession, buildWorkplace, WORKPLACE_ID } from '../../test/builders/
 import { createTestContext } from '../../test/support/createTestContext';
 import { encodeRecord } from '../domain/records/envelope';
 import { deleteEntities, findEntity, saveEntities } from './entities';
-import { findRecordVersions, loadRecords } from './records';
+import { findVersionsByKey, loadRecords } from './records';
 
 async function readEnvelope({ database }, type, id) {
   const records = await database.read(async (reader) =>
-    loadRecords(reader, await findRecordVersions(reader, type, [id])),
+    loadRecords(reader, await findVersionsByKey(reader, [{ type, id }])),
   );
   return encodeRecord(records[0]);
 }

@@ -1,33 +1,29 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { getRecordKey } from '@shift-planner/protocol';
+import { eq, sql } from 'drizzle-orm';
 import { groupBy } from '../domain/collections';
 import { processInChunks, type ProgressListener } from '../domain/progress';
 import type { DecodedRecord } from '../domain/records/envelope';
-import { RECORD_TYPES, type RecordType } from '../domain/records/recordTypes';
+import { RECORD_TYPES } from '../domain/records/recordTypes';
 import type { Instant } from '../domain/time/instant';
 import { splitIntoBatches } from './batches';
 import type { Reader, Writer } from './database';
 import { findEntities } from './entities';
 import { createReplaceClause, deleteEntityRows, upsertEntityRows } from './entityRows';
+import { matchKeys } from './matchRows';
 import { prepareRowQuery } from './prepareRowQuery';
 import { recordVersions } from './schema/recordVersions';
 
 // Whole records, with their `updatedAt` and tombstones, for backup and sync.
 
 export type RecordVersion = typeof recordVersions.$inferSelect;
+export type RecordKey = Pick<DecodedRecord, 'type' | 'id'>;
 
-/** Ids that have neither a live record nor a tombstone are left out. */
-export async function findRecordVersions(
+/** Keys that have neither a live record nor a tombstone are left out. */
+export function findVersionsByKey(
   reader: Reader,
-  type: RecordType,
-  ids: readonly string[],
+  keys: readonly RecordKey[],
 ): Promise<RecordVersion[]> {
-  const batches = splitIntoBatches(ids).map((batch) =>
-    reader.orm
-      .select()
-      .from(recordVersions)
-      .where(and(eq(recordVersions.type, type), inArray(recordVersions.id, batch))),
-  );
-  return (await Promise.all(batches)).flat();
+  return reader.orm.select().from(recordVersions).where(matchKeys(recordVersions, keys));
 }
 
 /** Joins each of `versions` with its entity. The result is grouped by type. */
@@ -49,6 +45,12 @@ export async function loadRecords(
     }
   }
   return records;
+}
+
+export function indexByRecordKey<Item extends RecordKey>(
+  items: readonly Item[],
+): Map<string, Item> {
+  return new Map(items.map((item) => [getRecordKey(item), item]));
 }
 
 const selectLiveVersions = prepareRowQuery(recordVersions, (orm) =>

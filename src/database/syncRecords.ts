@@ -1,44 +1,17 @@
 import { getRecordKey, type Envelope } from '@shift-planner/protocol';
-import { and, eq, inArray, lte, sql, type Column, type SQL } from 'drizzle-orm';
-import type { DecodedRecord } from '../domain/records/envelope';
+import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { RECORD_TYPES } from '../domain/records/recordTypes';
 import type { Instant } from '../domain/time/instant';
-import { splitIntoBatches } from './batches';
 import type { Reader, Writer } from './database';
 import { deleteEntityRows } from './entityRows';
-import type { RecordVersion } from './records';
+import { matchKeys, matchRows } from './matchRows';
+import type { RecordKey, RecordVersion } from './records';
 import { recordVersions } from './schema/recordVersions';
 import { quarantinedRecords, unseenRecords } from './schema/sync';
 
-// A function that takes records or keys takes at most one page of them, 500.
-
-type RecordKey = Pick<DecodedRecord, 'type' | 'id'>;
+// A function that takes envelopes takes at most one page of them, 500.
 
 const KEY_COLUMNS = { type: recordVersions.type, id: recordVersions.id };
-
-/** A condition that holds where the values of `columns` equal one of `rows`. */
-function matchRows(columns: Column[], rows: (string | number)[][]): SQL {
-  const values = columns.map((_, index) => sql.raw(`value ->> ${index}`));
-  return sql`(${sql.join(columns, sql`, `)}) in (select ${sql.join(values, sql`, `)} from json_each(${JSON.stringify(rows)}))`;
-}
-
-function matchKeys(
-  table: { type: Column; id: Column },
-  keys: readonly Pick<Envelope, 'type' | 'id'>[],
-): SQL {
-  return matchRows(
-    [table.type, table.id],
-    keys.map(({ type, id }) => [type, id]),
-  );
-}
-
-/** Keys that have neither a live record nor a tombstone are left out. */
-export function findVersionsByKey(
-  reader: Reader,
-  keys: readonly RecordKey[],
-): Promise<RecordVersion[]> {
-  return reader.orm.select().from(recordVersions).where(matchKeys(recordVersions, keys));
-}
 
 export function countDirtyRecords(reader: Reader): Promise<number> {
   return reader.orm.$count(recordVersions, eq(recordVersions.isDirty, true));
@@ -76,15 +49,13 @@ export async function deleteTombstones(
     );
 }
 
-/** Removes any number of records outright, and leaves no tombstone. */
+/** Removes the records outright, and leaves no tombstone. */
 export async function removeRecords(writer: Writer, keys: readonly RecordKey[]) {
   for (const type of RECORD_TYPES) {
     const ids = keys.filter((key) => key.type === type).map(({ id }) => id);
     await deleteEntityRows(writer, type, ids);
   }
-  for (const batch of splitIntoBatches(keys)) {
-    await writer.orm.delete(recordVersions).where(matchKeys(recordVersions, batch));
-  }
+  await writer.orm.delete(recordVersions).where(matchKeys(recordVersions, keys));
 }
 
 export async function listQuarantinedRecords(reader: Reader): Promise<Envelope[]> {

@@ -1,17 +1,12 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import type { RecordType } from '../domain/records/recordTypes';
-import { splitIntoBatches } from './batches';
 import type { Reader } from './database';
-import { recordVersions } from './schema/recordVersions';
+import { findVersionsByKey } from './records';
 
 /** The versions of `ids` by id, tombstones included. An id that was never stored has none. */
 export async function findVersions(reader: Reader, type: RecordType, ids: readonly string[]) {
-  const { id, updatedAt, isDeleted } = recordVersions;
-  const batches = splitIntoBatches(ids).map((batch) =>
-    reader.orm
-      .select({ id, updatedAt, isDeleted })
-      .from(recordVersions)
-      .where(and(eq(recordVersions.type, type), inArray(id, batch))),
+  const versions = await findVersionsByKey(
+    reader,
+    ids.map((id) => ({ type, id })),
   );
-  return new Map((await Promise.all(batches)).flat().map((version) => [version.id, version]));
+  return new Map(versions.map((version) => [version.id, version]));
 }

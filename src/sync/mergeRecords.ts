@@ -1,7 +1,12 @@
 import { getRecordKey, type Envelope } from '@shift-planner/protocol';
 import type { Writer } from '../database/database';
-import { loadRecords, storeRecords } from '../database/records';
-import { addToQuarantine, findVersionsByKey, removeFromQuarantine } from '../database/syncRecords';
+import {
+  findVersionsByKey,
+  indexByRecordKey,
+  loadRecords,
+  storeRecords,
+} from '../database/records';
+import { addToQuarantine, removeFromQuarantine } from '../database/syncRecords';
 import { decodeRecord, type DecodedRecord } from '../domain/records/envelope';
 import { resolveConflict } from '../domain/sync/resolveConflict';
 
@@ -25,11 +30,8 @@ export async function mergeRecords(writer: Writer, envelopes: readonly Envelope[
   await addToQuarantine(writer, invalidEnvelopes);
 
   const localVersions = await findVersionsByKey(writer, remoteRecords);
-  const localVersionsByKey = new Map(
-    localVersions.map((version) => [getRecordKey(version), version]),
-  );
-  const localRecords = await loadRecords(writer, localVersions);
-  const localRecordsByKey = new Map(localRecords.map((record) => [getRecordKey(record), record]));
+  const localVersionsByKey = indexByRecordKey(localVersions);
+  const localRecordsByKey = indexByRecordKey(await loadRecords(writer, localVersions));
   const remoteWinners: DecodedRecord[] = [];
   const localWinners: DecodedRecord[] = [];
   for (const remote of remoteRecords) {

@@ -1,11 +1,6 @@
 import { countBytes, PROTOCOL_LIMITS, type Envelope } from '@shift-planner/protocol';
-import { loadRecords } from '../database/records';
-import {
-  findVersionsByKey,
-  listDirtyKeys,
-  markRecordsPushed,
-  removeFromQuarantine,
-} from '../database/syncRecords';
+import { findVersionsByKey, loadRecords } from '../database/records';
+import { listDirtyKeys, markRecordsPushed, removeFromQuarantine } from '../database/syncRecords';
 import { writeSyncState } from '../database/syncState';
 import { encodeRecord } from '../domain/records/envelope';
 import { RECORD_TYPES } from '../domain/records/recordTypes';

@@ -60,18 +60,47 @@ test('Delete all data removes the records after a confirmation', async () => {
   expect(JSON.parse(await getBackupText(context)).records).toEqual([]);
 });
 
-test('Delete everywhere keeps the records while the server is unreachable', async () => {
-  const context = await renderApp({
-    path: '/settings',
-    entities: ENTITIES,
-    deviceState: { proUnlocked: true, syncEnabled: true },
+describe('Delete everywhere', () => {
+  const renderSyncedApp = () =>
+    renderApp({
+      path: '/settings',
+      entities: ENTITIES,
+      deviceState: { proUnlocked: true, syncEnabled: true },
+    });
+
+  async function deleteEverywhere() {
+    await press('Delete all data');
+    await press('Delete everywhere');
+  }
+
+  test('keeps the records while the server is unreachable, and says so', async () => {
+    const context = await renderSyncedApp();
+    context.network.isOnline = false;
+
+    await deleteEverywhere();
+
+    expect(screen.getByText(/nothing was deleted/)).toBeOnTheScreen();
+    expect(await readEntities(context, 'Session')).toEqual(ENTITIES.Session);
   });
-  context.network.isOnline = false;
 
-  await press('Delete all data');
-  await press('Delete everywhere');
+  test('erases the server copy after sync was turned off', async () => {
+    const { sync } = await renderSyncedApp();
+    await press('Cloud sync', 'switch');
+    await press('Turn off');
 
-  expect(await readEntities(context, 'Session')).toEqual(ENTITIES.Session);
+    await deleteEverywhere();
+
+    expect(sync.account.listRecords()).toEqual([]);
+  });
+
+  test('cannot be cancelled while it waits for the server', async () => {
+    const { sync } = await renderSyncedApp();
+    sync.remainingResponseCount = 0;
+
+    await deleteEverywhere();
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  });
 });
 
 test('crash reports are off until the user turns them on', async () => {

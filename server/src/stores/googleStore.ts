@@ -7,8 +7,8 @@ interface GoogleStoreOptions extends Pick<androidpublisher_v3.Options, 'auth' | 
   packageName: string;
 }
 
-/** Two requests in sequence stay below the app's 30 s timeout. */
-export const GOOGLE_TIMEOUT_MS = 10_000;
+/** The sign-in, the look-up and the acknowledgement together stay below the app's 30 s timeout. */
+export const GOOGLE_TIMEOUT_MS = 9000;
 
 /** The token is a URL path segment, in which "." and ".." would address another resource. */
 const PURCHASE_TOKEN_PATTERN = /^[\w-][\w.-]{0,2047}$/;

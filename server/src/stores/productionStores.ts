@@ -56,7 +56,12 @@ export function createProductionStores(config: StoreConfig, fetchImplementation 
         email,
         key,
         scopes: [PUBLISHER_SCOPE],
-        transporterOptions: { fetchImplementation, timeout: GOOGLE_TIMEOUT_MS },
+        transporterOptions: {
+          fetchImplementation,
+          timeout: GOOGLE_TIMEOUT_MS,
+          // The sign-in ignores `retry: false`, and its three attempts would outlast the app's timeout.
+          retryConfig: { retry: 0 },
+        },
       }),
     }),
   };

@@ -1,6 +1,6 @@
 /** Why a file cannot be restored. */
 export type BackupProblem =
-  | { code: 'tooLarge' | 'notUtf8' | 'notBackup' | 'truncated' | 'newerVersion' }
+  | { code: 'tooLarge' | 'notUtf8' | 'notBackup' | 'damaged' | 'newerVersion' }
   | { code: 'invalidField'; field: string; reason: string }
   | {
       code: 'invalidRecord';

@@ -33,6 +33,7 @@ test.each([
   ['a byte order mark', `\uFEFF${buildBackupText()}`],
   ['indentation and CRLF line endings', buildBackupText({}, 4).replaceAll('\n', '\r\n')],
   ['+00:00 in place of Z', buildBackupText().replaceAll('Z"', '+00:00"')],
+  ['escaped characters', buildBackupText().replace('é', '\\u00e9')],
   ['surrounding white space', `\n\t ${buildBackupText()}\n\n`],
 ])('a backup with %s reads like the original', async (_variant, content) => {
   expect(await parseContent(content)).toEqual(await parseContent(buildBackupText()));
@@ -42,14 +43,20 @@ test.each([
   ['an empty file', '', 'notBackup'],
   ['a CSV file', 'date,workplace\n2027-01-19,Ward', 'notBackup'],
   ['JSON of another format', '{"format": "other", "version": 1}', 'notBackup'],
-  ['a file that is cut short', buildBackupText().slice(0, -20), 'truncated'],
+  ['a file that is cut short', buildBackupText().slice(0, -20), 'damaged'],
   [
     'a file that is cut inside a character',
     Buffer.from(buildBackupText().replace(/京.*/, '')).subarray(0, -1),
-    'truncated',
+    'damaged',
   ],
   ['a Latin-1 file', Buffer.from(buildBackupText(), 'latin1'), 'notUtf8'],
   ['an export date in words', buildBackupText({ exportedAt: 'today' }), 'invalidField'],
+  [
+    'a space in place of T',
+    buildBackupText({ exportedAt: '2027-01-19 08:00:00Z' }),
+    'invalidField',
+  ],
+  ['a version in quotes', buildBackupText({ version: '1' }), 'invalidField'],
   ['a newer version', buildBackupText({ version: 2, records: undefined }), 'newerVersion'],
 ])('%s is refused', async (_variant, content, code) => {
   await expect(parseContent(content)).rejects.toMatchObject({ problem: { code } });

@@ -1,4 +1,4 @@
-import { envelopeSchema, getRecordKey } from '@shift-planner/protocol';
+import { dateTimeSchema, envelopeSchema, getRecordKey } from '@shift-planner/protocol';
 import { z } from 'zod';
 import { processInChunks, type ProgressListener } from '../progress';
 import { decodeRecord, type DecodedRecord } from '../records/envelope';
@@ -6,15 +6,16 @@ import { SETTINGS_ID } from '../records/settings';
 import { BackupError } from './backupError';
 import { BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES, type Backup } from './backupFile';
 
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
+const versionSchema = z.object({ version: z.int().min(1) });
 const bodySchema = z.object({
-  exportedAt: z.iso.datetime({ offset: true }),
+  exportedAt: dateTimeSchema,
   records: z.array(z.unknown()),
 });
 
 function decodeText(bytes: Uint8Array): string {
   try {
-    // With `stream`, a file that is cut inside a character still decodes, and fails as truncated.
+    // With `stream`, a file that is cut inside a character still decodes, and fails as damaged.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
   } catch {
     throw new BackupError({ code: 'notUtf8' });
@@ -26,9 +27,20 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     throw new BackupError({
-      code: text.includes(`"${BACKUP_FORMAT}"`) ? 'truncated' : 'notBackup',
+      code: text.includes(`"${BACKUP_FORMAT}"`) ? 'damaged' : 'notBackup',
     });
   }
+}
+
+function parseFields<Fields>(schema: z.ZodType<Fields>, json: unknown): Fields {
+  const result = schema.safeParse(json);
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new BackupError({
+    code: 'invalidField',
+    field: issue?.path.join('.') ?? '',
+    reason: issue?.message ?? '',
+  });
 }
 
 function parseRecord(value: unknown, index: number): DecodedRecord {
@@ -64,19 +76,12 @@ export async function parseBackup(
   if (file.byteCount > MAX_BACKUP_BYTES) throw new BackupError({ code: 'tooLarge' });
   const json = parseJson(decodeText(await file.readBytes()));
 
-  // A newer version may have another body, so the header is checked first.
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw new BackupError({ code: 'notBackup' });
-  if (header.data.version > BACKUP_VERSION) throw new BackupError({ code: 'newerVersion' });
-  const body = bodySchema.safeParse(json);
-  if (!body.success) {
-    const [issue] = body.error.issues;
-    throw new BackupError({
-      code: 'invalidField',
-      field: issue?.path.join('.') ?? '',
-      reason: issue?.message ?? '',
-    });
+  if (!formatSchema.safeParse(json).success) throw new BackupError({ code: 'notBackup' });
+  // A newer version may have another body, so `version` is checked first.
+  if (parseFields(versionSchema, json).version > BACKUP_VERSION) {
+    throw new BackupError({ code: 'newerVersion' });
   }
+  const body = parseFields(bodySchema, json);
 
   const newestRecords = new Map<string, DecodedRecord>();
   function addRecords(values: unknown[], startIndex: number) {
@@ -87,10 +92,10 @@ export async function parseBackup(
         newestRecords.set(getRecordKey(record), record);
     }
   }
-  await processInChunks(body.data.records, addRecords, onProgress);
+  await processInChunks(body.records, addRecords, onProgress);
 
   return {
-    exportedAt: Date.parse(body.data.exportedAt),
+    exportedAt: Date.parse(body.exportedAt),
     records: [...newestRecords.values()].filter(({ entity }) => entity !== null),
   };
 }

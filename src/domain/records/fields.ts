@@ -1,3 +1,4 @@
+import { dateTimeSchema } from '@shift-planner/protocol';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { LIMITS } from './limits';
@@ -48,7 +49,7 @@ export const amountField = createDecimalField(0, LIMITS.grossAmount);
 export const reminderField = withNullDefault(z.int().min(0).max(LIMITS.reminderMin));
 
 export const dateField = z.iso
-  .date()
+  .date({ error: 'must be a date such as 2027-01-19' })
   .refine((date) => date >= LIMITS.minDate && date <= LIMITS.maxDate, {
     error: `must be from ${LIMITS.minDate} to ${LIMITS.maxDate}`,
   });
@@ -61,7 +62,7 @@ export const timezoneField = z
 
 /** An ISO 8601 UTC string in a record, and an `Instant` in the entity. */
 export const instantField = z.codec(
-  z.iso.datetime({ offset: true }),
+  dateTimeSchema,
   z.int().min(Date.parse(LIMITS.minDate)).max(Date.parse(LIMITS.maxDate)),
   {
     decode: (text) => Date.parse(text),

@@ -4,11 +4,17 @@ import { useProgressCommand } from '../../state/useProgressCommand';
 import { Button } from '../../ui/Button';
 import { ProgressBar } from '../../ui/ProgressBar';
 
-export function BackupButton({ label }: { label: string }) {
+export function BackupButton({ label, isDisabled }: { label: string; isDisabled?: boolean }) {
   const { run, progress } = useProgressCommand(shareBackup);
   return (
     <>
-      <Button variant="tonal" icon="tray-arrow-up" label={label} onPress={run} />
+      <Button
+        variant="tonal"
+        icon="tray-arrow-up"
+        label={label}
+        isDisabled={isDisabled}
+        onPress={run}
+      />
       {progress !== null && <ProgressBar label={t('backup.backingUp')} fraction={progress} />}
     </>
   );

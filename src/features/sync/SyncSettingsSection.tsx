@@ -2,10 +2,7 @@ import { useState } from 'react';
 import { eraseServerCopy } from '../../commands/eraseServerCopy';
 import { setSyncEnabled } from '../../commands/setSyncEnabled';
 import { t } from '../../i18n/translate';
-import { getSyncStatus, SYNC_STATUS_QUERY_KEY, type SyncStatus } from '../../queries/getSyncStatus';
-import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
-import { useDeviceState } from '../../state/useSharedData';
 import { ListCard } from '../../ui/ListCard';
 import { ActionRow } from '../../ui/ListRow';
 import { useConfirm } from '../../ui/overlays/ConfirmProvider';
@@ -16,15 +13,10 @@ import { useRequirePro } from '../upgrade/useRequirePro';
 import { SyncDetails } from './SyncDetails';
 import { SyncToggleRow } from './SyncToggleRow';
 import { TurnOffSyncDialog } from './TurnOffSyncDialog';
+import { useSyncStatus } from './useSyncStatus';
 
 export function SyncSettingsSection() {
-  const query = useAppQuery(SYNC_STATUS_QUERY_KEY, getSyncStatus);
-  const { syncEnabled, proUnlocked } = useDeviceState();
-  // Shown until the status has loaded, so that the sections under this one do not move.
-  const assumedStatus: SyncStatus =
-    syncEnabled && proUnlocked
-      ? { kind: 'syncing', progress: null }
-      : { kind: 'off', hasServerCopy: false };
+  const { query, status } = useSyncStatus();
   const requirePro = useRequirePro();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -55,7 +47,7 @@ export function SyncSettingsSection() {
     });
   }
 
-  const renderCard = (status: SyncStatus) => (
+  const card = (
     <ListCard>
       <SyncToggleRow status={status} isErasing={erase.isPending} onChange={changeToggle} />
       {status.kind !== 'off' && <SyncDetails status={status} />}
@@ -72,11 +64,7 @@ export function SyncSettingsSection() {
 
   return (
     <Section title={t('sync.title')} footnote={t('sync.explanation')}>
-      {query.isError ? (
-        <QueryView query={query}>{renderCard}</QueryView>
-      ) : (
-        renderCard(query.data ?? assumedStatus)
-      )}
+      {query.isError ? <QueryView query={query}>{() => card}</QueryView> : card}
       {isDialogOpen && (
         <TurnOffSyncDialog
           onKeepCopy={() => toggle.run(false)}

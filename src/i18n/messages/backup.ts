@@ -29,11 +29,14 @@ export const backup = {
       'The file isn’t a Shift Planner backup, or it was saved again in an encoding other than UTF-8.',
     notBackup:
       'The file isn’t a Shift Planner backup. A backup’s name starts with “shift-planner-backup”.',
-    truncated: 'The backup is cut short or damaged. Copy or download it again.',
+    damaged: 'The backup is cut short, damaged or edited. Copy or download the original again.',
     newerVersion:
       'The backup is from a newer version of Shift Planner. Update the app, then try again.',
-    invalidField: 'The backup is invalid ({{field}}: {{reason}}).',
-    invalidRecord: 'Record {{recordNumber}} of the backup is invalid ({{field}}: {{reason}}).',
+    invalid: 'Part of the backup was changed after it was made. Use the original file.',
+  },
+  problemDetails: {
+    invalidField: '{{field}}: {{reason}}',
+    invalidRecord: 'Record {{recordNumber}}, {{field}}: {{reason}}',
   },
   deleteAll: {
     label: 'Delete all data',
@@ -46,6 +49,8 @@ export const backup = {
     everywhere: 'Delete everywhere',
     syncHint:
       'Either way, sync is turned off. “Everywhere” also erases the synced copy, and your other devices then ask what to keep.',
+    serverUnavailable:
+      'Couldn’t reach the server, so nothing was deleted. Sync is now off. Try again when you’re online.',
     done: 'All data deleted',
   },
 } as const;

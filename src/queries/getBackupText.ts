@@ -1,6 +1,6 @@
 import { loadLiveRecords } from '../database/records';
 import { serializeBackup } from '../domain/backup/backupFile';
-import type { ProgressListener } from '../domain/progress';
+import { scaleProgress, type ProgressListener } from '../domain/progress';
 import type { AppContext } from '../services/services';
 
 /** The share of the time that reading takes. The rest validates and encodes. */
@@ -11,10 +11,10 @@ export async function getBackupText(
   onProgress?: ProgressListener,
 ): Promise<string> {
   const records = await database.read((reader) =>
-    loadLiveRecords(reader, onProgress && ((fraction) => onProgress(fraction * READ_SHARE))),
+    loadLiveRecords(reader, onProgress && scaleProgress(onProgress, 0, READ_SHARE)),
   );
   return serializeBackup(
     { exportedAt: time.getNow(), records },
-    onProgress && ((fraction) => onProgress(READ_SHARE + fraction * (1 - READ_SHARE))),
+    onProgress && scaleProgress(onProgress, READ_SHARE, 1),
   );
 }

@@ -13,7 +13,7 @@ export const privacy = {
     },
     wearables: {
       title: 'Widgets and watch',
-      text: 'They get your next shifts, clock state and week totals straight from this device.',
+      text: 'They get your next shifts, clock state and week totals. On Android, Google relays these to a watch that is out of range, and other apps can read what a widget shows.',
     },
     deviceBackup: {
       title: 'Your device’s own backup',

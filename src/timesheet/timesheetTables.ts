@@ -3,6 +3,7 @@ import type { MinuteTotals } from '../domain/pay/minuteTotals';
 import { sumDecimals } from '../domain/pay/money';
 import type { LeaveRow, Report, SessionRow } from '../domain/pay/report';
 import type { CurrencyPay } from '../domain/pay/totalPay';
+import type { LocalDate } from '../domain/time/localDate';
 import { MINUTES_PER_HOUR } from '../domain/time/units';
 import { toLocalDate } from '../domain/time/zonedTime';
 import { formatHours } from '../i18n/durations';
@@ -20,7 +21,7 @@ export interface TimesheetContext {
   /** The workplace's name, or nothing when the timesheet covers only one. */
   listWorkplaceFacts: (workplaceId: string) => string[];
   /** Adds the year when the timesheet covers more than one. */
-  formatRowDate: (date: string) => string;
+  formatRowDate: (date: LocalDate) => string;
 }
 
 /** A column's title, and its `weight`. */

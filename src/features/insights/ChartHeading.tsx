@@ -3,19 +3,18 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 
 /** Keeps the captions smaller than the figure, which grows less than they do. */
-const MAX_CAPTION_SCALE = 1.5;
+export const MAX_CAPTION_SCALE = 1.5;
 
 interface ChartHeadingProps {
   title: string;
   figure: string;
   /** Says what `figure` is. */
   caption: string;
-  isCaptionBelow?: boolean;
 }
 
-export function ChartHeading({ title, figure, caption, isCaptionBelow }: ChartHeadingProps) {
+export function ChartHeading({ title, figure, caption }: ChartHeadingProps) {
   return (
-    <View style={styles.heading}>
+    <View>
       <Text
         role="heading"
         variant="caption"
@@ -25,7 +24,7 @@ export function ChartHeading({ title, figure, caption, isCaptionBelow }: ChartHe
       >
         {title}
       </Text>
-      <View accessible style={!isCaptionBelow && styles.figure}>
+      <View accessible style={styles.figure}>
         <Text variant="title">{figure}</Text>
         <Text variant="caption" maxScale={MAX_CAPTION_SCALE} color="textSecondary">
           {caption}
@@ -36,6 +35,5 @@ export function ChartHeading({ title, figure, caption, isCaptionBelow }: ChartHe
 }
 
 const styles = StyleSheet.create({
-  heading: { flexShrink: 1 },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { getTrailingWeeksRange } from '../../domain/pay/insights';
 import { LIMITS } from '../../domain/records/limits';
 import { addDays } from '../../domain/time/localDate';
@@ -9,15 +9,14 @@ import { getInsights } from '../../queries/getInsights';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useToday } from '../../state/useNow';
 import { useDeviceState, useReferenceData } from '../../state/useSharedData';
-import { IconButton } from '../../ui/IconButton';
 import { TabScreen } from '../../ui/layout/TabScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useFormatter } from '../../ui/useFormatter';
+import { RangeStepper } from '../report/RangeStepper';
 import { UpgradeTab } from '../upgrade/UpgradeTab';
 import { InsightsCharts } from './InsightsCharts';
 
@@ -31,7 +30,7 @@ function UnlockedInsights() {
   const today = useToday();
   const { settings } = useReferenceData();
   const { formatDateRange } = useFormatter();
-  const { isNarrow, isLargeText } = useLayout();
+  const { isNarrow, isLargeText, isTablet } = useLayout();
   const [weekCount, setWeekCount] = useState<number>(RANGES[0].weekCount);
   // The number of whole ranges between the one shown and the one that ends this week.
   const [rangeOffset, setRangeOffset] = useState(0);
@@ -57,30 +56,23 @@ function UnlockedInsights() {
           />
         }
         secondary={
-          <View style={styles.stepper}>
-            <IconButton
-              icon="chevron-left"
-              label={t('insights.range.earlier')}
-              isDisabled={range.fromDate <= LIMITS.minDate}
-              onPress={() => setRangeOffset(rangeOffset + 1)}
-            />
-            <Text
-              aria-live="polite"
-              variant={isNarrow || isLargeText ? 'caption' : 'body'}
-              maxScale={1.35}
-              weight="semibold"
-              align="center"
-              style={styles.dates}
-            >
-              {formatDateRange(range, today)}
-            </Text>
-            <IconButton
-              icon="chevron-right"
-              label={t('insights.range.later')}
-              isDisabled={rangeOffset === 0}
-              onPress={() => setRangeOffset(rangeOffset - 1)}
-            />
-          </View>
+          <RangeStepper
+            dates={formatDateRange(range, today)}
+            isCompact={isNarrow || isLargeText}
+            caption={rangeOffset > 0 ? t('report.range.goToToday') : undefined}
+            onPressDates={rangeOffset > 0 ? () => setRangeOffset(0) : undefined}
+            previous={{
+              label: t('insights.range.earlier'),
+              isDisabled: range.fromDate <= LIMITS.minDate,
+              onPress: () => setRangeOffset(rangeOffset + 1),
+            }}
+            next={{
+              label: t('insights.range.later'),
+              isDisabled: rangeOffset === 0,
+              onPress: () => setRangeOffset(rangeOffset - 1),
+            }}
+            style={!isTablet && styles.phoneStepper}
+          />
         }
       />
       <QueryView query={query}>{(insights) => <InsightsCharts insights={insights} />}</QueryView>
@@ -93,6 +85,5 @@ export function InsightsScreen() {
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.xs },
-  dates: { flex: 1 },
+  phoneStepper: { marginVertical: -SPACING.xs, marginHorizontal: -SPACING.sm },
 });

@@ -7,14 +7,13 @@ import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
-import { ChartHeading } from './ChartHeading';
+import { ChartHeading, MAX_CAPTION_SCALE } from './ChartHeading';
 import { Chart } from './charts/Chart';
 import { createHoursOption, createOvertimeOption, type ChartOption } from './charts/chartOptions';
 import { WeekSelector } from './charts/WeekSelector';
-import { LegendDot } from './LegendDot';
 import { useWeeklyChartInput } from './useWeeklyChartInput';
 
 interface WeeklyCardProps {
@@ -103,8 +102,8 @@ export function HoursCard({ insights, chartHeight }: WeeklyCardProps) {
       <View aria-hidden style={styles.legend}>
         {legend.map(({ label, color }) => (
           <View key={label} style={styles.legendItem}>
-            <LegendDot color={color} />
-            <Text variant="caption" color="textSecondary">
+            <View style={[styles.legendDot, { backgroundColor: color }]} />
+            <Text variant="caption" maxScale={MAX_CAPTION_SCALE} color="textSecondary">
               {label}
             </Text>
           </View>
@@ -120,25 +119,30 @@ export function OvertimeCard({ insights, chartHeight }: WeeklyCardProps) {
   const input = useWeeklyChartInput(weeks);
   const option = useMemo(() => createOvertimeOption(input), [input]);
   const peakWeek = findPeakWeek(weeks, 'overtimeMin');
+  const title = t('insights.overtime.title');
+  const caption = t('insights.overtime.total', { count: weeks.length });
+  if (overtimeMin === 0) {
+    return (
+      <Card>
+        <ChartHeading title={title} figure={t('insights.overtime.none')} caption={caption} />
+      </Card>
+    );
+  }
   return (
     <Card>
       <WeeklyChart
         key={`${range.fromDate}/${range.toDate}`}
         weeks={weeks}
         field="overtimeMin"
-        title={t('insights.overtime.title')}
+        title={title}
         figureMin={overtimeMin}
-        caption={t('insights.overtime.total', { count: weeks.length })}
-        summary={
-          overtimeMin === 0
-            ? t('insights.overtime.none')
-            : t('insights.overtime.summary', {
-                total: formatHours(overtimeMin),
-                count: weeks.filter((week) => week.overtimeMin > 0).length,
-                week: formatRange(peakWeek.range),
-                hours: formatHours(peakWeek.overtimeMin),
-              })
-        }
+        caption={caption}
+        summary={t('insights.overtime.summary', {
+          total: formatHours(overtimeMin),
+          count: weeks.filter((week) => week.overtimeMin > 0).length,
+          week: formatRange(peakWeek.range),
+          hours: formatHours(peakWeek.overtimeMin),
+        })}
         option={option}
         height={chartHeight}
       />
@@ -149,4 +153,5 @@ export function OvertimeCard({ insights, chartHeight }: WeeklyCardProps) {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: -SPACING.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  legendDot: { width: 10, height: 10, borderRadius: RADIUS.full },
 });

@@ -39,7 +39,6 @@ export function PayIntervalRow({ interval, currency, periodDays, color }: PayInt
   const { formatTime, formatRate, formatDecimal } = useFormatter();
   const { isLargeText } = useLayout();
   const { startAt, endAt, rate, overtimeTier } = interval;
-  const align = isLargeText ? undefined : 'right';
   const times = `${formatTime(startAt)} – ${formatTime(endAt)}`;
   const hours = formatHours(getDurationMin(interval));
   const hourlyRate =
@@ -64,11 +63,11 @@ export function PayIntervalRow({ interval, currency, periodDays, color }: PayInt
           </Text>
           {hourlyRate && <Text weight="semibold">{hourlyRate}</Text>}
         </View>
-        <View style={!isLargeText && styles.line}>
+        <View style={styles.line}>
           <Text variant="caption" color="textSecondary" style={styles.description}>
             {describeRate(interval)}
           </Text>
-          <Text variant="caption" color="textSecondary" align={align}>
+          <Text variant="caption" color="textSecondary">
             {hours}
           </Text>
         </View>

@@ -18,7 +18,7 @@ const DOT_SIZE = 8;
 /** `● Base  32:00 × $40.00    $1,280.00` */
 export function PayLineRow({ line, currency, color }: PayLineRowProps) {
   const formatter = useFormatter();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const label = getPayLineLabel(line);
   const terms = formatHoursAtRate(line, currency, formatter);
   const amount = formatter.formatMoney(line.amount, currency);
@@ -26,7 +26,7 @@ export function PayLineRow({ line, currency, color }: PayLineRowProps) {
   return (
     <View accessible role="group" aria-label={[label, terms, amount].join(', ')} style={styles.row}>
       <View style={[styles.dot, { backgroundColor: color }, isLargeText && styles.largeTextDot]} />
-      <View style={styles.texts}>
+      <View style={[styles.texts, !isLargeText && !isNarrow && styles.inlineTexts]}>
         <Text style={styles.label}>{label}</Text>
         <Text variant="caption" color="textSecondary" style={styles.label}>
           {terms}
@@ -42,8 +42,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   dot: { width: DOT_SIZE, height: DOT_SIZE, marginTop: 6, borderRadius: RADIUS.full },
   largeTextDot: { marginTop: 14 },
-  texts: {
-    flex: 1,
+  texts: { flex: 1 },
+  inlineTexts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

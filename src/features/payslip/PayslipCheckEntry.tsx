@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { comparePayslip } from '../../domain/payslip/comparePayslip';
 import type { Workplace } from '../../domain/records/workplace';
-import type { DateRange } from '../../domain/time/localDate';
+import type { DateRange, LocalDate } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
@@ -12,7 +12,7 @@ import { useFormatter } from '../../ui/useFormatter';
 import { OUTCOME_STYLES } from './outcomeStyles';
 import { usePayslipCheck } from './usePayslipCheck';
 
-function WorkplaceEntry({ workplace, date }: { workplace: Workplace; date: string }) {
+function WorkplaceEntry({ workplace, date }: { workplace: Workplace; date: LocalDate }) {
   const { formatMoney, formatDateRange } = useFormatter();
   const today = useToday();
   const { id, name, currency } = workplace;

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { setPayPeriod } from '../../commands/setPayPeriod';
 import { LIMITS } from '../../domain/records/limits';
 import { addDays, type LocalDate } from '../../domain/time/localDate';
@@ -10,17 +9,13 @@ import { useCommand } from '../../state/useCommand';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
-import { IconButton } from '../../ui/IconButton';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Section } from '../../ui/Section';
-import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
+import { RangeStepper } from '../report/RangeStepper';
 import { PayPeriodCard } from '../settings/PayPeriodCard';
-
-const MAX_TEXT_SCALE = 1.5;
 
 interface PeriodPickerProps {
   check: PayslipCheck;
@@ -35,7 +30,6 @@ export function PeriodPicker({ check: { workplace, report }, onDateChange }: Per
   const today = useToday();
   const dates = useFormatter().formatDateRange(report.range, today);
   const rule = getPayPeriodRule(useReferenceData().settings, workplace);
-  const caption = t('payslip.period.change', { kind: t(`settings.payPeriods.${rule.payPeriod}`) });
   const { run } = useCommand(setPayPeriod);
   const [isEditing, setIsEditing] = useState(false);
   const closeSheet = () => setIsEditing(false);
@@ -46,30 +40,22 @@ export function PeriodPicker({ check: { workplace, report }, onDateChange }: Per
   }
 
   return (
-    <View style={styles.card}>
-      <IconButton
-        icon="chevron-left"
-        label={t('report.range.previous.payPeriod')}
-        isDisabled={fromDate <= LIMITS.minDate}
-        onPress={() => onDateChange(addDays(fromDate, -1))}
-      />
-      <Touchable
-        label={`${dates}, ${caption}`}
-        onPress={() => setIsEditing(true)}
-        style={styles.dates}
-      >
-        <Text weight="semibold" align="center" aria-live="polite" maxScale={MAX_TEXT_SCALE}>
-          {dates}
-        </Text>
-        <Text variant="caption" color="primary" align="center" maxScale={MAX_TEXT_SCALE}>
-          {caption}
-        </Text>
-      </Touchable>
-      <IconButton
-        icon="chevron-right"
-        label={t('report.range.next.payPeriod')}
-        isDisabled={toDate >= today}
-        onPress={() => onDateChange(addDays(toDate, 1))}
+    <>
+      <RangeStepper
+        dates={dates}
+        caption={t('payslip.period.change', { kind: t(`settings.payPeriods.${rule.payPeriod}`) })}
+        onPressDates={() => setIsEditing(true)}
+        previous={{
+          label: t('report.range.previous.payPeriod'),
+          isDisabled: fromDate <= LIMITS.minDate,
+          onPress: () => onDateChange(addDays(fromDate, -1)),
+        }}
+        next={{
+          label: t('report.range.next.payPeriod'),
+          isDisabled: toDate >= today,
+          onPress: () => onDateChange(addDays(toDate, 1)),
+        }}
+        style={styles.card}
       />
       {isEditing && (
         <Sheet title={t('payslip.period.title')} onClose={closeSheet}>
@@ -79,23 +65,10 @@ export function PeriodPicker({ check: { workplace, report }, onDateChange }: Per
           <Button label={t('common.done')} onPress={closeSheet} />
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: SPACING.xs,
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-  },
-  dates: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    borderRadius: RADIUS.control,
-  },
+  card: { padding: SPACING.xs, borderRadius: RADIUS.card, backgroundColor: colors.surface },
 }));

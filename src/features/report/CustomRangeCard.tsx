@@ -10,6 +10,7 @@ import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { DateField } from '../../ui/fields/DateField';
 import { FieldError } from '../../ui/fields/FieldError';
+import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 
@@ -21,11 +22,13 @@ interface CustomRangeCardProps {
 
 export function CustomRangeCard({ range, today, onChange }: CustomRangeCardProps) {
   const isTooLong = isReportRangeTooLong(range);
+  const { isNarrow, isLargeText } = useLayout();
+  const labelGroup = isNarrow || isLargeText ? 'shortShortcuts' : 'shortcuts';
   const shortcuts = [
-    { label: t('report.range.shortcuts.today'), fromDate: today, toDate: today },
-    { label: t('report.range.shortcuts.month'), ...getMonthRange(today) },
-    { label: t('report.range.shortcuts.year'), ...getYearRange(today) },
-  ];
+    { name: 'today', fromDate: today, toDate: today },
+    { name: 'month', ...getMonthRange(today) },
+    { name: 'year', ...getYearRange(today) },
+  ] as const;
   const fields = [
     {
       label: t('report.range.from'),
@@ -55,10 +58,11 @@ export function CustomRangeCard({ range, today, onChange }: CustomRangeCardProps
       </View>
       {isTooLong && <FieldError error={t('report.range.tooLong', { count: MAX_REPORT_YEARS })} />}
       <View role="radiogroup" aria-label={t('report.range.shortcutsLabel')} style={styles.row}>
-        {shortcuts.map(({ label, fromDate, toDate }) => (
-          <View key={label} style={styles.cell}>
+        {shortcuts.map(({ name, fromDate, toDate }) => (
+          <View key={name} style={styles.cell}>
             <Chip
-              label={label}
+              label={t(`report.range.${labelGroup}.${name}`)}
+              accessibilityLabel={t(`report.range.shortcuts.${name}`)}
               isOnSurface
               isSelected={fromDate === range.fromDate && toDate === range.toDate}
               onPress={() => onChange({ fromDate, toDate })}

@@ -10,7 +10,9 @@ import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 
-const MAX_DAY_COUNT = 16;
+const MAX_DAY_COUNT = 31;
+/** Above this many days, only every seventh has room for a label. */
+const MAX_LABELLED_DAY_COUNT = 16;
 const BAR_HEIGHT = 120;
 const BAR_RADIUS = 6;
 
@@ -26,6 +28,7 @@ export function DailyHoursCard({ report }: { report: Report }) {
   const heightPerMinute = BAR_HEIGHT / Math.max(...paidMinByDay);
   const days = listDates(range).map((date, index) => ({
     date,
+    hasLabel: dayCount <= MAX_LABELLED_DAY_COUNT || index % DAYS_PER_WEEK === 0,
     paidMin: paidMinByDay[index] ?? 0,
     overtimeMin: overtimeMinByDay[index] ?? 0,
   }));
@@ -39,7 +42,7 @@ export function DailyHoursCard({ report }: { report: Report }) {
         {t('report.dailyHours')}
       </Text>
       <View accessible role="img" aria-label={summary.join('; ')} style={styles.chart}>
-        {days.map(({ date, paidMin, overtimeMin }) => (
+        {days.map(({ date, hasLabel, paidMin, overtimeMin }) => (
           <View key={date} style={styles.day}>
             {isWeek && paidMin > 0 && <Text variant="micro">{formatHours(paidMin)}</Text>}
             <View style={[styles.bar, paidMin === 0 && styles.emptyBar]}>
@@ -48,8 +51,8 @@ export function DailyHoursCard({ report }: { report: Report }) {
                 style={[styles.regular, { height: (paidMin - overtimeMin) * heightPerMinute }]}
               />
             </View>
-            <Text variant="micro" color="textSecondary">
-              {isWeek ? formatDate(date, 'weekdayShort') : Number(date.slice(8))}
+            <Text variant="micro" color="textSecondary" align="center" style={styles.label}>
+              {hasLabel && (isWeek ? formatDate(date, 'weekdayShort') : Number(date.slice(8)))}
             </Text>
           </View>
         ))}
@@ -60,8 +63,10 @@ export function DailyHoursCard({ report }: { report: Report }) {
 
 const useStyles = createThemedStyles((colors) => ({
   chart: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
-  day: { flex: 1, alignItems: 'center', gap: SPACING.xs },
+  day: { flex: 1, minWidth: 0, alignItems: 'center', gap: SPACING.xs },
   bar: { width: '100%', maxWidth: 32, borderRadius: BAR_RADIUS, overflow: 'hidden' },
+  // A month's columns are narrower than their labels, and most labels are empty.
+  label: { width: 36, height: 16 },
   emptyBar: { height: 4, backgroundColor: colors.surfaceVariant },
   regular: { backgroundColor: colors.primary },
   overtime: { backgroundColor: colors.statusOvertime },

@@ -16,6 +16,9 @@ import { SPACING } from '../../ui/theme/metrics';
 import { GrossBreakdown } from './GrossBreakdown';
 import { MissingRateNotices } from './MissingRateNotices';
 
+/** Keeps the caption on one line, and smaller than the figure, which grows less than it does. */
+const MAX_CAPTION_SCALE = 1.35;
+
 function NoRateCard({ paidMin, workplaceId }: { paidMin: number; workplaceId: string }) {
   return (
     <HeroCard>
@@ -57,7 +60,7 @@ export function GrossCard({ report, workplaceId }: GrossCardProps) {
   return (
     <>
       <HeroCard style={styles.card}>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxScale={MAX_CAPTION_SCALE}>
           {t('report.grossCaption')}
         </Text>
         {shownPay.map((pay, index) => (

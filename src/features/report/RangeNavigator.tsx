@@ -1,22 +1,19 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../domain/records/limits';
 import type { DateRange } from '../../domain/time/localDate';
 import { countDays, getAdjacentRange, isLongerThanYear } from '../../domain/time/reportRange';
 import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
-import { IconButton } from '../../ui/IconButton';
 import { useLayout } from '../../ui/layout/useLayout';
-import { Text } from '../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
-import { Touchable } from '../../ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
 import { useFormatter } from '../../ui/useFormatter';
+import { MAX_STEPPER_TEXT_SCALE, RangeStepper } from './RangeStepper';
 import type { ReportSelection } from './useReportSelection';
 
 /** The width is independent of the dates, so that the arrows never move. */
 const DATES_WIDTH = 108;
 /** The characters of `body` text that fit `DATES_WIDTH`. */
 const MAX_BODY_LENGTH = 13;
-const MAX_TEXT_SCALE = 1.6;
 
 /** Without the year, which is in the caption or in the fields of a custom range. */
 function formatDates(range: DateRange, { formatDate, formatDateRange }: Formatter): string {
@@ -35,67 +32,30 @@ function getCaption({ mode, range, today, isCurrent }: ReportSelection): string 
   return today.startsWith(year) ? action : `${year} · ${action}`;
 }
 
-/** The dates between Previous and Next. Away from today, pressing them returns to it. */
+/** Away from today, pressing the dates returns to it. */
 export function RangeNavigator({ selection }: { selection: ReportSelection }) {
   const { mode, range, isCurrent, moveRange, showToday } = selection;
-  const formatter = useFormatter();
-  const textScale = Math.min(useLayout().textScale, MAX_TEXT_SCALE);
-  const dates = formatDates(range, formatter);
-  const caption = getCaption(selection);
-  const canReturn = mode !== 'custom' && !isCurrent;
-  const texts = (
-    <>
-      <Text
-        variant={dates.length > MAX_BODY_LENGTH ? 'caption' : 'body'}
-        weight="semibold"
-        align="center"
-        aria-live="polite"
-        maxScale={MAX_TEXT_SCALE}
-      >
-        {dates}
-      </Text>
-      <Text
-        variant="micro"
-        color={canReturn ? 'primary' : 'textSecondary'}
-        maxScale={MAX_TEXT_SCALE}
-      >
-        {caption}
-      </Text>
-    </>
-  );
-
+  const textScale = Math.min(useLayout().textScale, MAX_STEPPER_TEXT_SCALE);
+  const dates = formatDates(range, useFormatter());
   return (
-    <View style={[styles.row, { flexBasis: DATES_WIDTH * textScale + 2 * MIN_TOUCH_SIZE }]}>
-      <IconButton
-        icon="chevron-left"
-        label={t(`report.range.previous.${mode}`)}
-        isDisabled={getAdjacentRange(range, -1).fromDate < LIMITS.minDate}
-        onPress={() => moveRange(-1)}
-      />
-      {canReturn ? (
-        <Touchable label={`${dates}, ${caption}`} onPress={showToday} style={styles.dates}>
-          {texts}
-        </Touchable>
-      ) : (
-        <View style={styles.dates}>{texts}</View>
-      )}
-      <IconButton
-        icon="chevron-right"
-        label={t(`report.range.next.${mode}`)}
-        isDisabled={getAdjacentRange(range, 1).toDate > LIMITS.maxDate}
-        onPress={() => moveRange(1)}
-      />
-    </View>
+    <RangeStepper
+      dates={dates}
+      isCompact={dates.length > MAX_BODY_LENGTH}
+      caption={getCaption(selection)}
+      onPressDates={mode === 'custom' || isCurrent ? undefined : showToday}
+      previous={{
+        label: t(`report.range.previous.${mode}`),
+        isDisabled: getAdjacentRange(range, -1).fromDate < LIMITS.minDate,
+        onPress: () => moveRange(-1),
+      }}
+      next={{
+        label: t(`report.range.next.${mode}`),
+        isDisabled: getAdjacentRange(range, 1).toDate > LIMITS.maxDate,
+        onPress: () => moveRange(1),
+      }}
+      style={[styles.stepper, { flexBasis: DATES_WIDTH * textScale + 2 * MIN_TOUCH_SIZE }]}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexGrow: 1, alignItems: 'center', marginHorizontal: -SPACING.sm },
-  dates: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: MIN_TOUCH_SIZE,
-    borderRadius: RADIUS.control,
-  },
-});
+const styles = StyleSheet.create({ stepper: { flexGrow: 1, marginHorizontal: -SPACING.sm } });

@@ -37,20 +37,23 @@ export function ReportScreen() {
   const summary = (
     <>
       <RangeControls selection={selection} />
-      {isCalculating ? (
-        <CalculatingCard />
-      ) : (
-        <QueryView query={query}>
-          {() => overview && <ReportSummary overview={overview} selection={selection} />}
-        </QueryView>
-      )}
+      {overview && <ReportSummary overview={overview} selection={selection} />}
     </>
   );
-  const listIntro = overview && (
-    <>
-      <PendingWork overview={overview} selection={selection} />
-      {overview.report.sessionRows.length === 0 && <NoSessionsCard selection={selection} />}
-    </>
+  const listIntro = isCalculating ? (
+    <CalculatingCard />
+  ) : (
+    <QueryView query={query}>
+      {() =>
+        overview && (
+          <>
+            {isTablet && <DailyHoursCard report={overview.report} />}
+            <PendingWork overview={overview} selection={selection} />
+            {overview.report.sessionRows.length === 0 && <NoSessionsCard selection={selection} />}
+          </>
+        )
+      }
+    </QueryView>
   );
 
   if (!isTablet) {
@@ -80,12 +83,7 @@ export function ReportScreen() {
           <View style={styles.pane}>
             <ReportList
               report={overview?.report ?? null}
-              header={
-                <View style={styles.header}>
-                  {overview && <DailyHoursCard report={overview.report} />}
-                  {listIntro}
-                </View>
-              }
+              header={<View style={styles.header}>{listIntro}</View>}
               padding={{ paddingBottom }}
             />
           </View>

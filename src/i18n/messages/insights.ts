@@ -16,25 +16,24 @@ export const insights = {
   overtime: {
     title: 'Overtime trend',
     total: 'in {{count}} weeks',
-    none: 'No overtime in these weeks.',
+    none: 'None',
     summary_one: 'Chart of overtime per week. {{total}} in total, all of it in {{week}}.',
     summary_other:
       'Chart of overtime per week. {{total}} in total, in {{count}} weeks. The most is {{hours}}, in {{week}}.',
   },
   earnings: {
     title: 'Earnings by workplace',
-    estimate: 'Estimate before tax',
-    estimateInCurrency: '{{currency}} estimate before tax',
+    estimate: 'estimate before tax',
+    estimateInCurrency: '{{currency}}, estimate before tax',
     summary:
       'Chart of earnings by workplace. {{total}} in total, of which {{percent}}% from {{name}}.',
-    percent: '{{percent}}%',
   },
   firstWeek: {
     title: 'One week so far',
     message: 'Your trend takes shape once a second week has saved hours.',
   },
   empty: {
-    title: 'Not enough hours to chart',
-    message: 'Save a session in these weeks, and your hours, overtime and earnings appear here.',
+    title: 'No hours in these weeks',
+    message: 'Once you save a session, your hours, overtime and earnings appear here.',
   },
 } as const;

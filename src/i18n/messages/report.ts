@@ -15,6 +15,7 @@ export const report = {
     to: 'To',
     shortcutsLabel: 'Shortcuts',
     shortcuts: { today: 'Today', month: 'This month', year: 'This year' },
+    shortShortcuts: { today: 'Today', month: 'Month', year: 'Year' },
     tooLong: 'A report covers up to {{count}} years. Choose dates that are closer together.',
   },
   calculating: 'Adding up your hours…',
@@ -30,8 +31,8 @@ export const report = {
   },
   forecast: {
     title: 'Forecast',
-    message_one: 'If you work your last shift as planned',
-    message_other: 'If you work your {{count}} remaining shifts as planned',
+    message_one: 'With {{count}} more planned shift',
+    message_other: 'With {{count}} more planned shifts',
   },
   dailyHours: 'Paid hours by day',
   paidHours: '{{hours}} paid',

@@ -3,7 +3,6 @@ import { init, use as registerModules } from 'echarts/core';
 // Metro does not tree-shake, so `echarts/charts` would bundle every type of chart.
 import 'echarts/lib/chart/bar';
 import 'echarts/lib/chart/line';
-import 'echarts/lib/chart/pie';
 import 'echarts/lib/component/gridSimple';
 import { SVGRenderer } from 'echarts/renderers';
 import { memo } from 'react';

@@ -1,13 +1,11 @@
-import type { BarSeriesOption, LineSeriesOption, PieSeriesOption } from 'echarts/charts';
+import type { BarSeriesOption, LineSeriesOption } from 'echarts/charts';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 import type { WeekTotals } from '../../../domain/pay/insights';
 import { MINUTES_PER_HOUR } from '../../../domain/time/units';
 import { getTint, type Colors } from '../../../ui/theme/colors';
 
-export type ChartOption = ComposeOption<
-  BarSeriesOption | LineSeriesOption | PieSeriesOption | GridComponentOption
->;
+export type ChartOption = ComposeOption<BarSeriesOption | LineSeriesOption | GridComponentOption>;
 
 /** The room that the axis labels take from a weekly chart. The weeks share the rest equally. */
 export const PLOT_INSETS = { left: 0, top: 8, right: 30, bottom: 22 };
@@ -97,21 +95,28 @@ export function createOvertimeOption(input: WeeklyChartInput): ChartOption {
   };
 }
 
-/** One ring, for the workplaces of one currency. */
-export function createEarningsOption(shares: { percent: number; color: string }[]): ChartOption {
-  const hasGaps = shares.length > 1;
+export const SHARE_BAR_HEIGHT = 8;
+
+/** One horizontal bar that fills `percent` of its track. */
+export function createShareOption(share: {
+  percent: number;
+  color: string;
+  trackColor: string;
+}): ChartOption {
+  const borderRadius = SHARE_BAR_HEIGHT / 2;
   return {
+    grid: { left: 0, top: 0, right: 0, bottom: 0, outerBoundsMode: 'none' },
+    xAxis: { type: 'value', max: 100, show: false },
+    yAxis: { type: 'category', data: [''], show: false },
     series: {
-      type: 'pie',
+      type: 'bar',
       silent: true,
-      radius: ['68%', '100%'],
-      minAngle: 12,
-      padAngle: hasGaps ? 4 : 0,
-      label: { show: false },
-      data: shares.map(({ percent, color }) => ({
-        value: percent,
-        itemStyle: { color, borderRadius: hasGaps ? 3 : 0 },
-      })),
+      barWidth: SHARE_BAR_HEIGHT,
+      barMinHeight: SHARE_BAR_HEIGHT,
+      showBackground: true,
+      backgroundStyle: { color: share.trackColor, borderRadius },
+      itemStyle: { color: share.color, borderRadius },
+      data: [share.percent],
     },
   };
 }

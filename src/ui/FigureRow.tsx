@@ -11,18 +11,28 @@ export interface Figure {
   color?: ColorName;
 }
 
-/** Up to three labelled figures in columns, which wrap when they do not fit. Each reads "Paid, 7:30". */
+/** Fixed shares keep the columns of stacked rows aligned. The third holds the longest text. */
+const THREE_COLUMN_WIDTHS = ['27%', '27%', '35%'] as const;
+
+/** Up to three labelled figures in columns, or at large text sizes in lines. Each reads "Paid, 7:30". */
 export function FigureRow({ figures }: { figures: Figure[] }) {
   const { isLargeText } = useLayout();
   return (
     <View style={styles.row}>
-      {figures.map(({ label, value, color }) => (
+      {figures.map(({ label, value, color }, index) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={t('common.labelWithValue', { label, value })}
-          style={[styles.figure, (isLargeText || figures.length < 3) && styles.wideFigure]}
+          style={
+            isLargeText
+              ? styles.line
+              : [
+                  styles.column,
+                  { minWidth: figures.length < 3 ? '47%' : THREE_COLUMN_WIDTHS[index] },
+                ]
+          }
         >
           <Text variant="caption" color="textSecondary">
             {label}
@@ -37,8 +47,14 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
-  // Equal widths keep the columns of stacked rows aligned.
-  figure: { minWidth: '29%', maxWidth: '100%' },
-  wideFigure: { minWidth: '47%' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.xs },
+  column: { maxWidth: '100%' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    width: '100%',
+  },
 });

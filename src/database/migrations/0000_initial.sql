@@ -101,7 +101,7 @@ CREATE TABLE `shifts` (
 	`note` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `shiftsByDate` ON `shifts` (`date`);--> statement-breakpoint
+CREATE INDEX `shiftsByDate` ON `shifts` (`date`,`startAt`);--> statement-breakpoint
 CREATE INDEX `shiftsByStart` ON `shifts` (`startAt`);--> statement-breakpoint
 CREATE INDEX `shiftsByTemplate` ON `shifts` (`templateId`,`date`);--> statement-breakpoint
 CREATE INDEX `shiftsByRotation` ON `shifts` (`rotationId`,`date`);--> statement-breakpoint

@@ -94,7 +94,7 @@ export const shifts = sqliteTable(
     note: text().notNull(),
   },
   (table) => [
-    index('shiftsByDate').on(table.date),
+    index('shiftsByDate').on(table.date, table.startAt),
     index('shiftsByStart').on(table.startAt),
     index('shiftsByTemplate').on(table.templateId, table.date),
     index('shiftsByRotation').on(table.rotationId, table.date),

@@ -92,6 +92,16 @@ test('retries come after 5, 10 and 20 seconds', async () => {
   expect(attemptTimes.map((time) => time - attemptTimes[0])).toEqual([0, 5000, 15_000, 35_000]);
 });
 
+test('a failure stays in the status while its retry is in flight', async () => {
+  const context = await startSyncTask();
+  context.network.isOnline = false;
+  context.lifecycle.enterForeground();
+  await flushTask();
+  context.sync.remainingResponseCount = 0;
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(await getSyncStatus(context)).toMatchObject({ kind: 'unavailable', isRetrying: true });
+});
+
 test('sync resumes by itself once an unknown token is replaced', async () => {
   const context = await startSyncTask();
   context.sync.refusalCode = 'unauthorized';

@@ -33,7 +33,9 @@ export const scenes: Scene[] = [
       pickFile(page, {
         name: 'backup.json',
         mimeType: 'application/json',
-        buffer: Buffer.from('{"format":"shift-planner-backup","vers'),
+        buffer: Buffer.from(
+          '{"format":"shift-planner-backup","version":1,"exportedAt":"19/01/27"}',
+        ),
       }),
   },
   {

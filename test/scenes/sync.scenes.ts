@@ -20,11 +20,10 @@ async function resetServerCopy(page: Page) {
   await showText(page, /^Last synced/);
   await page.evaluate(() => globalThis.devTools.sync.account.erase());
   await press(page, 'Sync now');
-  await showText(page, 'Synced data was reset elsewhere');
+  await showText(page, 'Your synced data was reset');
 }
 
 export const scenes: Scene[] = [
-  { name: 'sync-locked', path: '/settings', steps: (page) => showText(page, 'Cloud sync') },
   { ...SYNC_ON, name: 'sync-synced', steps: (page) => showText(page, /^Last synced/) },
   {
     ...SYNC_ON,
@@ -43,7 +42,7 @@ export const scenes: Scene[] = [
     ...SYNC_ON,
     name: 'sync-unauthorized',
     configure: ({ sync }) => Object.assign(sync, { refusalCode: 'unauthorized' }),
-    steps: (page) => showText(page, 'Confirm your purchase'),
+    steps: (page) => showText(page, 'Confirm your purchase to sync'),
   },
   {
     ...SYNC_ON,
@@ -52,6 +51,13 @@ export const scenes: Scene[] = [
     steps: (page) => showText(page, 'The server’s copy is full'),
   },
   { ...SYNC_ON, name: 'sync-data-reset', steps: resetServerCopy },
+  {
+    ...SYNC_ON,
+    name: 'sync-paused-on-home',
+    path: '/',
+    configure: ({ sync }) => Object.assign(sync, { refusalCode: 'epochChanged' }),
+    steps: (page) => page.getByText('Your synced data was reset').waitFor(),
+  },
   { ...SYNC_ON, name: 'sync-turn-off', steps: openTurnOffDialog },
   {
     ...SYNC_ON,

@@ -128,6 +128,14 @@ describe('when the database cannot be opened', () => {
     expect(files.sharedFiles).toMatchObject([{ name: 'shift-planner.db' }]);
   });
 
+  test('a retry that fails says so', async () => {
+    await launchOnCorruptDisk();
+
+    await press('Try again');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/still can’t be opened/);
+  });
+
   test('a retry opens the same records', async () => {
     const { disk } = await launchOnCorruptDisk();
     disk.isCorrupt = false;

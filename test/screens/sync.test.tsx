@@ -51,7 +51,7 @@ test('an unreachable server shows "Sync unavailable" until a retry succeeds', as
 test('turning sync off can erase the server copy, and keeps the local records', async () => {
   const context = await renderSyncedApp();
   await press('Cloud sync', 'switch');
-  await press('Turn off and erase');
+  await press('Turn off and erase copy');
 
   expect(screen.getByRole('switch', { name: 'Cloud sync' })).not.toBeChecked();
   expect(context.sync.account.listRecords()).toEqual([]);
@@ -62,7 +62,7 @@ test('an erasure that fails says so, and stays on offer', async () => {
   const context = await renderSyncedApp();
   context.network.isOnline = false;
   await press('Cloud sync', 'switch');
-  await press('Turn off and erase');
+  await press('Turn off and erase copy');
 
   expect(await screen.findByText(/its copy wasn’t erased/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Erase the server’s copy' })).toBeOnTheScreen();
@@ -72,9 +72,29 @@ test('after a reset elsewhere, the user can upload the data of this device', asy
   const context = await renderSyncedApp();
   context.sync.account.erase();
   await press('Sync now');
-  await press('Keep it and upload it');
+  await press('Keep and sync');
 
   expect(context.sync.account.listRecords()).toHaveLength(2);
+});
+
+test('Home asks what to keep after a reset elsewhere', async () => {
+  const context = await renderSyncedApp('/');
+  context.sync.account.erase();
+  await act(() => context.lifecycle.enterForeground());
+
+  expect(await screen.findByRole('button', { name: 'Keep and sync' })).toBeOnTheScreen();
+});
+
+test('Restore purchase resumes a sync whose access token was refused', async () => {
+  const context = await renderSyncedApp();
+  context.sync.refusalCode = 'unauthorized';
+  await press('Sync now');
+  context.sync.refusalCode = null;
+  context.entitlements.store.state = 'purchased';
+
+  await press('Restore purchase');
+
+  expect(await screen.findByText('Last synced 09:00')).toBeOnTheScreen();
 });
 
 test('a pulled change refreshes the open screen', async () => {

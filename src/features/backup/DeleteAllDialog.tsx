@@ -12,6 +12,9 @@ import { SPACING } from '../../ui/theme/metrics';
 import { useSyncStatus } from '../sync/useSyncStatus';
 import { BackupButton } from './BackupButton';
 
+/** At a larger text size the labels wrap, and push Cancel out of view. */
+const MAX_BUTTON_SCALE = 1.5;
+
 export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
   const showToast = useToast();
   const { status } = useSyncStatus();
@@ -56,6 +59,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
         <BackupButton label={t('backup.deleteAll.backUpFirst')} isDisabled={isErasing} />
         <Button
           variant="danger"
+          maxScale={MAX_BUTTON_SCALE}
           label={t(`backup.deleteAll.${hasServerCopy ? 'thisDevice' : 'confirm'}`)}
           isDisabled={isErasing}
           onPress={() => startDeletion('device')}
@@ -63,6 +67,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
         {hasServerCopy && (
           <Button
             variant="dangerText"
+            maxScale={MAX_BUTTON_SCALE}
             label={t('backup.deleteAll.everywhere')}
             isLoading={isErasing}
             onPress={() => startDeletion('everywhere')}

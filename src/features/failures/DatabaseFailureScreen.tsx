@@ -14,16 +14,20 @@ interface DatabaseFailureScreenProps {
 
 export function DatabaseFailureScreen({ services, error, onRetry }: DatabaseFailureScreenProps) {
   const [isRetrying, setIsRetrying] = useState(false);
-  const [copyError, setCopyError] = useState<string>();
+  const [actionError, setActionError] = useState<string>();
+  const isNewerDatabase = error instanceof NewerDatabaseError;
 
   async function retryOpening() {
+    setActionError(undefined);
     setIsRetrying(true);
     await onRetry();
+    // A successful retry unmounts this screen.
     setIsRetrying(false);
+    if (!isNewerDatabase) setActionError(t('failures.database.retryFailed'));
   }
 
   async function shareDatabaseFile() {
-    setCopyError(undefined);
+    setActionError(undefined);
     try {
       const content = await services.readDatabaseFile();
       await services.files.shareFile({
@@ -32,7 +36,7 @@ export function DatabaseFailureScreen({ services, error, onRetry }: DatabaseFail
         content,
       });
     } catch {
-      setCopyError(t('failures.database.copyFailed'));
+      setActionError(t('failures.database.copyFailed'));
     }
   }
 
@@ -40,11 +44,9 @@ export function DatabaseFailureScreen({ services, error, onRetry }: DatabaseFail
     <FailureLayout
       icon="database-alert-outline"
       title={t('failures.database.title')}
-      message={t(
-        `failures.database.${error instanceof NewerDatabaseError ? 'newerMessage' : 'message'}`,
-      )}
+      message={t(`failures.database.${isNewerDatabase ? 'newerMessage' : 'message'}`)}
     >
-      <FieldError error={copyError} />
+      <FieldError error={actionError} />
       <Button
         label={t('common.retry')}
         isLoading={isRetrying}

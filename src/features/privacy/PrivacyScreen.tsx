@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { updateDeviceState } from '../../commands/updateDeviceState';
 import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
@@ -15,11 +16,14 @@ import { Text } from '../../ui/Text';
 const TOPIC_ICONS = {
   records: 'cellphone-lock',
   wearables: 'watch-variant',
+  androidWearables: 'watch-variant',
   deviceBackup: 'cloud-lock-outline',
   files: 'file-export-outline',
   purchase: 'receipt-text-outline',
   sync: 'cloud-sync-outline',
 } as const;
+
+const WEARABLES_TOPIC = Platform.OS === 'android' ? 'androidWearables' : 'wearables';
 
 function TopicSection({ title, topics }: { title: string; topics: (keyof typeof TOPIC_ICONS)[] }) {
   return (
@@ -70,7 +74,7 @@ export function PrivacyScreen() {
             </HeroCard>
             <TopicSection
               title={t('privacy.onDevice')}
-              topics={['records', 'wearables', 'deviceBackup']}
+              topics={['records', WEARABLES_TOPIC, 'deviceBackup']}
             />
           </>
         }

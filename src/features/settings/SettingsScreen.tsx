@@ -2,6 +2,7 @@ import { t } from '../../i18n/translate';
 import { TabScreen } from '../../ui/layout/TabScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { ListCard } from '../../ui/ListCard';
+import { Section } from '../../ui/Section';
 import { ReminderSettingsSection } from '../reminders/ReminderSettingsSection';
 import { SyncSettingsSection } from '../sync/SyncSettingsSection';
 import { ProSettingsCard } from '../upgrade/ProSettingsCard';
@@ -20,15 +21,17 @@ export function SettingsScreen() {
             <ProSettingsCard />
             <WorkSection />
             <PeriodSection />
+            <ReminderSettingsSection />
           </>
         }
         secondary={
           <>
-            <ReminderSettingsSection />
             <AppearanceSection />
-            <ListCard>
-              <WearablesSettingsRow />
-            </ListCard>
+            <Section title={t('settings.devices')}>
+              <ListCard>
+                <WearablesSettingsRow />
+              </ListCard>
+            </Section>
             <SyncSettingsSection />
             <DataSection />
           </>

@@ -63,7 +63,7 @@ export function SyncSettingsSection() {
   );
 
   return (
-    <Section title={t('sync.title')} footnote={t('sync.explanation')}>
+    <Section footnote={t('sync.explanation')}>
       {query.isError ? <QueryView query={query}>{() => card}</QueryView> : card}
       {isDialogOpen && (
         <TurnOffSyncDialog

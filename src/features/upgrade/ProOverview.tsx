@@ -21,7 +21,12 @@ const FEATURES = [
   { name: 'sync', icon: 'cloud-sync-outline' },
 ] as const;
 
-const ARTWORK_HEIGHTS = { narrow: 40, phone: 72, tablet: 220 };
+/** `reservedHeight` is what the header, the texts, the features and the footer take of the window. */
+const ARTWORK_SIZES = {
+  phone: { reservedHeight: 756, minHeight: 40, maxHeight: 180 },
+  tabletPortrait: { reservedHeight: 820, minHeight: 160, maxHeight: 400 },
+  tabletLandscape: { reservedHeight: 490, minHeight: 220, maxHeight: 400 },
+};
 
 /** On a tablet in landscape, the overview has two panes and needs the wide column. */
 export function useHasTwoPanes(): boolean {
@@ -29,16 +34,24 @@ export function useHasTwoPanes(): boolean {
   return isTablet && width > height;
 }
 
+/** The artwork fills the height that the rest of the screen leaves. */
+function useArtworkHeight(): number {
+  const { isTablet, height } = useLayout();
+  const tabletLayout = useHasTwoPanes() ? 'tabletLandscape' : 'tabletPortrait';
+  const { reservedHeight, minHeight, maxHeight } = ARTWORK_SIZES[isTablet ? tabletLayout : 'phone'];
+  return Math.min(Math.max(height - reservedHeight, minHeight), maxHeight);
+}
+
 /** What Pro includes: the scrolling content of Upgrade. */
 export function ProOverview() {
   const { proUnlocked } = useDeviceState();
   const styles = useStyles();
-  const { isTablet, isNarrow } = useLayout();
+  const { isTablet } = useLayout();
   const hasTwoPanes = useHasTwoPanes();
-  const phoneSize = isNarrow ? 'narrow' : 'phone';
+  const artworkHeight = useArtworkHeight();
   return (
     <View style={hasTwoPanes ? styles.row : styles.column}>
-      <HeroCard style={[styles.hero, hasTwoPanes && styles.heroPane]}>
+      <HeroCard style={[styles.hero, hasTwoPanes && styles.pane]}>
         <View style={styles.texts}>
           <View style={styles.titleRow}>
             <Text role="heading" variant={isTablet ? 'display' : 'title'} style={styles.title}>
@@ -54,9 +67,9 @@ export function ProOverview() {
             {t(proUnlocked ? 'upgrade.ownedSubtitle' : 'upgrade.subtitle')}
           </Text>
         </View>
-        <BarsArtwork style={{ height: ARTWORK_HEIGHTS[isTablet ? 'tablet' : phoneSize] }} />
+        <BarsArtwork style={{ height: artworkHeight }} />
       </HeroCard>
-      <View style={hasTwoPanes && styles.featurePane}>
+      <View style={hasTwoPanes && styles.pane}>
         <Section footnote={t('upgrade.coverage')}>
           <ListCard>
             {FEATURES.map(({ name, icon }) => (
@@ -77,9 +90,8 @@ export function ProOverview() {
 const useStyles = createThemedStyles(() => ({
   column: { gap: SPACING.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
-  hero: { justifyContent: 'space-between', paddingBottom: 0 },
-  heroPane: { flex: 1, minHeight: 500 },
-  featurePane: { flex: 1 },
+  hero: { gap: SPACING.lg, paddingBottom: 0 },
+  pane: { flex: 1 },
   badge: {
     marginTop: SPACING.xs,
     paddingHorizontal: SPACING.md,

@@ -14,12 +14,14 @@ import { createThemedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { BarsArtwork } from './BarsArtwork';
 
+const BAR_PITCH = 18;
+
 const openUpgrade = () => router.navigate('/upgrade');
 
 export function ProSettingsCard() {
   const { proUnlocked } = useDeviceState();
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   if (proUnlocked) {
     return (
       <ListCard>
@@ -32,6 +34,7 @@ export function ProSettingsCard() {
       </ListCard>
     );
   }
+  const barCount = isNarrow ? 4 : 5;
   const label = t('upgrade.card.title');
   const value = t('upgrade.card.description');
   return (
@@ -50,7 +53,12 @@ export function ProSettingsCard() {
             {value}
           </Text>
         </View>
-        {!isLargeText && <BarsArtwork barCount={5} style={styles.artwork} />}
+        {!isLargeText && (
+          <BarsArtwork
+            barCount={barCount}
+            style={[styles.artwork, { width: barCount * BAR_PITCH }]}
+          />
+        )}
       </HeroCard>
     </Touchable>
   );
@@ -58,8 +66,8 @@ export function ProSettingsCard() {
 
 const useStyles = createThemedStyles(() => ({
   rounded: { borderRadius: RADIUS.card },
-  card: { flexDirection: 'row', gap: SPACING.xxl, paddingVertical: 0 },
+  card: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 0 },
   texts: { flex: 1, gap: 2, paddingVertical: SPACING.lg },
   title: { flexDirection: 'row', alignItems: 'center' },
-  artwork: { alignSelf: 'flex-end', width: 96, height: 56 },
+  artwork: { alignSelf: 'flex-end', height: 56 },
 }));

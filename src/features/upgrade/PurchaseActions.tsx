@@ -50,14 +50,16 @@ export function PurchaseActions({ closesOnUnlock }: PurchaseActionsProps) {
       ) : (
         <BuyButton purchase={purchase} />
       )}
-      <Button
-        variant="text"
-        size="small"
-        label={t(isRestoring ? 'upgrade.restoring' : 'upgrade.restore')}
-        isLoading={isRestoring}
-        isDisabled={isPending && !isRestoring}
-        onPress={() => startAttempt('restore')}
-      />
+      {outcome !== 'owned' && (
+        <Button
+          variant="text"
+          size="small"
+          label={t(isRestoring ? 'upgrade.restoring' : 'upgrade.restore')}
+          isLoading={isRestoring}
+          isDisabled={isPending && !isRestoring}
+          onPress={() => startAttempt('restore')}
+        />
+      )}
     </>
   );
 }

@@ -18,7 +18,14 @@ export function UpgradeTab() {
         <ProOverview />
       </ScrollView>
       <View style={styles.footer}>
-        <View style={[styles.column, padding, styles.actions, !isTablet && styles.phoneActions]}>
+        <View
+          style={[
+            padding,
+            styles.actions,
+            hasTwoPanes ? styles.secondPane : styles.column,
+            !isTablet && styles.phoneActions,
+          ]}
+        >
           <PurchaseActions closesOnUnlock />
         </View>
       </View>
@@ -31,5 +38,6 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexGrow: 1, justifyContent: 'center' },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   actions: { gap: SPACING.xs, paddingTop: SPACING.md },
+  secondPane: { alignSelf: 'flex-end', width: '50%', paddingLeft: SPACING.xl / 2 },
   phoneActions: { paddingBottom: SPACING.xs },
 }));

@@ -5,7 +5,7 @@ export const backup = {
   neverBackedUp: 'No backup yet',
   backingUp: 'Making your backup',
   restore: 'Restore from a file',
-  restoreHint: 'Adds what’s missing, deletes nothing',
+  restoreHint: 'Never deletes anything',
   reading: 'Checking the file',
   restoring: 'Restoring',
   preview: {
@@ -41,14 +41,13 @@ export const backup = {
   deleteAll: {
     label: 'Delete all data',
     title: 'Delete all data?',
-    message:
-      'Every session, shift, workplace and reminder is removed. This can’t be undone, so back up first. A Pro purchase stays yours.',
+    message: 'All your hours, shifts and rates are removed for good. A Pro purchase stays yours.',
     backUpFirst: 'Back up first',
     confirm: 'Delete everything',
     thisDevice: 'Delete from this device',
     everywhere: 'Delete everywhere',
     syncHint:
-      'Either way, sync is turned off. “Everywhere” also erases the synced copy, and your other devices then ask what to keep.',
+      '“Everywhere” also erases the server’s copy. Your other devices then ask what to keep.',
     serverUnavailable:
       'Couldn’t reach the server, so nothing was deleted. Sync is now off. Try again when you’re online.',
     done: 'All data deleted',

@@ -9,15 +9,19 @@ export const privacy = {
   topics: {
     records: {
       title: 'Shifts, hours and pay',
-      text: 'Kept in a database on this device. Reminders are scheduled here too.',
+      text: 'Kept on this device. Reminders are scheduled here too.',
     },
     wearables: {
       title: 'Widgets and watch',
-      text: 'They get your next shifts, clock state and week totals. On Android, Google relays these to a watch that is out of range, and other apps can read what a widget shows.',
+      text: 'They get your next shifts, clock state and week totals from this device.',
+    },
+    androidWearables: {
+      title: 'Widgets and watch',
+      text: 'They get your next shifts, clock state and week totals. Google relays these to a watch that is out of range, and other apps can read what a widget shows.',
     },
     deviceBackup: {
       title: 'Your device’s own backup',
-      text: 'If iCloud or Google backup is on, the system may include this app’s database in it. You control that in system settings.',
+      text: 'Its cloud backup may include your records. You control that in system settings.',
     },
     files: {
       title: 'Files you share',

@@ -29,5 +29,6 @@ export const settings = {
     semiMonthly: 'Twice a month',
     monthly: 'Monthly',
   },
+  devices: 'Your devices',
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
 } as const;

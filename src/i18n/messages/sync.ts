@@ -1,8 +1,7 @@
 export const sync = {
-  title: 'Sync',
   toggle: 'Cloud sync',
   explanation:
-    'With sync on, your shifts, hours, pay rates and notes are copied to the Shift Planner server, so your other devices on the same store account get them too.',
+    'Sync copies your shifts, hours, rates and notes to our server, for your other devices on the same store account.',
   status: {
     locked: 'Part of Pro',
     off: 'Off',
@@ -28,30 +27,29 @@ export const sync = {
     message: 'Everything is saved on this device, and sync keeps trying by itself.',
   },
   unauthorized: {
-    title: 'Confirm your purchase',
-    message: 'This device needs to restore Pro before it can sync. You won’t be charged again.',
-    action: 'Restore purchase',
+    title: 'Confirm your purchase to sync',
+    message: 'Everything is saved on this device. You won’t be charged again.',
   },
   accountFull: {
     title: 'The server’s copy is full',
     message: 'It holds up to 200,000 records, so your latest changes stay on this device.',
   },
   dataReset: {
-    title: 'Synced data was reset elsewhere',
-    message: 'Nothing on this device has been deleted. What should happen to the data here?',
-    upload: 'Keep it and upload it',
-    remove: 'Remove it from this device',
+    title: 'Your synced data was reset',
+    message: 'This device still has everything. To resume sync, keep its data or remove it.',
+    upload: 'Keep and sync',
+    remove: 'Remove',
     confirmTitle: 'Remove the data on this device?',
     confirmMessage:
       'Every shift, session and workplace here is deleted, and replaced by whatever the server holds now. This can’t be undone.',
-    confirm: 'Remove',
+    confirm: 'Remove data',
   },
   turnOff: {
     title: 'Turn off sync?',
     message:
       'Everything stays on this device. The server keeps its copy for your other devices, unless you erase it.',
     keep: 'Turn off',
-    erase: 'Turn off and erase',
+    erase: 'Turn off and erase copy',
   },
   erase: {
     action: 'Erase the server’s copy',

@@ -1,11 +1,10 @@
 export const upgrade = {
   badge: 'Pro',
   title: 'See where your hours\u00A0go',
-  subtitle: 'One purchase. No subscription.',
+  subtitle: 'One purchase. No\u00A0subscription.',
   ownedTitle: 'Pro is yours',
   ownedSubtitle: 'Thank you. Everything is unlocked.',
-  coverage:
-    'Your purchase and sync cover all your devices on the same App Store or Google Play account.',
+  coverage: 'One purchase covers all your devices on the same store account.',
   buyForPrice: 'Buy Pro · {{price}}',
   loadingPrice: 'Getting the price…',
   buying: 'Buying Pro…',
@@ -49,7 +48,7 @@ export const upgrade = {
   },
   card: {
     title: 'Get Pro',
-    description: 'Insights, watch, widgets, sharing and sync',
+    description: 'Insights, watch, widgets, sharing\u00A0and\u00A0sync',
     ownedTitle: 'Shift Planner Pro',
     ownedDescription: 'Unlocked. Thank you!',
   },

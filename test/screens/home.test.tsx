@@ -179,6 +179,18 @@ describe('Home', () => {
     expect(screen.getByRole('button', { name: /^Today, 09:00 – 11:00/ })).toBeOnTheScreen();
   });
 
+  test('a shift with a reminder offers Android’s exact alarm permission', async () => {
+    const context = await createTestContext({
+      entities: { Shift: [buildShift({ date: '2027-01-20', reminderMin: 60 })] },
+    });
+    context.notifications.permission = 'inexact';
+    await launchApp(context);
+
+    await press('Open system settings');
+
+    expect(context.notifications.permission).toBe('granted');
+  });
+
   test('overlapping saved sessions are flagged', async () => {
     await renderAt('2027-01-20 12:00', { Session: [buildSession(), buildSession()] });
 

@@ -10,6 +10,7 @@ import { QueryView } from '../../ui/QueryView';
 import { useFormatter } from '../../ui/useFormatter';
 import { MissedShiftsCard } from '../missedPunches/MissedShiftsCard';
 import { OverlapCard } from '../missedPunches/OverlapCard';
+import { InexactAlarmNotice } from '../reminders/InexactAlarmNotice';
 import { WatchPunchNotice } from '../wearables/WatchPunchNotice';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { UpcomingShifts } from './UpcomingShifts';
@@ -47,6 +48,7 @@ function HomeContent({ data }: { data: HomeData }) {
     [reviewSessions, data.upcomingShifts, payInput.sessions, payInput.shifts, payInput.leaves].some(
       ({ length }) => length > 0,
     );
+  const hasReminders = data.upcomingShifts.some(({ reminderMin }) => reminderMin !== null);
 
   const clockCard = session ? (
     <>
@@ -86,6 +88,7 @@ function HomeContent({ data }: { data: HomeData }) {
         }
         secondary={
           <>
+            {hasReminders && <InexactAlarmNotice />}
             <UpcomingShifts
               shifts={data.upcomingShifts}
               isClockedIn={session !== null}

@@ -124,6 +124,10 @@ export const scenes: Scene[] = [
     now: '2027-01-19 16:30',
     entities: { Session: [REVIEW_SESSION] },
   },
+  {
+    name: 'home-inexact-alarms',
+    configure: ({ notifications }) => Object.assign(notifications, { permission: 'inexact' }),
+  },
   { name: 'home-missed-punches', entities: MISSED_ENTITIES },
   {
     name: 'home-overlap',
@@ -182,6 +186,15 @@ export const scenes: Scene[] = [
           clockOutAt: parseInstant('2027-01-20 08:10'),
           breaks: [],
         },
+      ],
+    },
+  },
+  {
+    name: 'session-before-shift',
+    path: SESSION_PATH,
+    entities: {
+      Session: [
+        buildReviewSession({ ...DAY_SHIFT_FIELDS, ...parseTimes('2027-01-19 03:00-06:00') }),
       ],
     },
   },

@@ -95,6 +95,22 @@ test('the link to a shift can be removed', async () => {
   expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: null }]);
 });
 
+test('hours that end before their shift starts can be saved as extra', async () => {
+  const lateShift = buildShift({
+    id: 'shift',
+    startAt: parseTuesdayTime('19:00'),
+    endAt: parseTuesdayTime('23:00'),
+  });
+  const context = await renderForm(buildReviewSession({ shiftId: 'shift' }), {
+    Shift: [lateShift],
+  });
+
+  await press('Yes, keep the shift');
+  await press('Save');
+
+  expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: null }]);
+});
+
 test('a session moved to another workplace links to the shift there', async () => {
   const context = await renderForm(buildReviewSession({ shiftId: 'shift' }), {
     Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Corner Café' })],

@@ -22,7 +22,7 @@ export interface ActiveSessionProps {
 }
 
 function ClockButtons({ isOnBreak, actions }: { isOnBreak: boolean; actions: ClockActions }) {
-  const { isNarrow } = useLayout();
+  const { isNarrow, isLargeText } = useLayout();
   const breakIcon = isOnBreak ? 'play' : 'coffee-outline';
   return (
     <ButtonRow>
@@ -32,7 +32,7 @@ function ClockButtons({ isOnBreak, actions }: { isOnBreak: boolean; actions: Clo
         icon={isNarrow ? undefined : breakIcon}
         label={t(isOnBreak ? 'home.endBreak' : 'home.startBreak')}
         onPress={isOnBreak ? actions.endBreak : actions.startBreak}
-        style={styles.button}
+        style={!isLargeText && styles.compactButton}
       />
       <Button
         size="large"
@@ -40,7 +40,7 @@ function ClockButtons({ isOnBreak, actions }: { isOnBreak: boolean; actions: Clo
         icon={isNarrow ? undefined : 'stop'}
         label={t('home.clockOut')}
         onPress={actions.clockOut}
-        style={styles.button}
+        style={!isLargeText && styles.compactButton}
       />
     </ButtonRow>
   );
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm },
   wideCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxxl, padding: SPACING.xxl },
   wideControls: { flex: 1, gap: SPACING.lg },
-  button: { paddingHorizontal: SPACING.sm },
+  compactButton: { paddingHorizontal: SPACING.sm },
 });

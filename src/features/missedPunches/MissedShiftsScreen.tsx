@@ -46,7 +46,7 @@ function MissedShiftList({ openShifts, range }: { openShifts: Shift[]; range: Da
   const count = missed.shifts.length;
   if (count === 0) {
     return (
-      <StackScreen title={t('home.missed.screenTitle')}>
+      <StackScreen isCentered title={t('home.missed.screenTitle')}>
         <EmptyState
           icon="check-all"
           title={t('home.missed.doneTitle')}

@@ -5,6 +5,7 @@ import type { SessionEditorData } from '../../queries/getSessionEditorData';
 import { Button } from '../../ui/Button';
 import { FieldError } from '../../ui/fields/FieldError';
 import { NoteCard } from '../../ui/fields/NoteCard';
+import { HEADER_MAX_TEXT_SCALE } from '../../ui/layout/StackHeader';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useLayout } from '../../ui/layout/useLayout';
@@ -12,6 +13,7 @@ import { Notice } from '../../ui/Notice';
 import { SPACING } from '../../ui/theme/metrics';
 import { PayExplanation } from '../payExplanation/PayExplanation';
 import { BreaksSection } from './BreaksSection';
+import { EarlyEndNotice } from './EarlyEndNotice';
 import { RateCard } from './RateCard';
 import { SessionSummary } from './SessionSummary';
 import { TimesCard } from './TimesCard';
@@ -35,6 +37,7 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
       size="small"
       label={t('session.resume')}
       accessibilityLabel={t('session.resumeLabel')}
+      maxScale={HEADER_MAX_TEXT_SCALE}
       onPress={actions.resumeSession}
       style={styles.resume}
     />
@@ -69,6 +72,7 @@ export function SessionForm({ data }: { data: SessionEditorData }) {
       <TwoPane
         primary={
           <>
+            <EarlyEndNotice form={form} />
             <TimesCard form={form} onSplit={actions.splitSession} />
             {form.otherWorkplaceSession && (
               <Notice

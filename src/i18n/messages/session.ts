@@ -72,6 +72,11 @@ export const session = {
     split: 'Split into {{count}} sessions and save',
     moveBreak: 'Move it to {{date}}',
   },
+  earlyEnd: {
+    title: 'Are these extra hours?',
+    message: 'They end before your {{time}} shift starts. Saved like this, they replace it.',
+    unlink: 'Yes, keep the shift',
+  },
   otherWorkplace: {
     title: 'Two jobs at once?',
     message:

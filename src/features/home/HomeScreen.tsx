@@ -11,6 +11,7 @@ import { useFormatter } from '../../ui/useFormatter';
 import { MissedShiftsCard } from '../missedPunches/MissedShiftsCard';
 import { OverlapCard } from '../missedPunches/OverlapCard';
 import { InexactAlarmNotice } from '../reminders/InexactAlarmNotice';
+import { SyncPausedNotice } from '../sync/SyncPausedNotice';
 import { WatchPunchNotice } from '../wearables/WatchPunchNotice';
 import { ActiveSessionCard } from './ActiveSessionCard';
 import { UpcomingShifts } from './UpcomingShifts';
@@ -78,6 +79,7 @@ function HomeContent({ data }: { data: HomeData }) {
           <>
             {!isTabletPortrait && clockCard}
             <WatchPunchNotice />
+            <SyncPausedNotice />
             <ReviewCard sessions={reviewSessions} shifts={linkedShifts} />
             {hasFigures && <TodayTotals data={data} />}
             <MissedShiftsCard range={data.problemRange} openShifts={problems.openShifts} />

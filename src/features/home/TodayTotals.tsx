@@ -21,7 +21,7 @@ export function TodayTotals({ data }: { data: HomeData }) {
   const { today, activeSession, payInput } = data;
   const { workplaces, payPolicies, defaultWorkplaceId } = useReferenceData();
   const { formatMoney } = useFormatter();
-  const { isNarrow, isLargeText } = useLayout();
+  const { isNarrow } = useLayout();
   const now = useNow();
 
   const input = listClockSessions(data).reduce(
@@ -64,7 +64,7 @@ export function TodayTotals({ data }: { data: HomeData }) {
       <FigureRow
         figures={[
           {
-            label: t(isNarrow || isLargeText ? 'common.figures.worked' : 'home.workedToday'),
+            label: t(isNarrow ? 'common.figures.worked' : 'home.workedToday'),
             value: formatHours(totals.workedMin),
           },
           { label: t('common.figures.paid'), value: formatHours(totals.paidMin) },

@@ -29,11 +29,11 @@ export function useSessionActions(form: SessionFormState, mode: SessionEditorDat
   }
 
   const save = useCommand(saveSession, {
-    onSuccess(result) {
+    onSuccess(result, { allowsSplit }) {
       if (!result.isSaved) {
         setWasRefused(true);
-        // The form knows only the nearby sessions, and a draft to be split can reach past them.
-        if (result.code === 'overlap' && !form.conflictingSession) {
+        // A draft to be split shows its 24-hour error in place of the overlap.
+        if (result.code === 'overlap' && allowsSplit) {
           const message = t('session.errors.overlap', describeSession(result.conflictingSession));
           showToast({ isError: true, message });
         }

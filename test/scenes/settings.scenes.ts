@@ -6,6 +6,8 @@ export const scenes: Scene[] = [
   { name: 'settings-pay-period', path: '/settings', steps: (page) => press(page, /^Pay period/) },
   {
     name: 'settings-date-picker',
+    // May 2027 has six weeks.
+    now: '2027-05-19 06:18',
     path: '/settings',
     steps: (page) => press(page, /^A period starts on/),
   },

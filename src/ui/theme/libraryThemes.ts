@@ -1,16 +1,22 @@
 import { DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import type { Theme } from './theme';
-import { FONT_FAMILIES } from './typography';
+import { FONT_FAMILIES, getTextStyle } from './typography';
 
 export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boolean): MD3Theme {
   const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  const fonts = configureFonts({
+    config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
+  });
   return {
     ...base,
     animation: { scale: isMotionReduced ? 0 : 1 },
-    fonts: configureFonts({
-      config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
-    }),
+    fonts: {
+      ...fonts,
+      // The date picker's days and its month.
+      bodySmall: { ...fonts.bodySmall, ...getTextStyle('body', 1, 'medium') },
+      titleSmall: { ...fonts.titleSmall, ...getTextStyle('heading', 1) },
+    },
     colors: {
       ...base.colors,
       primary: colors.primary,

@@ -16,7 +16,7 @@ const THREE_COLUMN_WIDTHS = ['27%', '27%', '35%'] as const;
 
 /** Up to three labelled figures in columns, or at large text sizes in lines. Each reads "Paid, 7:30". */
 export function FigureRow({ figures }: { figures: Figure[] }) {
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   return (
     <View style={styles.row}>
       {figures.map(({ label, value, color }, index) => (
@@ -37,7 +37,7 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           <Text variant="caption" color="textSecondary">
             {label}
           </Text>
-          <Text variant="figure" color={color}>
+          <Text variant={isNarrow ? 'heading' : 'figure'} color={color}>
             {value}
           </Text>
         </View>

@@ -34,29 +34,31 @@ export function TabBar({ state, descriptors, insets }: BottomTabBarProps) {
     : [styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, SPACING.xs) }];
 
   return (
-    <Animated.View role="tablist" onLayout={offsetToast} style={[barStyle, screenStyle]}>
-      {TABS.map(({ routeName, href, name, icon }) => {
-        const isActive = routeName === activeRoute?.name;
-        const color = isActive ? 'primary' : 'textSecondary';
-        const label = t(`common.tabs.${name}`);
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={label}
-            aria-selected={isActive}
-            onPress={() => router.navigate(href)}
-            style={[styles.tab, !isTablet && styles.barTab]}
-          >
-            <View style={[styles.indicator, isActive && styles.activeIndicator]}>
-              <Icon name={icon} size={23} color={color} />
-            </View>
-            <Text variant="micro" weight={isActive ? 'semibold' : 'medium'} color={color}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <Animated.View onLayout={offsetToast} style={screenStyle}>
+      <View role="tablist" style={barStyle}>
+        {TABS.map(({ routeName, href, name, icon }) => {
+          const isActive = routeName === activeRoute?.name;
+          const color = isActive ? 'primary' : 'textSecondary';
+          const label = t(`common.tabs.${name}`);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={label}
+              aria-selected={isActive}
+              onPress={() => router.navigate(href)}
+              style={[styles.tab, !isTablet && styles.barTab]}
+            >
+              <View style={[styles.indicator, isActive && styles.activeIndicator]}>
+                <Icon name={icon} size={23} color={color} />
+              </View>
+              <Text variant="micro" weight={isActive ? 'semibold' : 'medium'} color={color}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </Animated.View>
   );
 }
@@ -70,6 +72,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   rail: {
+    flexGrow: 1,
     gap: SPACING.md,
     borderRightWidth: 1,
     borderColor: colors.divider,

@@ -11,7 +11,7 @@ import {
   buildWorkplace,
   parseInstant,
 } from '../../test/builders/entities';
-import { buildSessionAt } from '../../test/builders/pay';
+import { buildSessionAt, parseTimes } from '../../test/builders/pay';
 import { createTestContext } from '../../test/support/createTestContext';
 import { readPdfPages } from '../../test/support/readPdfPages';
 import type { EntitySet } from '../domain/records/recordTypes';
@@ -103,6 +103,19 @@ test('a rounded session also shows its recorded times', async () => {
   });
 
   expect(text).toMatch(/09:00 – 17:00 8:00 .* Recorded as 08:55 – 17:04/);
+});
+
+test('a break that lies after the last date is not listed', async () => {
+  const breaks = [buildBreak(parseTimes('2027-03-02 02:00-02:30'))];
+  const Session = [buildSessionAt('2027-03-01 22:00-06:00', { breaks })];
+
+  expect(await exportText({ Session })).not.toContain('Unpaid break 02:00');
+});
+
+test('the signature shares its page with the total', async () => {
+  const pages = await exportPages({ Session: DAILY_SESSIONS.slice(0, 8) });
+
+  expect(pages.at(-1)).toMatch(/^Sessions \(continued\) .* Total .* Signature/);
 });
 
 test('a session from another zone keeps its own times', async () => {

@@ -32,7 +32,9 @@ function listFigures({ totals }: Report): Timesheet['figures'] {
     ['regular', totals.regularMin],
     ['overtime', totals.overtimeMin],
   ] as const;
-  return minutesByName.map(([name, minutes]) => ({
+  // Without a roster, 0:00 scheduled would read as if none of the work had been due.
+  const figures = totals.scheduledMin > 0 ? minutesByName : minutesByName.slice(1);
+  return figures.map(([name, minutes]) => ({
     label: t(`common.figures.${name}`),
     value: formatHours(minutes),
   }));

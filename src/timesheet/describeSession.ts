@@ -1,5 +1,10 @@
 import type { SessionRow } from '../domain/pay/report';
-import { toEpochMinute, type Instant, type InstantRange } from '../domain/time/instant';
+import {
+  doRangesOverlap,
+  toEpochMinute,
+  type Instant,
+  type InstantRange,
+} from '../domain/time/instant';
 import { toLocalDate } from '../domain/time/zonedTime';
 import type { Formatter } from '../i18n/formatter';
 import { t } from '../i18n/translate';
@@ -39,11 +44,13 @@ function describeOriginalPunches(row: SessionRow, formatter: Formatter): string 
 /** The lines under a session's figures. `facts` lead the first line. */
 export function describeSession(row: SessionRow, facts: string[], formatter: Formatter): string[] {
   const { session, currency, isRateMissing } = row;
-  const breakTexts = [...session.breaks]
+  const breakTexts = session.breaks
+    .map((item) => ({ ...item, endAt: item.endAt ?? session.endAt }))
+    .filter((item) => doRangesOverlap(item, row))
     .sort((a, b) => a.startAt - b.startAt)
-    .map(({ startAt, endAt, paid }) =>
-      t(paid ? 'timesheet.paidBreak' : 'timesheet.unpaidBreak', {
-        times: formatter.formatTimeRange({ startAt, endAt: endAt ?? session.endAt }),
+    .map((item) =>
+      t(item.paid ? 'timesheet.paidBreak' : 'timesheet.unpaidBreak', {
+        times: formatter.formatTimeRange(item),
       }),
     );
   const recordedTimes = [session.startAt, session.endAt].map((instant) =>

@@ -82,7 +82,7 @@ export async function renderTimesheetPdf(
   for (let index = 0; index < rows.length; index += getChunkSize(index)) {
     await reportProgress(onRowProgress, index / rows.length);
     const chunk = rows.slice(index, index + getChunkSize(index));
-    for (const { table, row } of chunk) writer.writeRow(table, row);
+    for (const { table, row } of chunk) writer.writeRow(table, row, row === rows.at(-1)?.row);
   }
 
   await reportProgress(onProgress, STAGE_FRACTIONS.footnotes);

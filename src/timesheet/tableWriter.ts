@@ -11,6 +11,8 @@ const TABLE_GAP = 22;
 const HEADER_HEIGHT = 42;
 /** The room to write in above a blank line. */
 const WRITING_HEIGHT = 46;
+/** Four lines of footnotes, and the blank lines under them. */
+const CLOSING_HEIGHT = 2 * TABLE_GAP + 45 + WRITING_HEIGHT;
 
 /** Writes rows down the pages from `startY`. A row is never split, and each page repeats the titles. */
 export function createTableWriter(canvas: PdfCanvas, startY: number) {
@@ -58,7 +60,8 @@ export function createTableWriter(canvas: PdfCanvas, startY: number) {
     return true;
   }
 
-  function writeRow(table: Table, { cells, details = [], isTotal }: TableRow) {
+  /** The last row keeps the footnotes and the signature on its page. */
+  function writeRow(table: Table, { cells, details = [], isTotal }: TableRow, isLast: boolean) {
     const style = isTotal ? PRINT_STYLES.total : PRINT_STYLES.cell;
     const boxes = getCellBoxes(table);
     const detailX = boxes[1]?.x ?? left;
@@ -70,13 +73,14 @@ export function createTableWriter(canvas: PdfCanvas, startY: number) {
       measureText(line, PRINT_STYLES.caption, detailWidth),
     );
     const height = cellHeight + detailHeight + 2 * CELL_PADDING - 1;
+    const requiredHeight = height + (isLast ? CLOSING_HEIGHT : 0);
 
     if (table !== currentTable) {
       currentTable = table;
       y += TABLE_GAP;
-      ensureSpace(HEADER_HEIGHT + height);
+      ensureSpace(HEADER_HEIGHT + requiredHeight);
       drawHeader(table, table.title);
-    } else if (ensureSpace(height)) {
+    } else if (ensureSpace(requiredHeight)) {
       drawHeader(table, t('timesheet.continued', { title: table.title }));
     }
 

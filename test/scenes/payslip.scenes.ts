@@ -30,6 +30,13 @@ function createPayslipScene(name: string, grossAmount?: string): Scene {
 export const scenes: Scene[] = [
   createPayslipScene('payslip-new'),
   { ...createPayslipScene('payslip-period'), steps: (page) => press(page, /· Change$/) },
+  {
+    ...createPayslipScene('payslip-errors'),
+    async steps(page) {
+      await page.getByRole('textbox', { name: 'Paid hours' }).fill('7:99');
+      await press(page, 'Save');
+    },
+  },
   createPayslipScene('payslip-lower', '960'),
   createPayslipScene('payslip-equal', '1056'),
 ];

@@ -53,6 +53,16 @@ test('the check compares with one week once the pay period is changed to weekly'
   expect(screen.getByText('Your payslip matches')).toBeOnTheScreen();
 });
 
+test('the saved figures can be edited', async () => {
+  await renderPayslip({ Session: [buildSession()] });
+  await typeText('Gross pay, before tax', '150');
+  await press('Save');
+
+  await press('Edit payslip figures');
+
+  expect(screen.getByLabelText('Gross pay, before tax')).toHaveDisplayValue('150');
+});
+
 test('the check keeps the payslip with its pay period', async () => {
   const context = await renderPayslip({ Session: [buildSession()] });
 

@@ -7,6 +7,7 @@ import {
 import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import type { PayslipCheck } from '../../queries/getPayslipCheck';
+import { useToday } from '../../state/useNow';
 import { HeroCard } from '../../ui/Card';
 import { Divider } from '../../ui/ListCard';
 import { Text } from '../../ui/Text';
@@ -15,6 +16,8 @@ import { useFormatter } from '../../ui/useFormatter';
 import { OUTCOME_STYLES } from './outcomeStyles';
 
 const NO_VALUE = '–';
+/** Keeps each outcome on one line. */
+const HEADING_MAX_SCALE = 1.5;
 const TABLE_MAX_SCALE = 1.2;
 
 interface ComparisonRowProps {
@@ -64,6 +67,7 @@ export function ComparisonCard({ check, figures, comparison }: ComparisonCardPro
   const formatTyped = (minutes: number | null = null) =>
     minutes === null ? NO_VALUE : formatHours(minutes);
   const estimate = formatAmount(getEstimatedGross(report));
+  const estimateKey = useToday() > report.range.toDate ? 'estimate' : 'estimateSoFar';
   const outcome = comparison && OUTCOME_STYLES[comparison.outcome];
   const isDifferent = outcome && comparison.outcome !== 'equal';
   const mainFigure = isDifferent ? outcome.sign + formatAmount(comparison.difference) : estimate;
@@ -71,13 +75,15 @@ export function ComparisonCard({ check, figures, comparison }: ComparisonCardPro
   return (
     <HeroCard>
       <View aria-live="polite">
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxScale={HEADING_MAX_SCALE}>
           {workplace.name}
         </Text>
         <Text variant={mainFigure.length > 10 ? 'title' : 'display'} color={outcome?.color}>
           {mainFigure}
         </Text>
-        <Text weight="medium">{t(`payslip.result.${comparison?.outcome ?? 'estimate'}`)}</Text>
+        <Text weight="medium" maxScale={HEADING_MAX_SCALE}>
+          {t(`payslip.result.${comparison?.outcome ?? estimateKey}`)}
+        </Text>
       </View>
       <Divider />
       <View style={styles.table}>

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { deletePayslip } from '../../commands/deletePayslip';
 import { savePayslip } from '../../commands/savePayslip';
@@ -13,6 +14,8 @@ import { goBack } from '../../ui/layout/goBack';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
+import { ListCard } from '../../ui/ListCard';
+import { ActionRow } from '../../ui/ListRow';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { CausesSection } from './CausesSection';
 import { ComparisonCard } from './ComparisonCard';
@@ -30,6 +33,9 @@ export function PayslipEditor({ check, onDateChange }: PayslipEditorProps) {
   const { workplace, report, payslip } = check;
   const { form, typedFigures } = usePayslipForm(payslip);
   const { isDirty } = form.formState;
+  const [isEditing, setIsEditing] = useState(false);
+  // The comparison shows the saved figures, so their fields give way to the causes.
+  const hasFields = !payslip || isEditing || isDirty;
   const leave = useDiscardGuard(isDirty);
   const showToast = useToast();
   const showUndoToast = useUndoToast();
@@ -39,6 +45,7 @@ export function PayslipEditor({ check, onDateChange }: PayslipEditorProps) {
     onSuccess() {
       form.reset(form.getValues(), { keepDirtyValues: false });
       Keyboard.dismiss();
+      setIsEditing(false);
       showToast({ message: t('payslip.saved') });
     },
   });
@@ -79,11 +86,21 @@ export function PayslipEditor({ check, onDateChange }: PayslipEditorProps) {
           <>
             <PeriodPicker check={check} onDateChange={onDateChange} />
             <ComparisonCard check={check} figures={typedFigures} comparison={comparison} />
-            <PayslipFields
-              control={form.control}
-              currency={workplace.currency}
-              hasAutoFocus={!payslip}
-            />
+            {hasFields ? (
+              <PayslipFields
+                control={form.control}
+                currency={workplace.currency}
+                hasAutoFocus={isEditing}
+              />
+            ) : (
+              <ListCard>
+                <ActionRow
+                  icon="pencil-outline"
+                  label={t('payslip.edit')}
+                  onPress={() => setIsEditing(true)}
+                />
+              </ListCard>
+            )}
           </>
         }
         secondary={

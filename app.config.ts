@@ -55,6 +55,7 @@ const config: ExpoConfig = {
       },
     ],
     `${__dirname}/plugins/withWearables.ts`,
+    `${__dirname}/plugins/withoutDevClient.ts`,
     [
       'expo-splash-screen',
       {

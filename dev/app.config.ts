@@ -2,6 +2,9 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import productionConfig from '../app.config';
 
+/** This build needs the dev client, and its fakes would give native widgets and watches no snapshot. */
+const PRODUCTION_ONLY_PLUGINS = /(withoutDevClient|withWearables)\.ts$/;
+
 /** The development build installs beside the production app, and adds the browser preview. */
 const config: ExpoConfig = {
   ...productionConfig,
@@ -15,9 +18,8 @@ const config: ExpoConfig = {
     ...productionConfig.android,
     package: `${productionConfig.android?.package ?? ''}.dev`,
   },
-  // The widgets and the watch are fakes here, so their native targets would get no snapshot.
   plugins: productionConfig.plugins?.filter(
-    (plugin) => typeof plugin !== 'string' || !plugin.endsWith('withWearables.ts'),
+    (plugin) => typeof plugin !== 'string' || !PRODUCTION_ONLY_PLUGINS.test(plugin),
   ),
   web: { output: 'single' },
 };

@@ -39,9 +39,20 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
   })),
 };
 
+/** expo-widgets shares the timelines through the app group's UserDefaults, and does not declare it. */
+const PRIVACY_MANIFEST = {
+  NSPrivacyAccessedAPITypes: [
+    {
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+      NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+    },
+  ],
+};
+
 /** Adds the widgets and the watch apps to the native projects. */
 const withWearables: ConfigPlugin = (config) => {
   const applicationId = config.ios?.bundleIdentifier ?? '';
+  config.ios = { ...config.ios, privacyManifests: PRIVACY_MANIFEST };
   return withPlugins(config, [
     [
       'expo-widgets',

@@ -29,4 +29,4 @@ kotlinc -Werror -classpath "$libraries" -d "$output_directory/kotlin.jar" \
   watch/bridge/android/src/main/java/shiftplanner/bridge/core \
   watch/test/kotlin
 kotlin -classpath "$libraries:$output_directory/kotlin.jar" \
-  org.junit.runner.JUnitCore ScenarioTest CommandInboxTest
+  org.junit.runner.JUnitCore ScenarioTest SnapshotTest CommandInboxTest

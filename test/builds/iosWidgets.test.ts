@@ -111,6 +111,11 @@ test.each([
   ]);
 });
 
+test('the timer’s timeline ends in the future, so that WidgetKit does not keep reloading it', () => {
+  const { entries } = createIosWidgets(snapshots.running).ClockTimer;
+  expect(entries.at(-1).date).toEqual(new Date('2028-01-19T11:24Z'));
+});
+
 test('no timeline holds null or undefined, which a property list cannot store', () => {
   const absentKeys = [];
   JSON.stringify(Object.values(snapshots).map(createIosWidgets), (key, value) => {

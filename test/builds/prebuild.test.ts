@@ -20,6 +20,7 @@ const COPIED_PATHS = [
 
 const getPath = (path: string) => join(projectDirectory, path);
 const readText = (path: string) => readFileSync(getPath(path), 'utf8');
+const readPlist = (path: string) => plist.parse(readText(path));
 
 function runProgram(program: string, args: string[], cwd = projectDirectory) {
   return execFileSync(resolve('node_modules/.bin', program), args, {
@@ -56,6 +57,25 @@ test.each(['apple', 'android'])('the %s development build links the native modul
   );
 });
 
+test.each(['apple', 'android'])('the %s production build links no dev client', (platform) => {
+  const packageNames = resolveModules(platform).map(({ packageName }) => packageName);
+  expect(packageNames.filter((name) => name.startsWith('expo-dev-'))).toEqual([]);
+});
+
+test.each(['ios/ShiftPlanner/Info.plist', 'android/app/src/main/AndroidManifest.xml'])(
+  '%s lacks the dev client’s URL scheme',
+  (path) => {
+    expect(readText(path)).not.toContain('exp+');
+  },
+);
+
+test('the development build keeps the dev client’s local-network keys', () => {
+  const { ios } = JSON.parse(
+    runProgram('expo', ['config', '--type', 'introspect', '--json'], 'dev'),
+  );
+  expect(ios.infoPlist.NSBonjourServices).toEqual(['_expo._tcp']);
+});
+
 describe('the Xcode project', () => {
   function findTarget(name: string) {
     const { targets } = XcodeProject.open(getPath('ios/ShiftPlanner.xcodeproj/project.pbxproj'))
@@ -90,19 +110,30 @@ describe('the Xcode project', () => {
   });
 
   test('has no entitlement but the widgets’ app group', () => {
-    expect({ ...plist.parse(readText('ios/ShiftPlanner/ShiftPlanner.entitlements')) }).toEqual({
+    expect({ ...readPlist('ios/ShiftPlanner/ShiftPlanner.entitlements') }).toEqual({
       'com.apple.security.application-groups': ['group.app.shiftplanner.timeclock'],
     });
   });
 
-  test('asks only for the local network, which the dev launcher removes from a release', () => {
-    const keys = Object.keys(plist.parse(readText('ios/ShiftPlanner/Info.plist')));
-    expect(keys.filter((key) => /UsageDescription|BackgroundModes/.test(key))).toEqual([
-      'NSLocalNetworkUsageDescription',
-    ]);
-    expect(readText('ios/ShiftPlanner.xcodeproj/project.pbxproj')).toContain(
-      'Strip Local Network Keys for Release',
+  test('asks for no permission and no background mode', () => {
+    const keys = Object.keys(readPlist('ios/ShiftPlanner/Info.plist'));
+    expect(keys.filter((key) => /UsageDescription|Bonjour|BackgroundModes/.test(key))).toEqual([]);
+  });
+
+  test('declares the app group’s UserDefaults in its privacy manifest', () => {
+    expect(readText('ios/ShiftPlanner/PrivacyInfo.xcprivacy')).toContain('<string>1C8F.1</string>');
+  });
+
+  test('gives the watch app the phone app’s version, as the App Store requires', () => {
+    const { CFBundleShortVersionString, CFBundleVersion } = readPlist(
+      'ios/ShiftPlanner/Info.plist',
     );
+    const { MARKETING_VERSION, CURRENT_PROJECT_VERSION } =
+      findTarget('ShiftPlannerWatch').getDefaultConfiguration().props.buildSettings;
+    expect([MARKETING_VERSION, String(CURRENT_PROJECT_VERSION)]).toEqual([
+      CFBundleShortVersionString,
+      CFBundleVersion,
+    ]);
   });
 
   test('links the watch bridge', () => {

@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
           },
         ]),
       );
-      await page.getByText('Start at').scrollIntoViewIfNeeded();
+      await page.getByText('Fix session').scrollIntoViewIfNeeded();
     },
   },
 ];

@@ -67,7 +67,8 @@ export function WidgetIcon({ name, colour }: { name: string; colour: string }) {
       font="MaterialCommunityIcons"
       icon={String.fromCodePoint(GLYPHS[name] ?? glyphMap['briefcase-outline'])}
       size={20}
-      style={{ color: colour as HexColor }}
+      // `size` grows with the system's font scale, and would overflow a day's tile.
+      style={{ width: 20, height: 20, adjustsFontSizeToFit: true, color: colour as HexColor }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { MS_PER_DAY } from '../../src/domain/time/units';
 import type {
   MessageCard,
   ShiftCard,
@@ -12,6 +13,8 @@ import { CARD_COLOURS, getTimerTitleColour, MESSAGE_ICONS, TIMER_COLOURS } from 
 import { SYMBOLS } from './symbols';
 
 type Card = ShiftCard | TimerCard | WeekCard | MessageCard;
+
+const RELOAD_DELAY_MS = 365 * MS_PER_DAY;
 
 /** The widget function can import nothing, so its constants travel with each card. */
 export interface WidgetProps {
@@ -38,8 +41,21 @@ function createTimerProps(card: Snapshot['timer']): WidgetProps {
   return { ...createProps(card), colours: TIMER_COLOURS, titleColour: getTimerTitleColour(card) };
 }
 
-function createEntries(timeline: TimelineEntry<Card>[]) {
-  return timeline.map(({ fromAt, card }) => ({ date: new Date(fromAt), props: createProps(card) }));
+/**
+ * expo-widgets has WidgetKit reload a timeline whose last date has passed, which spends the daily
+ * reload budget on the same entries. So the last entry is repeated `RELOAD_DELAY_MS` later.
+ */
+function createEntries<EntryCard>(
+  timeline: TimelineEntry<EntryCard>[],
+  createCardProps: (card: EntryCard) => WidgetProps,
+) {
+  const repeatedEntries = timeline
+    .slice(-1)
+    .map(({ fromAt, card }) => ({ fromAt: fromAt + RELOAD_DELAY_MS, card }));
+  return [...timeline, ...repeatedEntries].map(({ fromAt, card }) => ({
+    date: new Date(fromAt),
+    props: createCardProps(card),
+  }));
 }
 
 /**
@@ -50,12 +66,15 @@ export function createIosWidgets({ publishedAt, nextShift, timer, week }: Snapsh
   return {
     NextShift: {
       initialProps: createProps(createExpiredCard('nextShift')),
-      entries: createEntries(nextShift),
+      entries: createEntries(nextShift, createProps),
     },
     ClockTimer: {
       initialProps: createTimerProps(createExpiredCard('timer')),
-      entries: [{ date: new Date(publishedAt), props: createTimerProps(timer) }],
+      entries: createEntries([{ fromAt: publishedAt, card: timer }], createTimerProps),
     },
-    Week: { initialProps: createProps(createExpiredCard('week')), entries: createEntries(week) },
+    Week: {
+      initialProps: createProps(createExpiredCard('week')),
+      entries: createEntries(week, createProps),
+    },
   };
 }

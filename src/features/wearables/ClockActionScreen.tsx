@@ -12,10 +12,9 @@ import { HeroCard } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { NotFoundScreen } from '../../ui/layout/NotFoundScreen';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { Text } from '../../ui/Text';
-import { MAX_COLUMN_WIDTH, RADIUS, SPACING } from '../../ui/theme/metrics';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { SessionDial } from '../home/SessionDial';
@@ -26,13 +25,10 @@ const BUTTONS = {
   clockIn: { variant: 'running', icon: 'play' },
   startBreak: { variant: 'break', icon: 'coffee-outline' },
   endBreak: { variant: 'break', icon: 'play' },
-  clockOut: { variant: 'primary', icon: 'stop' },
+  clockOut: { variant: 'contrast', icon: 'stop' },
 } as const;
 
 const goHome = () => router.dismissTo('/');
-
-/** The card reaches down to the button. */
-const CARD_HEIGHT_RATIO = 0.72;
 
 function CurrentTime() {
   const styles = useStyles();
@@ -46,36 +42,12 @@ function CurrentTime() {
   );
 }
 
-function ClockSummary({ action, data }: { action: ClockAction; data: ClockActionData }) {
+function ConfirmationCard({ action, data }: { action: ClockAction; data: ClockActionData }) {
   const { activeSession, shift } = data;
   const styles = useStyles();
   const { formatTimeRange } = useFormatter();
-  const minHeight = Math.min(useLayout().height * CARD_HEIGHT_RATIO, MAX_COLUMN_WIDTH);
-  const workplaceId = (activeSession ?? shift)?.workplaceId;
-  return (
-    <HeroCard style={[styles.card, { minHeight }]}>
-      <Text role="heading" variant="title" align="center">
-        {t(`wearables.confirm.${action}`)}
-      </Text>
-      {activeSession ? <SessionDial session={activeSession} shift={shift} /> : <CurrentTime />}
-      <View style={styles.shift}>
-        {workplaceId && (
-          <ShiftTitle workplaceId={workplaceId} templateId={shift?.templateId ?? null} />
-        )}
-        <Text color="textSecondary" align="center">
-          {shift
-            ? t('wearables.confirm.planned', { times: formatTimeRange(shift) })
-            : t('wearables.confirm.unplanned')}
-        </Text>
-      </View>
-    </HeroCard>
-  );
-}
-
-function ClockConfirmation({ action }: { action: ClockAction }) {
   const actions = useClockActions();
-  const query = useAppQuery(['clockAction'], getClockActionData);
-  const refusalCode = query.data && findClockRefusal(action, query.data.activeSession);
+  const workplaceId = (activeSession ?? shift)?.workplaceId;
 
   function confirmAction() {
     actions[action]();
@@ -84,19 +56,39 @@ function ClockConfirmation({ action }: { action: ClockAction }) {
   }
 
   return (
-    <StackScreen
-      exit="close"
-      footer={
-        refusalCode === null && (
-          <Button
-            {...BUTTONS[action]}
-            size="large"
-            label={t(`wearables.actions.${action}`)}
-            onPress={confirmAction}
-          />
-        )
-      }
-    >
+    <HeroCard style={styles.card}>
+      <Text role="heading" variant="title" align="center">
+        {t(`wearables.confirm.${action}`)}
+      </Text>
+      <View style={styles.centered}>
+        {activeSession ? <SessionDial session={activeSession} shift={shift} /> : <CurrentTime />}
+      </View>
+      <View style={styles.centered}>
+        {workplaceId && (
+          <ShiftTitle workplaceId={workplaceId} templateId={shift?.templateId ?? null} />
+        )}
+        <Text color="textSecondary" align="center" maxScale={1.5}>
+          {shift
+            ? t('wearables.confirm.planned', { times: formatTimeRange(shift) })
+            : t('wearables.confirm.unplanned')}
+        </Text>
+      </View>
+      <Button
+        {...BUTTONS[action]}
+        size="large"
+        label={t(`wearables.actions.${action}`)}
+        onPress={confirmAction}
+      />
+    </HeroCard>
+  );
+}
+
+function ClockConfirmation({ action }: { action: ClockAction }) {
+  const query = useAppQuery(['clockAction'], getClockActionData);
+  const refusalCode = query.data && findClockRefusal(action, query.data.activeSession);
+
+  return (
+    <StackScreen exit="close" isCentered>
       <QueryView query={query}>
         {(data) =>
           refusalCode ? (
@@ -108,7 +100,7 @@ function ClockConfirmation({ action }: { action: ClockAction }) {
               <Button variant="tonal" label={t('common.errors.goHome')} onPress={goHome} />
             </EmptyState>
           ) : (
-            <ClockSummary action={action} data={data} />
+            <ConfirmationCard action={action} data={data} />
           )
         }
       </QueryView>
@@ -123,7 +115,7 @@ export function ClockActionScreen() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { alignItems: 'center', justifyContent: 'space-evenly', gap: SPACING.xl },
+  card: { gap: SPACING.xxl, paddingTop: SPACING.xxl },
   ring: {
     width: 240,
     height: 240,
@@ -133,5 +125,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     borderColor: colors.surfaceVariant,
   },
-  shift: { alignItems: 'center', maxWidth: '100%', gap: SPACING.xs },
+  centered: { alignItems: 'center', gap: SPACING.xs },
 }));

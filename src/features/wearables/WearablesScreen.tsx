@@ -33,10 +33,10 @@ export function WearablesScreen() {
       title={t('wearables.guide.title')}
       footer={!proUnlocked && <Button label={t('wearables.guide.unlock')} onPress={openUpgrade} />}
     >
+      <WearablesIllustration />
       <TwoPane
         primary={
           <>
-            <WearablesIllustration />
             <Section title={t('wearables.guide.widgets')}>
               <ListCard>
                 {WIDGETS.map(({ key, icon, needsPro }) => (
@@ -50,30 +50,25 @@ export function WearablesScreen() {
                 ))}
               </ListCard>
             </Section>
-          </>
-        }
-        secondary={
-          <>
             <Section title={t('wearables.guide.addWidget')}>
               <ListCard>
                 <NumberedSteps steps={texts.widgetSteps} />
               </ListCard>
             </Section>
-            <Section
-              title={t('wearables.guide.watch')}
-              footnote={t('wearables.guide.watchFootnote')}
-            >
-              <ListCard>
-                <ListRow
-                  title={texts.watch}
-                  subtitle={t('wearables.guide.watchDescription')}
-                  leading={<IconTile icon="watch" />}
-                  trailing={!proUnlocked && <AccessLabel needsPro />}
-                />
-                <NumberedSteps steps={texts.watchSteps} />
-              </ListCard>
-            </Section>
           </>
+        }
+        secondary={
+          <Section title={t('wearables.guide.watch')} footnote={t('wearables.guide.watchFootnote')}>
+            <ListCard>
+              <ListRow
+                title={texts.watch}
+                subtitle={t('wearables.guide.watchDescription')}
+                leading={<IconTile icon="watch" />}
+                trailing={!proUnlocked && <AccessLabel needsPro />}
+              />
+              <NumberedSteps steps={texts.watchSteps} />
+            </ListCard>
+          </Section>
         }
       />
     </StackScreen>

@@ -5,6 +5,7 @@ import {
   parseTuesdayTime,
 } from '../builders/clockedSessions';
 import { buildBreak, buildSession, buildShift, buildWorkplace } from '../builders/entities';
+import { parseTimes } from '../builders/pay';
 import { createTestContext, readEntities } from '../support/createTestContext';
 import {
   enterTime,
@@ -69,6 +70,13 @@ describe('Home', () => {
     await renderAt('2027-01-20 02:00', { Session: [session] });
 
     expect(screen.getByText('Since midnight. Whole session: 4:00 paid, $80.00')).toBeOnTheScreen();
+  });
+
+  test('the figures of an ended night are not attributed to the running session', async () => {
+    const night = buildSession(parseTimes('2027-01-18 22:00-06:00'));
+    await renderAt('2027-01-19 10:00', { Session: [night, buildRunningSession()] });
+
+    expect(screen.getByText(/Last night’s session: 8:00 paid/)).toBeOnTheScreen();
   });
 
   test('a day of the week opens in the calendar', async () => {

@@ -8,6 +8,7 @@ import { getDurationMin } from '../../domain/time/instant';
 import { formatDurationInWords } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import { useNow } from '../../state/useNow';
+import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { Notice } from '../../ui/Notice';
@@ -16,9 +17,10 @@ import type { ActiveSessionProps } from './ActiveSessionCard';
 
 export function ForgottenClockOutNotice({ session, shift, actions }: ActiveSessionProps) {
   const { formatTime } = useFormatter();
+  const { templates } = useReferenceData();
   const now = useNow();
   const [hiddenUntil, setHiddenUntil] = useState(0);
-  if (now < hiddenUntil || !isClockOutOverdue(session, shift, now)) return null;
+  if (now < hiddenUntil || !isClockOutOverdue(session, shift, templates, now)) return null;
 
   const plannedEndAt = getPlannedEndAt(session, shift);
   const duration = formatDurationInWords(getDurationMin({ startAt: session.startAt, endAt: now }));

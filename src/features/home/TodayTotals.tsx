@@ -55,7 +55,8 @@ export function TodayTotals({ data }: { data: HomeData }) {
     const { minutes, lines, gross, currency } = estimateSession(input, session, now);
     const hours = t('report.paidHours', { hours: formatHours(minutes.paidMin) });
     const figures = lines.length > 0 ? `${hours}, ${formatMoney(gross, currency)}` : hours;
-    return t('home.wholeSession', { figures });
+    const isActive = session.id === activeSession?.id;
+    return t(isActive ? 'home.wholeSession' : 'home.wholeEndedSession', { figures });
   }
   const midnightNote = getMidnightNote();
 

@@ -1,5 +1,5 @@
 import { clipBreaks } from '../../domain/session/editBreaks';
-import { getPlannedEndAt } from '../../domain/session/forgottenClockOut';
+import { getPlannedEndAt, isOverrunPlausible } from '../../domain/session/forgottenClockOut';
 import { getPartCount, MAX_PART_COUNT } from '../../domain/session/splitLongSession';
 import { suggestDateChange, type EdgeChange } from '../../domain/session/suggestDateChange';
 import { suggestOverlapFix } from '../../domain/session/suggestOverlapFix';
@@ -57,10 +57,15 @@ export function useQuickFixes(
     return { label: t('session.quickFixes.split', { count }), onPress: onSplit };
   }
 
-  const rangeCode = validateRange(draft);
-  const quickFixes =
-    rangeCode === 'tooLong'
-      ? [getDateFix(), getPlannedEndFix(), getSplitFix()]
-      : [rangeCode ? getDateFix() : getOverlapFix()];
-  return quickFixes.filter((quickFix) => quickFix !== null);
+  /** The likeliest comes first. */
+  function listCandidates(): (QuickFix | null)[] {
+    const rangeCode = validateRange(draft);
+    if (rangeCode === null) return [getOverlapFix()];
+    if (rangeCode === 'endNotAfterStart') return [getDateFix()];
+    return isOverrunPlausible(draft, shift)
+      ? [getSplitFix(), getPlannedEndFix(), getDateFix()]
+      : [getDateFix(), getPlannedEndFix(), getSplitFix()];
+  }
+
+  return listCandidates().filter((quickFix) => quickFix !== null);
 }

@@ -26,6 +26,7 @@ export const home = {
   lastShift: { title: 'Plan your next shift', message: 'Nothing else is coming up' },
   workplace: { title: 'Where are you working?', hint: 'Changes the workplace' },
   wholeSession: 'Since midnight. Whole session: {{figures}}',
+  wholeEndedSession: 'Since midnight. Last night’s session: {{figures}}',
   start: {
     button: 'In {{time}}',
     label: 'Clocked in',

@@ -1,14 +1,15 @@
-import { buildShift, WORKPLACE_ID } from '../../test/builders/entities';
+import { buildLeave, buildShift, WORKPLACE_ID } from '../../test/builders/entities';
 import { createTestContext, readEntities } from '../../test/support/createTestContext';
 import { NO_FILTER } from '../domain/calendar/calendarFilter';
+import type { Leave } from '../domain/records/leave';
 import type { Shift } from '../domain/records/shift';
 import { getWeekRange } from '../domain/time/localDate';
 import { copyWeek } from './copyWeek';
 
 /** Copies the week of the first of `shifts`, and returns the error and the new shifts. */
-async function copyShifts(shifts: Shift[], filter = NO_FILTER) {
+async function copyShifts(shifts: Shift[], { filter = NO_FILTER, leaves = [] as Leave[] } = {}) {
   const { date, timezone } = shifts[0] ?? buildShift();
-  const context = await createTestContext({ timezone, entities: { Shift: shifts } });
+  const context = await createTestContext({ timezone, entities: { Shift: shifts, Leave: leaves } });
   const { error } = await copyWeek(context, { week: getWeekRange(date, 1), filter });
   return { error, copies: (await readEntities(context, 'Shift')).slice(shifts.length) };
 }
@@ -40,8 +41,16 @@ test('a shift that the next week already has is not copied', async () => {
 
 test('only the shifts that the filter shows are copied', async () => {
   const shifts = [buildShift(), buildShift({ date: '2027-01-20', workplaceId: 'other' })];
-  const { copies } = await copyShifts(shifts, { workplaceId: WORKPLACE_ID, calendarId: null });
+  const { copies } = await copyShifts(shifts, {
+    filter: { workplaceId: WORKPLACE_ID, calendarId: null },
+  });
   expect(copies).toMatchObject([{ date: '2027-01-26' }]);
+});
+
+test('a shift is not copied to a day of leave', async () => {
+  const shifts = [buildShift(), buildShift({ date: '2027-01-20' })];
+  const { copies } = await copyShifts(shifts, { leaves: [buildLeave({ date: '2027-01-26' })] });
+  expect(copies).toMatchObject([{ date: '2027-01-27' }]);
 });
 
 test('an empty week is refused', async () => {

@@ -7,7 +7,7 @@ import {
 } from '../domain/leave/leaveDraft';
 import { deriveId } from '../domain/records/derivedIds';
 import type { Leave } from '../domain/records/leave';
-import { readLeaveOverlap } from '../queries/getLeaveOverlap';
+import { readReplacedRecords } from '../queries/getLeaveOverlap';
 import type { AppContext } from '../services/services';
 import { ensureWorkplace } from './ensureWorkplace';
 
@@ -30,7 +30,7 @@ export function saveLeave(
     if (error) return { error };
 
     const workplaceId = draft.workplaceId ?? (await ensureWorkplace(context, writer));
-    const overlap = await readLeaveOverlap(writer, { ...draft, workplaceId });
+    const overlap = await readReplacedRecords(writer, { ...draft, workplaceId });
     const storedIdsByDate = new Map(overlap.leaves.map((leave) => [leave.date, leave.id]));
     const leaves = listLeaveDays(draft, overlap.shifts).map((day): Leave => ({
       ...day,

@@ -4,6 +4,7 @@ import { buildCalendarDays } from '../domain/calendar/buildCalendarDays';
 import type { CalendarDay } from '../domain/calendar/calendarDay';
 import type { CalendarFilter } from '../domain/calendar/calendarFilter';
 import type { CalendarPage } from '../domain/calendar/calendarPages';
+import { listHolidays } from '../domain/calendar/listHolidays';
 import { computeReport } from '../domain/pay/computeReport';
 import { sumMinutes } from '../domain/pay/minuteTotals';
 import { priceSessions } from '../domain/pay/priceSessions';
@@ -35,6 +36,7 @@ export async function readCalendarDays(
   const source = {
     shifts: payInput.shifts,
     leaves: payInput.leaves,
+    holidays: listHolidays(payInput.workplaces, payInput.payPolicies, range),
     sessions: [...payInput.sessions, ...(await listUnsavedSessions(reader))],
     minutesBySessionId: new Map(
       pricedSessions.map(({ counted, spans }) => [counted.session.id, sumMinutes(spans)]),

@@ -1,42 +1,54 @@
 import type { Reader } from '../database/database';
 import { listLeaves } from '../database/leaves';
-import { listLinkedSessions } from '../database/sessions';
+import { listLinkedSessions, listSavedSessions } from '../database/sessions';
 import { listShiftsByDate } from '../database/shifts';
 import type { LeaveDraft } from '../domain/leave/leaveDraft';
 import type { Leave } from '../domain/records/leave';
 import type { Shift } from '../domain/records/shift';
+import { isDateInRange } from '../domain/time/localDate';
+import { toInstantRange, toLocalDate } from '../domain/time/zonedTime';
 import type { AppContext } from '../services/services';
 
 type LeaveOverlapParams = Pick<LeaveDraft, 'fromDate' | 'toDate' | 'workplaceId'>;
 
-/** What leave on a date range at one workplace replaces. */
-export interface LeaveOverlap {
+interface LeaveOverlap {
   shifts: Shift[];
   leaves: Leave[];
-  /** The number of `shifts` that have a session, whose pay the leave does not replace. */
-  workedShiftCount: number;
+  /** The number of dates that have a session, whose pay the leave does not replace. */
+  workedDayCount: number;
 }
 
-export async function readLeaveOverlap(
-  reader: Reader,
-  params: LeaveOverlapParams,
-): Promise<LeaveOverlap> {
+/** The shifts and the other leave that leave on a date range at one workplace replaces. */
+export async function readReplacedRecords(reader: Reader, params: LeaveOverlapParams) {
   const isAtWorkplace = ({ workplaceId }: Shift | Leave) => workplaceId === params.workplaceId;
-  const shifts = (await listShiftsByDate(reader, params)).filter(isAtWorkplace);
-  const sessions = await listLinkedSessions(
-    reader,
-    shifts.map(({ id }) => id),
-  );
   return {
-    shifts,
+    shifts: (await listShiftsByDate(reader, params)).filter(isAtWorkplace),
     leaves: (await listLeaves(reader, params)).filter(isAtWorkplace),
-    workedShiftCount: new Set(sessions.map(({ shiftId }) => shiftId)).size,
   };
 }
 
 export function getLeaveOverlap(
-  { database }: AppContext,
+  { database, time }: AppContext,
   params: LeaveOverlapParams,
 ): Promise<LeaveOverlap> {
-  return database.read((reader) => readLeaveOverlap(reader, params));
+  const timezone = time.getTimezone();
+  return database.read(async (reader) => {
+    const { shifts, leaves } = await readReplacedRecords(reader, params);
+    const linkedSessions = await listLinkedSessions(
+      reader,
+      shifts.map(({ id }) => id),
+    );
+    const workedShiftIds = new Set(linkedSessions.map(({ shiftId }) => shiftId));
+    const sessions = await listSavedSessions(reader, toInstantRange(params, timezone));
+    const workedDates = [
+      ...shifts.filter(({ id }) => workedShiftIds.has(id)).map(({ date }) => date),
+      ...sessions
+        .filter(
+          ({ shiftId, workplaceId }) => shiftId === null && workplaceId === params.workplaceId,
+        )
+        .map(({ startAt }) => toLocalDate(startAt, timezone))
+        .filter((date) => isDateInRange(date, params)),
+    ];
+    return { shifts, leaves, workedDayCount: new Set(workedDates).size };
+  });
 }

@@ -38,6 +38,11 @@ export function FittedText({
 }
 
 const styles = StyleSheet.create({
-  // Tabular digits are too wide for a seventh of a 320-point screen.
-  text: { lineHeight: FITTED_LINE_HEIGHT, fontVariant: ['proportional-nums'] },
+  text: {
+    // The box overlaps its neighbours, because `FITTED_LINE_HEIGHT` alone would clip descenders.
+    lineHeight: FITTED_LINE_HEIGHT + 2,
+    marginVertical: -1,
+    // Tabular digits are too wide for a seventh of a 320-point screen.
+    fontVariant: ['proportional-nums'],
+  },
 });

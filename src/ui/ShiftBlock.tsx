@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { getDaysBetween } from '../domain/time/localDate';
 import type { InstantRange } from '../domain/time/instant';
 import { MINUTES_PER_HOUR } from '../domain/time/units';
 import { toLocalDate, toLocalTime } from '../domain/time/zonedTime';
@@ -7,7 +6,7 @@ import { formatHours } from '../i18n/durations';
 import type { ShiftIdentity } from '../i18n/shiftIdentity';
 import { t } from '../i18n/translate';
 import { fitText } from './fitText';
-import { FittedText } from './FittedText';
+import { FITTED_LINE_HEIGHT, FittedText } from './FittedText';
 import { Icon, toIconName } from './Icon';
 import { Text } from './Text';
 import { RADIUS } from './theme/metrics';
@@ -19,17 +18,23 @@ const BORDER_WIDTH = 1.25;
 /** The borders and the least space between them and the text, in points. */
 const HORIZONTAL_INSET = 6;
 const NAME_FONT_SIZE = 12;
+const DETAIL_FONT_SIZE = 11;
+/** A shorter first word, as in `My workplace` or `St Mary's`, names nothing. */
+const MIN_WORD_LENGTH = 3;
 const NEXT_DAY_MARK = '+1';
 
 type ShiftBlockProps = {
   identity: Pick<ShiftIdentity, 'name' | 'colour' | 'icon'>;
   /** In points. The text shrinks, and then shortens, to fit it. */
   width: number;
+  /** Allows one more line, for a start and an end that do not fit side by side. */
+  canGrow?: boolean;
 } & ({ kind: 'planned'; range: InstantRange } | { kind: 'worked'; paidMin: number });
 
 /** The whole name, then its first word. */
 export function listNameTexts(name: string): string[] {
-  return [name, name.replace(/\s.*/, '')];
+  const firstWord = name.replace(/\s.*/, '');
+  return firstWord.length >= MIN_WORD_LENGTH ? [name, firstWord] : [name];
 }
 
 /** From the longest form to the shortest: `7h 30`, `7:30`. */
@@ -47,34 +52,36 @@ export function listDurationTexts(paidMin: number): string[] {
  * from screen readers, because the cell around it carries the label.
  */
 export function ShiftBlock(props: ShiftBlockProps) {
-  const { identity, width } = props;
+  const { identity, width, canGrow } = props;
   const { colors, getShiftColor } = useTheme();
   const { formatCompactTime, timezone } = useFormatter();
   const shiftColor = getShiftColor(identity.colour);
   const color = props.kind === 'worked' ? colors.onAccent : shiftColor;
   const text = { width: width - HORIZONTAL_INSET, color };
 
-  function listTimeTexts({ startAt, endAt }: InstantRange): string[] {
+  function listTimeLines({ startAt, endAt }: InstantRange): string[][] {
     const startText = formatCompactTime(toLocalTime(startAt, timezone));
-    return [`${startText}–${formatCompactTime(toLocalTime(endAt, timezone))}`, startText];
+    const endText = formatCompactTime(toLocalTime(endAt, timezone));
+    const rangeText = `${startText}–${endText}`;
+    return canGrow && !fitText([rangeText], text.width, DETAIL_FONT_SIZE)
+      ? [[`${startText}–`, startText], [endText]]
+      : [[rangeText, startText]];
   }
 
   const isOvernight =
     props.kind === 'planned' &&
-    getDaysBetween(
-      toLocalDate(props.range.startAt, timezone),
-      toLocalDate(props.range.endAt, timezone),
-    ) > 0;
+    toLocalDate(props.range.endAt, timezone) > toLocalDate(props.range.startAt, timezone);
   const names = listNameTexts(identity.name);
-  const details =
-    props.kind === 'planned' ? listTimeTexts(props.range) : listDurationTexts(props.paidMin);
+  const detailLines =
+    props.kind === 'planned' ? listTimeLines(props.range) : [listDurationTexts(props.paidMin)];
+  const height = SHIFT_BLOCK_HEIGHT + (detailLines.length - 1) * FITTED_LINE_HEIGHT;
 
   return (
     <View
       aria-hidden
       style={[
         styles.block,
-        { width, borderColor: shiftColor },
+        { width, height, borderColor: shiftColor },
         props.kind === 'worked' && { backgroundColor: shiftColor },
       ]}
     >
@@ -83,7 +90,9 @@ export function ShiftBlock(props: ShiftBlockProps) {
       ) : (
         <Icon name={toIconName(identity.icon)} size={14} tint={color} />
       )}
-      <FittedText {...text} candidates={details} />
+      {detailLines.map((candidates, index) => (
+        <FittedText key={index} {...text} candidates={candidates} maxFontSize={DETAIL_FONT_SIZE} />
+      ))}
       {isOvernight && (
         <View style={[styles.mark, { backgroundColor: shiftColor }]}>
           <Text variant="micro" weight="bold" color="onAccent" maxScale={1} style={styles.markText}>
@@ -97,7 +106,6 @@ export function ShiftBlock(props: ShiftBlockProps) {
 
 const styles = StyleSheet.create({
   block: {
-    height: SHIFT_BLOCK_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.small,
@@ -106,7 +114,7 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     right: -2,
-    bottom: -7,
+    top: -7,
     paddingHorizontal: 3,
     borderRadius: RADIUS.full,
   },

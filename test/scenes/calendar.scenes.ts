@@ -9,9 +9,12 @@ import { enterTime, press } from '../browser/preview';
 import {
   buildCalendarGroup,
   buildLeave,
+  buildPayPolicy,
+  buildPremium,
   buildSession,
   buildShift,
   buildTemplate,
+  buildWorkplace,
   parseInstant,
 } from '../builders/entities';
 import type { Scene } from './scene';
@@ -40,12 +43,26 @@ const VACATION = listDates({ fromDate: '2027-05-24', toDate: '2027-05-27' }).map
   buildLeave({ date, workplaceId: HOSPITAL_ID, paidMin: 450 }),
 );
 
-/** May 2027 spans six weeks. It has leave, a skipped shift, a running session and crowded days. */
+/** May 2027 spans six weeks. It has leave, a holiday, a skipped shift, a running session and crowded days. */
 const BUSY_MAY = {
   now: '2027-05-19 11:20',
   entities: {
     Template: [LONG_TEMPLATE],
     CalendarGroup: [buildCalendarGroup()],
+    PayPolicy: [
+      buildPayPolicy({
+        workplaceId: CAFE_ID,
+        effectiveFrom: '2027-05-20',
+        premiums: [
+          buildPremium({
+            name: 'Public holiday',
+            kind: 'dates',
+            dates: ['2027-05-20'],
+            value: '2',
+          }),
+        ],
+      }),
+    ],
     Shift: [
       SKIPPED_SHIFT,
       buildTemplateShift(DAY_TEMPLATE, '2027-05-20', { note: 'Swapped with Priya' }),
@@ -53,6 +70,7 @@ const BUSY_MAY = {
       buildTemplateShift(LONG_TEMPLATE, '2027-05-22'),
       buildTemplateShift(DAY_TEMPLATE, '2027-05-22'),
       buildTemplateShift(CAFE_TEMPLATE, '2027-05-16'),
+      buildTemplateShift(LONG_TEMPLATE, '2027-05-30'),
       buildTemplateShift(LONG_TEMPLATE, '2027-05-31'),
     ],
     Session: [
@@ -85,6 +103,17 @@ export const scenes: Scene[] = [
     async steps(page) {
       await showWeek(page);
       await press(page, 'Previous week');
+    },
+  },
+  {
+    name: 'calendar-week-copied',
+    path: '/calendar',
+    scenario: 'empty',
+    entities: { Workplace: [buildWorkplace()], Shift: [buildShift()] },
+    async steps(page) {
+      await showWeek(page);
+      await press(page, 'Copy week to the next');
+      await page.getByText('1 shift copied here').waitFor();
     },
   },
   { name: 'calendar-week-busy', path: '/calendar', ...BUSY_MAY, steps: showWeek },

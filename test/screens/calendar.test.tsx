@@ -8,19 +8,10 @@ import type { SqlDriver } from '../../src/services/sqlDriver';
 import { buildSession, buildShift, buildTemplate, buildWorkplace } from '../builders/entities';
 import { readEntities } from '../support/createTestContext';
 import { flushUpdates, renderApp, typeText } from '../support/renderApp';
+import { getDay, pressLabel } from './calendarControls';
 import { openPath } from './openPath';
 
 const DAY_LABEL_PATTERN = /^\w+day, \w+ \d+, /;
-
-/** By label, because a query by role and name takes seconds over three months of days. */
-async function pressLabel(label: string | RegExp) {
-  await fireEvent.press(screen.getByLabelText(label));
-  await flushUpdates();
-}
-
-function getDay(dayOfMonth: number, month = 'January') {
-  return screen.getByLabelText(new RegExp(`^\\w+day, ${month} ${dayOfMonth}, `));
-}
 
 function createPausableDriver() {
   const nodeDriver = openNodeSqlDriver();
@@ -116,6 +107,14 @@ describe('the grid', () => {
     expect(screen.getByText('7:00 scheduled')).toBeOnTheScreen();
   });
 
+  test('a week without shifts offers to add some', async () => {
+    await openPath('/calendar', { Shift: [buildShift({ date: '2027-01-04' })] });
+
+    await pressLabel('Week');
+
+    expect(screen.getByLabelText('Add shifts')).toBeOnTheScreen();
+  });
+
   test('Undo removes a copied week', async () => {
     const context = await openPath('/calendar', { Shift: [buildShift()] });
     await pressLabel('Week');
@@ -198,6 +197,17 @@ describe('quick add', () => {
     expect(await readEntities(context, 'Shift')).toMatchObject([{ workplaceId: 'cafe' }]);
   });
 
+  test('quick add continues after the user makes a first template', async () => {
+    await renderApp({ path: '/calendar' });
+    for (const label of ['Add shifts', 'Make my own']) await pressLabel(label);
+    await typeText('Name', 'Close');
+    await pressLabel('Save');
+
+    await pressLabel(/^Saturday, January 23/);
+
+    expect(getDay(23)).toHaveAccessibleName(/planned Close/);
+  });
+
   test('the tab bar is hidden until Done', async () => {
     await openPath('/calendar', { Template: [buildTemplate()] });
 
@@ -205,72 +215,5 @@ describe('quick add', () => {
     expect(screen.queryByLabelText('Report')).toBeNull();
     await pressLabel('Done');
     expect(screen.getByLabelText('Report')).toBeOnTheScreen();
-  });
-});
-
-describe('the Day sheet', () => {
-  test('a link opens the day, and a template adds its shift', async () => {
-    await openPath('/calendar?date=2027-03-10', { Template: [buildTemplate()] });
-    await flushUpdates();
-
-    await pressLabel('Day');
-
-    expect(screen.getByLabelText(/^Wed(nesday)?, Mar(ch)? 10$/)).toBeOnTheScreen();
-    expect(screen.getByLabelText(/^Planned, 07:00 – 15:00, Day/)).toBeOnTheScreen();
-  });
-
-  test('leave added from a day replaces its shift in the grid', async () => {
-    await openPath('/calendar', { Shift: [buildShift({ date: '2027-01-21' })] });
-    await pressLabel(/^Thursday, January 21/);
-    await pressLabel('Add leave');
-
-    await pressLabel('Sick');
-    await pressLabel('Save leave');
-
-    expect(getDay(21)).toHaveAccessibleName('Thursday, January 21, Sick leave');
-  });
-
-  test('leave starts at the workplace of the day’s shift', async () => {
-    const context = await openPath('/calendar', {
-      Workplace: [buildWorkplace(), buildWorkplace({ id: 'cafe', name: 'Café' })],
-      Shift: [buildShift({ date: '2027-01-23', workplaceId: 'cafe' })],
-      Session: [buildSession()],
-    });
-
-    for (const label of [/^Saturday, January 23/, 'Add leave', 'Save leave'])
-      await pressLabel(label);
-
-    expect(await readEntities(context, 'Leave')).toMatchObject([{ workplaceId: 'cafe' }]);
-  });
-
-  test('a missed shift is recorded as planned with one tap', async () => {
-    await openPath('/calendar', { Shift: [buildShift({ date: '2027-01-18' })] });
-    await pressLabel(/^Monday, January 18/);
-
-    await pressLabel(/^Worked as planned/);
-
-    expect(screen.getByLabelText(/^Worked, 09:00 – 17:00/)).toBeOnTheScreen();
-  });
-
-  test('hours added to a day are linked to its missed shift', async () => {
-    const shift = buildShift({ date: '2027-01-18' });
-    const context = await openPath('/calendar', { Shift: [shift] });
-
-    for (const label of [/^Monday, January 18/, 'Add hours', 'Save']) await pressLabel(label);
-
-    expect(await readEntities(context, 'Session')).toMatchObject([{ shiftId: shift.id }]);
-  });
-
-  test('Undo restores a deleted shift', async () => {
-    const shift = buildShift();
-    const context = await openPath('/calendar', { Shift: [shift] });
-    await pressLabel(/^Tuesday, January 19/);
-    await pressLabel(/^Planned, /);
-    await pressLabel('Delete shift');
-    expect(getDay(19)).toHaveAccessibleName(/nothing planned/);
-
-    await pressLabel('Undo');
-
-    expect(await readEntities(context, 'Shift')).toEqual([shift]);
   });
 });

@@ -19,6 +19,7 @@ import type {
   WorkedEntry,
 } from './calendarDay';
 import { matchesFilter, type CalendarFilter } from './calendarFilter';
+import type { Holiday } from './listHolidays';
 
 /** Unfiltered records of a date range and the days around it. */
 export interface CalendarSource {
@@ -26,6 +27,7 @@ export interface CalendarSource {
   /** In any state. */
   sessions: readonly Session[];
   leaves: readonly Leave[];
+  holidays: readonly Holiday[];
   minutesBySessionId: ReadonlyMap<string, MinuteTotals>;
   timezone: string;
   now: Instant;
@@ -137,10 +139,15 @@ export function buildCalendarDays(
   const entriesByDate = groupBy(entries, getDate);
   const segmentsByDate = groupBy(segments, getDate);
   const leavesByDate = groupBy(filterLeaves(source.leaves, shifts, filter), getDate);
+  const holidays = source.holidays.filter(
+    ({ workplace }) => filter.workplaceId === null || workplace.id === filter.workplaceId,
+  );
+  const holidaysByDate = groupBy(holidays, getDate);
   return listDates(range).map((date) => ({
     date,
     entries: entriesByDate.get(date) ?? [],
     leaves: leavesByDate.get(date) ?? [],
+    holidays: holidaysByDate.get(date) ?? [],
     segments: segmentsByDate.get(date) ?? [],
   }));
 }

@@ -1,10 +1,11 @@
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import type { MinuteTotals } from '../pay/minuteTotals';
 import type { Leave } from '../records/leave';
 import type { Session } from '../records/session';
 import type { Shift } from '../records/shift';
 import type { InstantRange } from '../time/instant';
 import type { LocalDate } from '../time/localDate';
+import type { Holiday } from './listHolidays';
 
 /** `date` is the day that lists the entry, in the device's time zone. */
 interface EntryFields extends InstantRange, Pick<Shift, 'id' | 'workplaceId' | 'templateId'> {
@@ -25,7 +26,7 @@ export interface WorkedEntry extends EntryFields {
   isClockedIn: boolean;
   shiftId: string | null;
   /** Of the whole session, also past midnight. Null until the session is saved. */
-  minutes: MinuteTotals | null;
+  minutes: Pick<MinuteTotals, 'paidMin' | 'overtimeMin'> | null;
 }
 
 export type CalendarEntry = PlannedEntry | WorkedEntry;
@@ -44,13 +45,33 @@ export interface CalendarDay {
   /** The shifts and sessions that belong to the date, earliest first. */
   entries: CalendarEntry[];
   leaves: Leave[];
+  holidays: Holiday[];
   /** Everything that occupies time on the date, except shifts replaced by leave. */
   segments: DaySegment[];
 }
 
-/** A month cell shows a worked shift as its session, and a replaced shift as its leave. */
-export function isShownInMonth(entry: CalendarEntry): boolean {
-  return entry.kind === 'worked' || entry.status === 'open' || entry.status === 'skipped';
+function sumEntryMin(entries: readonly CalendarEntry[], field: 'paidMin' | 'overtimeMin'): number {
+  return sumBy(entries, (entry) => (entry.kind === 'worked' ? (entry.minutes?.[field] ?? 0) : 0));
+}
+
+function joinSessions(first: CalendarEntry, second: CalendarEntry): CalendarEntry {
+  const paidMin = sumEntryMin([first, second], 'paidMin');
+  const minutes = { paidMin, overtimeMin: sumEntryMin([first, second], 'overtimeMin') };
+  return first.kind === 'worked' ? { ...first, endAt: second.endAt, minutes } : first;
+}
+
+/**
+ * One entry for each shift of `day`: a worked shift as the total of its saved sessions, which are
+ * several after a split at 24 hours or a second Clock In. A shift replaced by leave has none.
+ */
+export function listSummaryEntries({ entries }: CalendarDay): CalendarEntry[] {
+  const shownEntries = entries.filter(
+    (entry) => entry.kind === 'worked' || entry.status === 'open' || entry.status === 'skipped',
+  );
+  const groups = groupBy(shownEntries, (entry) =>
+    entry.kind === 'worked' && entry.state === 'saved' ? (entry.shiftId ?? entry) : entry,
+  );
+  return [...groups.values()].map((group) => group.reduce(joinSessions));
 }
 
 /** The entries of earlier dates that run into `day`, each shown once. */
@@ -70,7 +91,5 @@ export function listOpenShiftsOfDay({ entries }: CalendarDay): Shift[] {
 }
 
 export function sumOvertimeMin({ entries }: CalendarDay): number {
-  return sumBy(entries, (entry) =>
-    entry.kind === 'worked' ? (entry.minutes?.overtimeMin ?? 0) : 0,
-  );
+  return sumEntryMin(entries, 'overtimeMin');
 }

@@ -10,9 +10,8 @@ export interface SegmentGroup {
   laneCount: number;
 }
 
-function getGroupId({ entry, isContinuation }: DaySegment): string {
-  const shiftId = entry.kind === 'worked' ? (entry.shiftId ?? entry.id) : entry.id;
-  return isContinuation ? `${shiftId}/continuation` : shiftId;
+function getGroupId({ entry }: DaySegment): string {
+  return entry.kind === 'worked' ? (entry.shiftId ?? entry.id) : entry.id;
 }
 
 /** Puts overlapping groups side by side. `segments` are in the order of their start. */

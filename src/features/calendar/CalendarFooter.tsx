@@ -9,12 +9,10 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { CopyWeekButton } from './CopyWeekButton';
+import { MAX_TEXT_SCALE } from './textScale';
 import type { FilterState } from './useCalendarFilter';
 import type { CalendarPosition } from './useCalendarPosition';
 import { useCalendarRange } from './useCalendarRange';
-
-/** The footer shares the screen with the grid, so its text grows less than a page's. */
-const MAX_TEXT_SCALE = 1.3;
 
 type Totals = CalendarRange['totals'];
 
@@ -55,8 +53,7 @@ function describeTotals({ paidMin, scheduledMin }: Totals): string {
   const scheduled = formatHours(scheduledMin);
   if (paidMin === 0) return t('shift.scheduled', { hours: scheduled });
   if (scheduledMin === 0) return t('calendar.paidHours', { hours: paid });
-  const key = paidMin > scheduledMin ? 'paidOverScheduled' : 'paidOfScheduled';
-  return t(`calendar.${key}`, { paid, scheduled });
+  return t('calendar.paidOfScheduled', { paid, scheduled });
 }
 
 function TotalLine({ totals, filterName }: { totals: Totals; filterName: string | null }) {
@@ -68,7 +65,13 @@ function TotalLine({ totals, filterName }: { totals: Totals; filterName: string 
       {filterName === null ? (
         <Legend />
       ) : (
-        <Text variant="caption" weight="medium" color="primary" maxScale={MAX_TEXT_SCALE}>
+        <Text
+          variant="caption"
+          weight="medium"
+          color="primary"
+          numberOfLines={1}
+          maxScale={MAX_TEXT_SCALE}
+        >
           {t('calendar.filter.only', { name: filterName })}
         </Text>
       )}
@@ -82,7 +85,7 @@ interface CalendarFooterProps {
   onAddShifts: () => void;
 }
 
-/** The totals of the visible month or week, and that view's main action. */
+/** The totals of the visible month or week, and the main action: Copy for a week that has shifts. */
 export function CalendarFooter({ position, filterState, onAddShifts }: CalendarFooterProps) {
   const styles = useStyles();
   const { isNarrow, isLargeText, isTablet } = useLayout();
@@ -98,13 +101,14 @@ export function CalendarFooter({ position, filterState, onAddShifts }: CalendarF
         {totals && hasFigures && <TotalFigures totals={totals} />}
         {totals && !hasFigures && <TotalLine totals={totals} filterName={filterState.name} />}
       </View>
-      {isWeek ? (
+      {isWeek && totals?.scheduledMin !== 0 ? (
         <CopyWeekButton position={position} filter={filterState.filter} isCompact={hasShortLabel} />
       ) : (
         <Button
           icon="plus"
           label={t(hasShortLabel ? 'calendar.add' : 'calendar.addShifts')}
           accessibilityLabel={t('calendar.addShifts')}
+          maxScale={MAX_TEXT_SCALE}
           onPress={onAddShifts}
         />
       )}

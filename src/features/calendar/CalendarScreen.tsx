@@ -1,9 +1,11 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCalendarStatus, type CalendarStatus } from '../../queries/getCalendarStatus';
 import { useAppQuery } from '../../state/useAppQuery';
 import { TabFrame, useTabPadding } from '../../ui/layout/TabScreen';
 import { useLayout } from '../../ui/layout/useLayout';
 import { Divider } from '../../ui/ListCard';
+import { useToastOffset } from '../../ui/overlays/useToastOffset';
 import { QueryView } from '../../ui/QueryView';
 import { SPACING } from '../../ui/theme/metrics';
 import { CalendarFooter } from './CalendarFooter';
@@ -12,21 +14,31 @@ import { CalendarHeader } from './CalendarHeader';
 import { CalendarToolbar } from './CalendarToolbar';
 import { DayPane, DaySheet } from './day/DayView';
 import { FirstUseCard } from './FirstUseCard';
-import { QuickAddPanel } from './QuickAddPanel';
+import { QuickAddPanel } from './quickAdd/QuickAddPanel';
+import { TemplateOfferSheet } from './quickAdd/TemplateOfferSheet';
+import { useQuickAdd } from './quickAdd/useQuickAdd';
 import { useCalendarFilter } from './useCalendarFilter';
 import { useCalendarPosition } from './useCalendarPosition';
-import { useQuickAdd } from './useQuickAdd';
+
+function PhoneFooter({ children }: { children: ReactNode }) {
+  const { paddingHorizontal } = useTabPadding();
+  return (
+    <View onLayout={useToastOffset()} style={[styles.phoneFooter, { paddingHorizontal }]}>
+      {children}
+    </View>
+  );
+}
 
 function Calendar({ status }: { status: CalendarStatus }) {
-  const { isTablet, width, height } = useLayout();
-  const { paddingHorizontal, paddingTop, paddingBottom } = useTabPadding();
+  const { isTablet, isNarrow, width, height } = useLayout();
+  const padding = useTabPadding();
   const position = useCalendarPosition();
   const filterState = useCalendarFilter();
   const { filter } = filterState;
   const quickAdd = useQuickAdd(filter);
-  const isAdding = quickAdd.isActive && quickAdd.template !== undefined;
+  const activeTemplate = quickAdd.isActive ? quickAdd.template : undefined;
   const { selectedDate } = position;
-  const tappedDate = isAdding ? quickAdd.lastTappedDate : selectedDate;
+  const tappedDate = activeTemplate ? quickAdd.lastTappedDate : selectedDate;
   const paneDate = tappedDate ?? position.focusDate;
   const highlightedDate = isTablet ? paneDate : tappedDate;
 
@@ -47,7 +59,7 @@ function Calendar({ status }: { status: CalendarStatus }) {
       highlightedRange={
         highlightedDate === null ? null : { fromDate: highlightedDate, toDate: highlightedDate }
       }
-      onPressDate={isAdding ? quickAdd.toggleDate : position.selectDate}
+      onPressDate={activeTemplate ? quickAdd.toggleDate : position.selectDate}
     />
   );
   const footer = status.isEmpty ? (
@@ -55,21 +67,18 @@ function Calendar({ status }: { status: CalendarStatus }) {
   ) : (
     <CalendarFooter position={position} filterState={filterState} onAddShifts={quickAdd.start} />
   );
+  const panel = activeTemplate && <QuickAddPanel quickAdd={quickAdd} template={activeTemplate} />;
+  const offer = quickAdd.isActive && !activeTemplate && <TemplateOfferSheet quickAdd={quickAdd} />;
 
   if (isTablet) {
     // Side by side, an upright tablet would leave a day no wider than on a phone.
     const isStacked = height > width;
     return (
-      <View
-        style={[
-          isStacked ? styles.column : styles.panes,
-          { paddingHorizontal, paddingTop, paddingBottom },
-        ]}
-      >
+      <View style={[isStacked ? styles.column : styles.panes, padding]}>
         <View style={styles.gridPane}>
           {header}
           {grid}
-          {quickAdd.isActive ? <QuickAddPanel quickAdd={quickAdd} /> : footer}
+          {panel ?? footer}
         </View>
         {isStacked && <Divider />}
         <View style={isStacked ? styles.stackedDayPane : styles.dayPane}>
@@ -83,18 +92,16 @@ function Calendar({ status }: { status: CalendarStatus }) {
             }}
           />
         </View>
+        {offer}
       </View>
     );
   }
   return (
-    <View style={[styles.column, { paddingTop }]}>
-      <View style={{ paddingHorizontal }}>{header}</View>
-      <View style={styles.phoneGrid}>{grid}</View>
-      {quickAdd.isActive ? (
-        <QuickAddPanel quickAdd={quickAdd} />
-      ) : (
-        <View style={[styles.phoneFooter, { paddingHorizontal }]}>{footer}</View>
-      )}
+    <View style={[styles.column, { paddingTop: padding.paddingTop }]}>
+      <View style={{ paddingHorizontal: padding.paddingHorizontal }}>{header}</View>
+      <View style={[styles.phoneGrid, !isNarrow && styles.gridMargin]}>{grid}</View>
+      {panel ?? <PhoneFooter>{footer}</PhoneFooter>}
+      {offer}
       {selectedDate && (
         <DaySheet
           key={selectedDate}
@@ -119,8 +126,9 @@ export function CalendarScreen() {
 const styles = StyleSheet.create({
   header: { gap: SPACING.xs },
   column: { flex: 1, gap: SPACING.sm },
-  // Narrower than the screen margin, so that a day is 44 points wide on more phones.
-  phoneGrid: { flex: 1, paddingHorizontal: 6 },
+  phoneGrid: { flex: 1 },
+  // Less than the screen margin, and none on a narrow phone, so that a day is 44 points wide.
+  gridMargin: { marginHorizontal: 6 },
   phoneFooter: { paddingBottom: SPACING.sm },
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
   gridPane: { flex: 1, gap: SPACING.md },

@@ -5,6 +5,7 @@ import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
 import { Button } from '../../ui/Button';
 import { useToast } from '../../ui/overlays/ToastProvider';
+import { MAX_TEXT_SCALE } from './textScale';
 import type { CalendarPosition } from './useCalendarPosition';
 
 interface CopyWeekButtonProps {
@@ -37,6 +38,7 @@ export function CopyWeekButton({ position, filter, isCompact }: CopyWeekButtonPr
       icon="content-copy"
       label={t(isCompact ? 'calendar.copyWeek.shortLabel' : 'calendar.copyWeek.label')}
       accessibilityLabel={t('calendar.copyWeek.accessibilityLabel')}
+      maxScale={MAX_TEXT_SCALE}
       isDisabled={position.pageIndex >= position.pageCount - 1}
       onPress={() => copy.run({ week: position.page.range, filter })}
     />

@@ -7,47 +7,36 @@ import { Touchable } from '../../ui/Touchable';
 import type { DayProps } from './gridProps';
 import { useDayLabel } from './useDayLabel';
 
-interface DayButtonProps extends Pick<DayProps, 'day' | 'isToday' | 'isHighlighted' | 'onPress'> {
+interface DayButtonProps extends Omit<DayProps, 'width' | 'height'> {
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /**
- * `children` are a drawing of the day, in abbreviations. The button lies over them, so that its
- * ripple does not clip them, and its label says the same in full.
+ * `children` draw the day in abbreviations that depend on its width, and the label says the same
+ * in full. They lie over the button, because a label must repeat any text inside it verbatim.
  */
-export function DayButton({
-  day,
-  isToday,
-  isHighlighted,
-  onPress,
-  style,
-  children,
-}: DayButtonProps) {
+export function DayButton(props: DayButtonProps) {
+  const { day, isToday, isHighlighted, onPress, style, children } = props;
   const styles = useStyles();
-  const label = useDayLabel(day, isToday);
   return (
-    <View style={[styles.day, isHighlighted && styles.highlighted]}>
-      <View aria-hidden style={[styles.content, style]}>
-        {children}
-      </View>
-      <Touchable label={label} onPress={() => onPress(day.date)} style={styles.button}>
+    <View>
+      <Touchable
+        label={useDayLabel(day, isToday)}
+        onPress={() => onPress(day.date)}
+        style={[styles.button, isHighlighted && styles.highlighted]}
+      >
         {null}
       </Touchable>
+      <View aria-hidden style={[styles.drawing, style]}>
+        {children}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  day: { borderRadius: RADIUS.small },
+  button: { position: 'absolute', inset: 0, borderRadius: RADIUS.small },
   highlighted: { backgroundColor: getTint(colors.outline) },
-  content: { alignItems: 'center' },
-  button: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    borderRadius: RADIUS.small,
-  },
+  drawing: { alignItems: 'center', pointerEvents: 'none' },
 }));

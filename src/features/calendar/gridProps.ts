@@ -1,5 +1,5 @@
 import type { CalendarDay } from '../../domain/calendar/calendarDay';
-import type { DateRange, LocalDate } from '../../domain/time/localDate';
+import { isDateInRange, type DateRange, type LocalDate } from '../../domain/time/localDate';
 import type { PageSize } from './Pager';
 
 /** What the month and the week grid have in common. */
@@ -20,4 +20,16 @@ export interface DayProps {
   isToday: boolean;
   isHighlighted: boolean;
   onPress: (date: LocalDate) => void;
+}
+
+export function toDayProps(
+  day: CalendarDay,
+  { today, highlightedRange, onPressDate }: GridProps,
+): Omit<DayProps, 'width' | 'height'> {
+  return {
+    day,
+    isToday: day.date === today,
+    isHighlighted: highlightedRange !== null && isDateInRange(day.date, highlightedRange),
+    onPress: onPressDate,
+  };
 }

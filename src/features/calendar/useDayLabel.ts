@@ -1,6 +1,6 @@
 import {
-  isShownInMonth,
   listContinuedEntries,
+  listSummaryEntries,
   sumOvertimeMin,
   type CalendarDay,
   type CalendarEntry,
@@ -28,8 +28,9 @@ export function useDayLabel(day: CalendarDay, isToday: boolean): string {
 
   function describeEntry(entry: CalendarEntry): string {
     const name = getName(entry);
-    if (entry.kind === 'worked')
+    if (entry.kind === 'worked') {
       return t('calendar.cell.worked', { name, status: formatWorkedStatus(entry) });
+    }
     return entry.status === 'skipped'
       ? t('calendar.cell.skipped', { name })
       : t('calendar.cell.planned', { name, times: formatTimeRange(entry) });
@@ -41,12 +42,13 @@ export function useDayLabel(day: CalendarDay, isToday: boolean): string {
       t('calendar.cell.continued', { name: getName(entry), time: formatTime(entry.endAt) }),
     ),
     ...day.leaves.map(({ kind }) => getLeaveIdentity(kind).name),
-    ...day.entries.filter(isShownInMonth).map(describeEntry),
+    ...listSummaryEntries(day).map(describeEntry),
     ...(overtimeMin > 0 ? [t('calendar.overtimeHours', { hours: formatHours(overtimeMin) })] : []),
   ];
   return [
     formatDate(day.date, 'long'),
     ...(isToday ? [t('common.today')] : []),
+    ...new Set(day.holidays.map(({ premium }) => premium.name)),
     ...(contents.length > 0 ? contents : [t('calendar.cell.empty')]),
   ].join(', ');
 }

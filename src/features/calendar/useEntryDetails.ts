@@ -1,17 +1,26 @@
 import type { CalendarEntry } from '../../domain/calendar/calendarDay';
+import type { Leave } from '../../domain/records/leave';
 import type { Instant } from '../../domain/time/instant';
 import { toLocalDate, toLocalTime } from '../../domain/time/zonedTime';
+import { getLeaveIdentity } from '../../i18n/leaveIdentity';
 import { t } from '../../i18n/translate';
 import { listDurationTexts } from '../../ui/ShiftBlock';
 import { useFormatter } from '../../ui/useFormatter';
 
+/** From the longest form to the shortest. */
+export function listLeaveNames(kind: Leave['kind']): string[] {
+  return [getLeaveIdentity(kind).name, t(`calendar.cell.leaveMarks.${kind}`)];
+}
+
 /** Lines for a grid cell. Each is a list of forms, from the longest to the shortest. */
 export function useEntryDetails() {
-  const { formatLocalTime, formatCompactTime, timezone } = useFormatter();
+  const { formatLocalTime, formatCompactTime, timezone, uses24HourClock } = useFormatter();
 
   function listTimeForms(instant: Instant): string[] {
     const time = toLocalTime(instant, timezone);
-    return [formatLocalTime(time), formatCompactTime(time)];
+    // `2:15 PM` fits a cell only for some times, and would stand under `8:30a`.
+    const compactText = formatCompactTime(time);
+    return uses24HourClock ? [formatLocalTime(time), compactText] : [compactText];
   }
 
   function listDetailLines(entry: CalendarEntry): string[][] {
@@ -22,7 +31,7 @@ export function useEntryDetails() {
       ];
     }
     if (entry.status === 'skipped') {
-      return [[t('calendar.statuses.skipped'), t('calendar.cell.skippedMark')]];
+      return [[t('calendar.cell.skippedMark'), t('calendar.cell.shortSkippedMark')]];
     }
     const endForms = listTimeForms(entry.endAt);
     const isOvernight = toLocalDate(entry.endAt, timezone) > entry.date;

@@ -17,7 +17,7 @@ import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { MonthCard } from '../calendar/MonthCard';
+import { RosterCard } from '../calendar/RosterCard';
 import { DeleteLeaveButton } from './DeleteLeaveButton';
 import { getLeaveErrorMessage, LeaveDateFields, LeavePayFields } from './LeaveFields';
 import { resolveLeavePay, type LeaveFormValues } from './leaveFormValues';
@@ -64,7 +64,7 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
 
   return (
     <EditorLoader title={title} query={overlapQuery}>
-      {({ shifts, leaves, workedShiftCount }) => {
+      {({ shifts, leaves, workedDayCount }) => {
         const pay = resolveLeavePay(values, shifts);
         const draft: LeaveDraft = { fromDate, toDate, workplaceId, kind, pay, note: '' };
         const existingCount = leaves.filter((leave) => leave.id !== id).length;
@@ -83,7 +83,7 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
                   <LeaveSummary draft={draft} replacedShifts={shifts} isValid={error === null} />
                   <LeaveNotices
                     existingCount={save.isPending ? 0 : existingCount}
-                    paidTwiceCount={pay ? workedShiftCount : 0}
+                    paidTwiceCount={pay ? workedDayCount : 0}
                   />
                   <SegmentedControl
                     label={t('leave.kind')}
@@ -109,9 +109,9 @@ export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
                 </>
               }
             />
-            <MonthCard
+            <RosterCard
               range={values}
-              hint={t(details ? 'leave.monthHint.day' : 'leave.monthHint.range')}
+              hint={t(details ? 'leave.rosterHint.day' : 'leave.rosterHint.range')}
               onPressDate={selectDate}
             />
           </StackScreen>

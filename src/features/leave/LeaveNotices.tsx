@@ -4,7 +4,7 @@ import { Notice } from '../../ui/Notice';
 interface LeaveNoticesProps {
   /** The days of other leave that saving would replace. */
   existingCount: number;
-  /** The shifts that would be paid both as leave and as a session. */
+  /** The days that would be paid both as leave and as a session. */
   paidTwiceCount: number;
 }
 
@@ -22,8 +22,8 @@ export function LeaveNotices({ existingCount, paidTwiceCount }: LeaveNoticesProp
       {paidTwiceCount > 0 && (
         <Notice
           tone="warning"
-          title={t('leave.workedShifts', { count: paidTwiceCount })}
-          message={t('leave.workedShiftsMessage')}
+          title={t('leave.workedDays', { count: paidTwiceCount })}
+          message={t('leave.workedDaysMessage')}
         />
       )}
     </>

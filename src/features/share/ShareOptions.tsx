@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   addMonths,
   getMonthRange,
@@ -14,6 +14,7 @@ import { Chip } from '../../ui/Chip';
 import { DateField } from '../../ui/fields/DateField';
 import { FieldRow } from '../../ui/fields/FieldRow';
 import { SwitchRow } from '../../ui/fields/Switch';
+import { useLayout } from '../../ui/layout/useLayout';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { SPACING } from '../../ui/theme/metrics';
@@ -28,30 +29,24 @@ interface FieldProps<Value> {
 function RangeShortcuts({ value, onChange }: FieldProps<DateRange>) {
   const today = useToday();
   const { settings } = useReferenceData();
+  const labels = useLayout().isNarrow ? 'shortLabels' : 'labels';
   const shortcuts = [
     { name: 'week', range: getWeekRange(today, settings.weekStart) },
     { name: 'month', range: getMonthRange(today) },
     { name: 'nextMonth', range: getMonthRange(addMonths(today, 1)) },
   ] as const;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      role="radiogroup"
-      aria-label={t('share.shortcuts.label')}
-      style={styles.scrollView}
-      contentContainerStyle={styles.shortcuts}
-    >
+    <View role="radiogroup" aria-label={t('share.shortcuts.label')} style={styles.shortcuts}>
       {shortcuts.map(({ name, range }) => (
         <View key={name} style={styles.shortcut}>
           <Chip
-            label={t(`share.shortcuts.${name}`)}
+            label={t(`share.shortcuts.${labels}.${name}`)}
             isSelected={range.fromDate === value.fromDate && range.toDate === value.toDate}
             onPress={() => onChange(range)}
           />
         </View>
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
@@ -111,8 +106,6 @@ export function ShareOptions({ value, filterState, rangeError, onChange }: Share
 }
 
 const styles = StyleSheet.create({
-  // Chips that do not fit scroll to the edge of the screen.
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  shortcuts: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   shortcut: { flexGrow: 1 },
 });

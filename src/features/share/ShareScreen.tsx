@@ -19,6 +19,7 @@ import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
 import { SegmentedControl } from '../../ui/SegmentedControl';
@@ -38,6 +39,7 @@ interface ShareFormProps {
 }
 
 function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
+  const { width, height } = useLayout();
   const [format, setFormat] = useState<ShareFormat>('picture');
   const [options, setOptions] = useState({ range: initialRange, includesNotes: false });
   const filterState = useCalendarFilter(initialFilterId);
@@ -55,7 +57,20 @@ function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
   );
 
   function renderPreview(preview: typeof query.data) {
-    if (!preview || isTooLong || isShareRangeTooLong(preview.range, format)) return null;
+    if (isTooLong) {
+      return (
+        <EmptyState icon="calendar-alert-outline" title={t('share.tooLongTitle')}>
+          {!isShareRangeTooLong(params.range, 'calendarFile') && (
+            <Button
+              variant="tonal"
+              label={t('share.useCalendarFile')}
+              onPress={() => setFormat('calendarFile')}
+            />
+          )}
+        </EmptyState>
+      );
+    }
+    if (!preview || isShareRangeTooLong(preview.range, format)) return null;
     const { range, filter, shifts } = preview;
     if (shifts.length === 0) {
       return (
@@ -74,9 +89,31 @@ function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
     );
   }
 
+  const fields = (
+    <>
+      <SegmentedControl
+        label={t('share.format')}
+        options={SHARE_FORMATS.map((value) => ({ value, label: t(`share.formats.${value}`) }))}
+        value={format}
+        onChange={setFormat}
+      />
+      <Section footnote={t('share.privacy')}>
+        <ShareOptions
+          value={options}
+          filterState={filterState}
+          rangeError={isTooLong ? t(`share.tooLong.${format}`) : undefined}
+          onChange={setOptions}
+        />
+      </Section>
+    </>
+  );
+  const previewView = <QueryView query={query}>{renderPreview}</QueryView>;
+  // An upright tablet has room for a larger preview under the fields.
+  const isWide = width > height;
+
   return (
     <StackScreen
-      isWide
+      isWide={isWide}
       exit="close"
       title={t('share.title')}
       footer={
@@ -91,30 +128,14 @@ function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
         />
       }
     >
-      <TwoPane
-        primary={
-          <>
-            <SegmentedControl
-              label={t('share.format')}
-              options={SHARE_FORMATS.map((value) => ({
-                value,
-                label: t(`share.formats.${value}`),
-              }))}
-              value={format}
-              onChange={setFormat}
-            />
-            <Section footnote={t('share.privacy')}>
-              <ShareOptions
-                value={options}
-                filterState={filterState}
-                rangeError={isTooLong ? t(`share.tooLong.${format}`) : undefined}
-                onChange={setOptions}
-              />
-            </Section>
-          </>
-        }
-        secondary={<QueryView query={query}>{renderPreview}</QueryView>}
-      />
+      {isWide ? (
+        <TwoPane primary={fields} secondary={previewView} />
+      ) : (
+        <>
+          {fields}
+          {previewView}
+        </>
+      )}
     </StackScreen>
   );
 }

@@ -37,8 +37,12 @@ export function ShiftActions({ details, onOpenSession, onSkip }: ShiftActionsPro
             onPress={() => onOpenSession(`/session/new?shiftId=${encodeURIComponent(shift.id)}`)}
           />
         )}
-        {!hasSession && hasStarted && !shift.isSkipped && (
-          <ActionRow icon="cancel" label={t('shift.skip')} onPress={onSkip} />
+        {!hasSession && !shift.isSkipped && (
+          <ActionRow
+            icon="cancel"
+            label={t(hasStarted ? 'shift.skip' : 'shift.cancel')}
+            onPress={onSkip}
+          />
         )}
       </ListCard>
     </Section>

@@ -14,7 +14,7 @@ import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { useFormatter } from '../../ui/useFormatter';
-import { MonthCard } from '../calendar/MonthCard';
+import { RosterCard } from '../calendar/RosterCard';
 import { ShiftActions } from './ShiftActions';
 import { ShiftConflictNotices, SkippedNotice } from './ShiftNotices';
 import { ShiftDetailFields, ShiftTimeFields } from './ShiftFields';
@@ -78,7 +78,10 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
           <>
             <ShiftSummary draft={draft} times={times} />
             {draft.isSkipped && (
-              <SkippedNotice onRestore={() => submitDraft({ isSkipped: false })} />
+              <SkippedNotice
+                startAt={times.startAt}
+                onRestore={() => submitDraft({ isSkipped: false })}
+              />
             )}
             <TemplateChoice templateId={draft.templateId} onChange={updateDraft} />
             <ShiftTimeFields draft={draft} error={error} onChange={updateDraft} />
@@ -99,9 +102,9 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
           </>
         }
       />
-      <MonthCard
+      <RosterCard
         range={{ fromDate: draft.date, toDate: draft.date }}
-        hint={t('shift.monthHint')}
+        hint={t('shift.rosterHint')}
         onPressDate={(date) => updateDraft({ date })}
       />
     </StackScreen>

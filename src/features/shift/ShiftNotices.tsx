@@ -1,22 +1,25 @@
 import type { Shift } from '../../domain/records/shift';
+import type { Instant } from '../../domain/time/instant';
 import { toLocalDate } from '../../domain/time/zonedTime';
 import { getLeaveIdentity } from '../../i18n/leaveIdentity';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { getShiftConflicts, type ShiftConflictParams } from '../../queries/getShiftConflicts';
 import { useAppQuery } from '../../state/useAppQuery';
+import { useNow } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { QueryView } from '../../ui/QueryView';
 import { useFormatter } from '../../ui/useFormatter';
 
-export function SkippedNotice({ onRestore }: { onRestore: () => void }) {
+export function SkippedNotice({ startAt, onRestore }: { startAt: Instant; onRestore: () => void }) {
+  const hasStarted = useNow() >= startAt;
   return (
     <Notice
       tone="info"
       icon="cancel"
-      title={t('shift.skipped.title')}
+      title={t(hasStarted ? 'shift.skipped.title' : 'shift.skipped.cancelledTitle')}
       message={t('shift.skipped.message')}
     >
       <Button variant="tonal" size="small" label={t('shift.skipped.restore')} onPress={onRestore} />

@@ -11,21 +11,24 @@ interface TemplateChipsProps {
   onToggle: (template: Template) => void;
 }
 
+/** The tick replaces the icon, so that a chip keeps its width and no other moves under the finger. */
 export function TemplateChips({ templates, selectedIds, onToggle }: TemplateChipsProps) {
   return (
     <View style={styles.chips}>
-      {templates.map((template) => (
-        <Chip
-          key={template.id}
-          role="checkbox"
-          label={template.name}
-          icon={toIconName(template.icon ?? DEFAULT_SHIFT_ICON)}
-          iconColour={template.colour}
-          trailingIcon={selectedIds.includes(template.id) ? 'check' : undefined}
-          isSelected={selectedIds.includes(template.id)}
-          onPress={() => onToggle(template)}
-        />
-      ))}
+      {templates.map((template) => {
+        const isSelected = selectedIds.includes(template.id);
+        return (
+          <Chip
+            key={template.id}
+            role="checkbox"
+            label={template.name}
+            icon={isSelected ? 'check-circle' : toIconName(template.icon ?? DEFAULT_SHIFT_ICON)}
+            iconColour={template.colour}
+            isSelected={isSelected}
+            onPress={() => onToggle(template)}
+          />
+        );
+      })}
     </View>
   );
 }

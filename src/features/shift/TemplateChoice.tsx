@@ -1,4 +1,5 @@
 import type { Template } from '../../domain/records/template';
+import { listActiveTemplates } from '../../domain/roster/listActiveTemplates';
 import type { ShiftDraft } from '../../domain/shifts/shiftDraft';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
@@ -12,8 +13,10 @@ interface TemplateChoiceProps {
 
 /** Choosing a template copies its times, break and workplace. Unchecking it keeps them. */
 export function TemplateChoice({ templateId, onChange }: TemplateChoiceProps) {
-  const templates = useReferenceData().templates.filter(
-    ({ id, archived }) => !archived || id === templateId,
+  const referenceData = useReferenceData();
+  const activeTemplates = listActiveTemplates(referenceData);
+  const templates = referenceData.templates.filter(
+    (template) => activeTemplates.includes(template) || template.id === templateId,
   );
   if (templates.length === 0) return null;
 

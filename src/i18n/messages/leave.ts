@@ -32,14 +32,15 @@ export const leave = {
   replacesShifts_other:
     'Replaces {{count}} planned shifts. They come back if you delete the leave.',
   replacesNoShift: 'No planned shift is affected.',
-  existingLeave: 'You already have leave on {{count}} of these days',
+  existingLeave_one: 'You already have a day of leave then',
+  existingLeave_other: 'You already have leave on {{count}} of these days',
   existingLeaveMessage: 'Saving replaces it with this leave.',
-  workedShifts_one: 'A shift in this leave has hours recorded',
-  workedShifts_other: '{{count}} shifts in this leave have hours recorded',
-  workedShiftsMessage: 'Leave is paid on top of them. Check that no hour is paid twice.',
-  monthHint: {
-    range: 'Tap a later day to extend the leave.',
-    day: 'Tap a day to move the leave to it.',
+  workedDays_one: 'A day of this leave has hours recorded',
+  workedDays_other: '{{count}} days of this leave have hours recorded',
+  workedDaysMessage: 'Leave is paid on top of them. Check that no hour is paid twice.',
+  rosterHint: {
+    range: 'Tap a later day to extend the leave',
+    day: 'Tap a day to move the leave to it',
   },
   notePlaceholder: 'Who approved it, a reference…',
   save: 'Save leave',

@@ -7,14 +7,15 @@ export const share = {
   to: 'To',
   shortcuts: {
     label: 'Quick ranges',
-    week: 'This week',
-    month: 'This month',
-    nextMonth: 'Next month',
+    labels: { week: 'This week', month: 'This month', nextMonth: 'Next month' },
+    shortLabels: { week: 'Week', month: 'Month', nextMonth: 'Next month' },
   },
   tooLong: {
     picture: 'A picture holds up to 6 weeks. Choose fewer days, or share a calendar file.',
     calendarFile: 'A calendar file holds up to 2 years. Choose fewer days.',
   },
+  tooLongTitle: 'Too many days',
+  useCalendarFile: 'Use a calendar file',
   filter: 'Shifts',
   includeNotes: 'Include notes',
   privacy: 'Your pay is never shared.',
@@ -26,6 +27,6 @@ export const share = {
   empty: {
     title: 'No shifts to share',
     message:
-      'Choose other dates or another filter. Days of leave and shifts you didn’t work are left out.',
+      'Choose other dates or another filter. Days of leave and cancelled shifts are left out.',
   },
 } as const;

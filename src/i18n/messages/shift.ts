@@ -12,7 +12,7 @@ export const shift = {
   breakHint: 'Type 30, 45 or 1:00. Use 0 for no break.',
   calendar: 'Calendar',
   scheduled: '{{hours}} scheduled',
-  monthHint: 'Tap a day to put the shift on it.',
+  rosterHint: 'Tap a day to put the shift on it',
   notePlaceholder: 'Ward, swap, what to bring…',
   rotationFootnote:
     'From the rotation “{{name}}”. Once you change this shift, the rotation leaves it alone.',
@@ -20,11 +20,13 @@ export const shift = {
   convert: 'Record as worked',
   openSession: 'Open the hours you worked',
   skip: 'Didn’t work',
+  cancel: 'Mark as cancelled',
   delete: 'Delete shift',
   deleted: 'Shift deleted',
   skipped: {
     title: 'You didn’t work this shift',
-    message: 'It still counts as scheduled time, but not towards your forecast.',
+    cancelledTitle: 'This shift is cancelled',
+    message: 'It stays in your scheduled hours, and adds nothing to your pay.',
     restore: 'Put back as planned',
   },
   clash: {

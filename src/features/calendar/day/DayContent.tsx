@@ -1,27 +1,36 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { listContinuedEntries, type CalendarEntry } from '../../../domain/calendar/calendarDay';
+import {
+  listContinuedEntries,
+  listOpenShiftsOfDay,
+  type CalendarEntry,
+} from '../../../domain/calendar/calendarDay';
 import { findById } from '../../../domain/referenceData';
 import { t } from '../../../i18n/translate';
+import { useNow } from '../../../state/useNow';
 import { IconTile } from '../../../ui/IconTile';
 import { TwoPane } from '../../../ui/layout/TwoPane';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { MissedShiftButtons } from '../../missedPunches/MissedShiftButtons';
-import type { MissedShifts } from '../../missedPunches/useMissedShifts';
+import { useMissedShifts } from '../../missedPunches/useMissedShifts';
 import { DayActions, type DayActionsProps } from './DayActions';
-import { EntryRow, LeaveRow } from './DayRows';
+import { EntryRow, HolidayRow, LeaveRow } from './DayRows';
 import { DayTemplates } from './DayTemplates';
 
-interface DayContentProps extends DayActionsProps {
-  missed: MissedShifts;
+interface DayContentProps extends Omit<DayActionsProps, 'now'> {
   /** Puts the controls beside the day's records, instead of under them. */
   isWide?: boolean;
+  /** Ends the column that holds the day's records. */
+  footer?: ReactNode;
 }
 
 /** The body of the Day sheet on a phone, and of the day pane on a tablet. */
-export function DayContent({ missed, isWide, ...props }: DayContentProps) {
-  const { day, filter, now, onNavigate } = props;
+export function DayContent({ isWide, footer, ...props }: DayContentProps) {
+  const { day, filter, onNavigate } = props;
+  const now = useNow();
+  const missed = useMissedShifts(listOpenShiftsOfDay(day));
   const entries = [...listContinuedEntries(day), ...day.entries];
   const sections = (['planned', 'worked'] as const)
     .map((kind) => ({ kind, members: entries.filter((entry) => entry.kind === kind) }))
@@ -39,6 +48,13 @@ export function DayContent({ missed, isWide, ...props }: DayContentProps) {
 
   const records = (
     <>
+      {day.holidays.length > 0 && (
+        <ListCard>
+          {day.holidays.map((holiday) => (
+            <HolidayRow key={`${holiday.workplace.id}/${holiday.premium.id}`} holiday={holiday} />
+          ))}
+        </ListCard>
+      )}
       {entries.length + day.leaves.length === 0 && (
         <ListCard>
           <ListRow
@@ -67,14 +83,26 @@ export function DayContent({ missed, isWide, ...props }: DayContentProps) {
   const controls = (
     <>
       <DayTemplates day={day} filter={filter} />
-      <DayActions {...props} />
+      <DayActions {...props} now={now} />
     </>
   );
-  if (isWide) return <TwoPane primary={records} secondary={controls} />;
+  if (isWide)
+    return (
+      <TwoPane
+        primary={
+          <>
+            {records}
+            {footer}
+          </>
+        }
+        secondary={controls}
+      />
+    );
   return (
     <>
       {records}
       {controls}
+      {footer}
     </>
   );
 }

@@ -4,9 +4,12 @@ import type {
   PlannedEntry,
   WorkedEntry,
 } from '../../../domain/calendar/calendarDay';
+import type { Holiday } from '../../../domain/calendar/listHolidays';
 import type { Leave } from '../../../domain/records/leave';
+import { SHIFT_COLOURS } from '../../../domain/shiftColours';
 import type { Instant } from '../../../domain/time/instant';
 import type { LocalDate } from '../../../domain/time/localDate';
+import { toLocalDate } from '../../../domain/time/zonedTime';
 import { formatHours } from '../../../i18n/durations';
 import { formatLeavePay, getLeaveIdentity } from '../../../i18n/leaveIdentity';
 import { getShiftIdentity } from '../../../i18n/shiftIdentity';
@@ -19,6 +22,8 @@ import { Text } from '../../../ui/Text';
 import type { ColorName } from '../../../ui/theme/colors';
 import { SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
+import { formatPremiumPay } from '../../workplaces/premiums/premiumTexts';
+import { HOLIDAY_ICON } from '../DayMarks';
 import { formatWorkedStatus } from '../useDayLabel';
 
 const NOTE_LINE_COUNT = 3;
@@ -28,7 +33,10 @@ interface Status {
   color: ColorName;
 }
 
-function listPlannedStatuses({ status, endAt }: PlannedEntry, now: Instant): Status[] {
+function listPlannedStatuses({ status, startAt, endAt }: PlannedEntry, now: Instant): Status[] {
+  if (status === 'skipped' && now < startAt) {
+    return [{ text: t('calendar.statuses.cancelled'), color: 'text' }];
+  }
   if (status === 'skipped' || status === 'onLeave') {
     return [{ text: t(`calendar.statuses.${status}`), color: 'text' }];
   }
@@ -59,24 +67,31 @@ interface EntryRowProps {
   onNavigate: (path: string) => void;
 }
 
+/** A session listed under its shift's date can start on another, which `startLine` then names. */
+function useEntryTimes(entry: CalendarEntry, date: LocalDate) {
+  const { formatDate, formatTime, formatTimeRange, timezone } = useFormatter();
+  const startDate = toLocalDate(entry.startAt, timezone);
+  const time = formatTime(entry.startAt);
+  const startLine =
+    startDate === date ? '' : t('calendar.day.startedOn', { date: formatDate(startDate), time });
+  if (entry.kind === 'worked' && entry.isClockedIn) {
+    return { title: t('calendar.day.since', { time }), startLine };
+  }
+  const title =
+    startDate < date && entry.date < date
+      ? t('calendar.day.until', { time: formatTime(entry.endAt) })
+      : formatTimeRange(entry);
+  return { title, startLine };
+}
+
 export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
-  const { formatDate, formatTime, formatTimeRange } = useFormatter();
   const identity = getShiftIdentity(entry, useReferenceData());
+  const { title, startLine } = useEntryTimes(entry, date);
   const isRunning = entry.kind === 'worked' && entry.isClockedIn;
-  const isContinued = entry.date < date;
-  const startTime = formatTime(entry.startAt);
-  const endedTitle = isContinued
-    ? t('calendar.day.until', { time: formatTime(entry.endAt) })
-    : formatTimeRange(entry);
-  const title = isRunning ? t('calendar.day.since', { time: startTime }) : endedTitle;
+  const isInactive = entry.kind === 'planned' && ['skipped', 'onLeave'].includes(entry.status);
+  const colour = isInactive ? SHIFT_COLOURS.gray.light : identity.colour;
   const note = entry.kind === 'planned' ? entry.shift.note : '';
-  const lines = [
-    isContinued
-      ? t('calendar.day.startedOn', { date: formatDate(entry.date), time: startTime })
-      : '',
-    identity.description,
-    note,
-  ].filter(Boolean);
+  const lines = [startLine, identity.description, note].filter(Boolean);
   const statuses =
     entry.kind === 'planned' ? listPlannedStatuses(entry, now) : listWorkedStatuses(entry);
   const editorPath = `/${entry.kind === 'planned' ? 'shift' : 'session'}/${encodeURIComponent(entry.id)}`;
@@ -84,7 +99,8 @@ export function EntryRow({ entry, date, now, onNavigate }: EntryRowProps) {
   return (
     <ListRow
       title={title}
-      leading={<ShiftBadge identity={identity} kind={entry.kind} />}
+      titleColor={isInactive ? 'textSecondary' : 'text'}
+      leading={<ShiftBadge identity={{ ...identity, colour }} kind={entry.kind} />}
       accessibilityLabel={[
         t(`calendar.${entry.kind}`),
         title,
@@ -138,6 +154,17 @@ export function LeaveRow({
       subtitle={`${formatLeavePay(leave.paidMin)} · ${workplaceName}`}
       leading={<IconTile icon={icon} storedColour={colour} />}
       onPress={() => onNavigate(`/leave/${encodeURIComponent(leave.id)}`)}
+    />
+  );
+}
+
+export function HolidayRow({ holiday: { premium, workplace } }: { holiday: Holiday }) {
+  const pay = formatPremiumPay(premium, workplace.currency, useFormatter());
+  return (
+    <ListRow
+      title={premium.name}
+      subtitle={`${pay} · ${workplace.name}`}
+      leading={<IconTile icon={HOLIDAY_ICON} />}
     />
   );
 }

@@ -41,11 +41,14 @@ export function DayTemplates({ day, filter }: { day: CalendarDay; filter: Calend
       </Section>
     );
   }
-  if (templates.length === 0) return null;
+  const availableTemplates = templates.filter(
+    ({ workplaceId }) => !day.leaves.some((leave) => leave.workplaceId === workplaceId),
+  );
+  if (availableTemplates.length === 0) return null;
   return (
     <Section title={t('calendar.day.applyTemplate')}>
       <TemplateChips
-        templates={templates}
+        templates={availableTemplates}
         selectedIds={day.entries.flatMap((entry) =>
           entry.kind === 'planned' ? entry.templateId : [],
         )}

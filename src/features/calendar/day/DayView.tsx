@@ -1,29 +1,25 @@
-import { router, useIsFocused, type Href } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { listOpenShiftsOfDay } from '../../../domain/calendar/calendarDay';
 import type { CalendarFilter } from '../../../domain/calendar/calendarFilter';
 import type { LocalDate } from '../../../domain/time/localDate';
 import { t } from '../../../i18n/translate';
 import { getDayDetails, type DayDetails } from '../../../queries/getDayDetails';
 import { useAppQuery } from '../../../state/useAppQuery';
-import { useNow } from '../../../state/useNow';
 import { useLayout } from '../../../ui/layout/useLayout';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { QueryView } from '../../../ui/QueryView';
 import { Text } from '../../../ui/Text';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
-import { useMissedShifts } from '../../missedPunches/useMissedShifts';
 import { DayContent } from './DayContent';
 import { FollowingDays } from './FollowingDays';
 
 interface DayViewProps {
   date: LocalDate;
   filter: CalendarFilter;
-  isWide?: boolean;
 }
 
-function DayPay({ pay }: Pick<DayDetails, 'pay'>) {
+function DayPay({ pay = [] }: Partial<Pick<DayDetails, 'pay'>>) {
   const { formatMoney } = useFormatter();
   if (pay.length === 0) return null;
   const amount = pay.map(({ gross, currency }) => formatMoney(gross, currency)).join(' + ');
@@ -38,72 +34,69 @@ function DayPay({ pay }: Pick<DayDetails, 'pay'>) {
   );
 }
 
-function useDay({ date, filter, isWide }: DayViewProps, onNavigate: (href: Href) => void) {
-  const now = useNow();
-  const query = useAppQuery(['dayDetails', date, filter], (context) =>
+function useDayDetails(date: LocalDate, filter: CalendarFilter) {
+  return useAppQuery(['dayDetails', date, filter], (context) =>
     getDayDetails(context, { date, filter }),
   );
-  const missed = useMissedShifts(query.data ? listOpenShiftsOfDay(query.data.day) : []);
-  return {
-    isPending: query.isPending,
-    // The previous day stays on screen while the next loads.
-    date: query.data?.day.date ?? date,
-    pay: <DayPay pay={query.data?.pay ?? []} />,
-    content: (
+}
+
+export function DaySheet({ date, filter, onClose }: DayViewProps & { onClose: () => void }) {
+  const isFocused = useIsFocused();
+  const { isNarrow, isLargeText } = useLayout();
+  const { formatDate } = useFormatter();
+  const query = useDayDetails(date, filter);
+  // The sheet opens once, at the height of its content.
+  if (query.isPending || !isFocused) return null;
+  const title = isNarrow || isLargeText ? formatDate(date) : formatDate(date, 'long');
+  const pay = <DayPay pay={query.data?.pay} />;
+  return (
+    <Sheet title={title} trailing={!isLargeText && pay} onClose={onClose}>
+      {isLargeText && pay}
       <QueryView query={query}>
         {({ day }) => (
           <DayContent
             day={day}
             filter={filter}
-            now={now}
-            missed={missed}
-            isWide={isWide}
-            onNavigate={onNavigate}
+            onNavigate={(href) => {
+              onClose();
+              router.navigate(href);
+            }}
           />
         )}
       </QueryView>
-    ),
-  };
-}
-
-export function DaySheet({ onClose, ...props }: DayViewProps & { onClose: () => void }) {
-  const isFocused = useIsFocused();
-  const { isNarrow, isLargeText } = useLayout();
-  const { formatDate } = useFormatter();
-  const { isPending, date, pay, content } = useDay(props, (href) => {
-    onClose();
-    router.navigate(href);
-  });
-  // The sheet opens once, at the height of its content.
-  if (isPending || !isFocused) return null;
-  const title = isNarrow || isLargeText ? formatDate(date) : formatDate(date, 'long');
-  return (
-    <Sheet title={title} trailing={!isLargeText && pay} onClose={onClose}>
-      {isLargeText && pay}
-      {content}
     </Sheet>
   );
 }
 
 interface DayPaneProps extends DayViewProps {
+  isWide: boolean;
   onSelectDate: (date: LocalDate) => void;
 }
 
-export function DayPane({ onSelectDate, ...props }: DayPaneProps) {
-  const { isPending, date, pay, content } = useDay(props, (href) => router.navigate(href));
+export function DayPane({ date, filter, isWide, onSelectDate }: DayPaneProps) {
   const { formatDate } = useFormatter();
+  const query = useDayDetails(date, filter);
+  // The previous day stays on screen while the next loads.
+  const shownDate = query.data?.day.date ?? date;
   return (
     <ScrollView contentContainerStyle={styles.pane}>
       <View style={styles.header}>
         <Text role="heading" variant="figure" weight="bold" style={styles.title}>
-          {formatDate(date, 'long')}
+          {formatDate(shownDate, 'long')}
         </Text>
-        {pay}
+        <DayPay pay={query.data?.pay} />
       </View>
-      {content}
-      {!isPending && (
-        <FollowingDays date={date} filter={props.filter} onSelectDate={onSelectDate} />
-      )}
+      <QueryView query={query}>
+        {({ day }) => (
+          <DayContent
+            day={day}
+            filter={filter}
+            isWide={isWide}
+            footer={<FollowingDays date={day.date} filter={filter} onSelectDate={onSelectDate} />}
+            onNavigate={(href) => router.navigate(href)}
+          />
+        )}
+      </QueryView>
     </ScrollView>
   );
 }

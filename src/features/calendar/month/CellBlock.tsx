@@ -3,7 +3,6 @@ import type { CalendarEntry } from '../../../domain/calendar/calendarDay';
 import type { Leave } from '../../../domain/records/leave';
 import { getLeaveIdentity } from '../../../i18n/leaveIdentity';
 import { getShiftIdentity } from '../../../i18n/shiftIdentity';
-import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { fitText } from '../../../ui/fitText';
 import { FittedText } from '../../../ui/FittedText';
@@ -11,7 +10,7 @@ import { Icon, toIconName } from '../../../ui/Icon';
 import { listNameTexts, ShiftBlock } from '../../../ui/ShiftBlock';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { getBlockKind, useBlockPaint, type BlockKind } from '../useBlockPaint';
-import { useEntryDetails } from '../useEntryDetails';
+import { listLeaveNames, useEntryDetails } from '../useEntryDetails';
 import { BLOCK_HEIGHTS, type BlockSize } from './planCell';
 
 const TEXT_INSET = 6;
@@ -62,17 +61,31 @@ function Block({ size, width, kind, identity, names, detailLines }: BlockProps) 
 
 export function LeaveBlock({ leave, ...frame }: BlockFrame & { leave: Leave }) {
   const identity = getLeaveIdentity(leave.kind);
-  const names = [identity.name, t(`calendar.cell.leaveMarks.${leave.kind}`)];
+  const names = listLeaveNames(leave.kind);
   return <Block {...frame} kind="leave" identity={identity} names={names} detailLines={[]} />;
 }
 
-export function EntryBlock({ entry, size, width }: BlockFrame & { entry: CalendarEntry }) {
+interface EntryBlockProps extends BlockFrame {
+  entry: CalendarEntry;
+  /** The cell has room for one more line in each of its blocks. */
+  canGrow: boolean;
+}
+
+export function EntryBlock({ entry, size, width, canGrow }: EntryBlockProps) {
   const identity = getShiftIdentity(entry, useReferenceData());
   const { listDetailLines } = useEntryDetails();
   const kind = getBlockKind(entry);
 
   if (size === 'regular' && kind === 'planned') {
-    return <ShiftBlock identity={identity} width={width} kind="planned" range={entry} />;
+    return (
+      <ShiftBlock
+        identity={identity}
+        width={width}
+        kind="planned"
+        range={entry}
+        canGrow={canGrow}
+      />
+    );
   }
   if (size === 'regular' && entry.kind === 'worked' && entry.minutes) {
     return (

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import {
-  isShownInMonth,
   listContinuedEntries,
+  listSummaryEntries,
   sumOvertimeMin,
   type CalendarEntry,
 } from '../../../domain/calendar/calendarDay';
@@ -14,34 +14,31 @@ import { Icon } from '../../../ui/Icon';
 import { RADIUS } from '../../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../../ui/theme/theme';
 import { DayButton } from '../DayButton';
+import { HolidayMark, MARK_ICON_SIZE, OvertimeMark } from '../DayMarks';
 import { DayNumber } from '../DayNumber';
 import type { DayProps } from '../gridProps';
-import { OvertimeMark } from '../OvertimeMark';
 import { useEntryDetails } from '../useEntryDetails';
 import { EntryBlock, LeaveBlock } from './CellBlock';
 import { BLOCK_GAP, planCell, type BlockSize } from './planCell';
 
 // In points. A cell under `SHORT_CELL_HEIGHT` has a smaller day number, so that a block still fits.
-const SHORT_CELL_HEIGHT = 64;
-const HEADERS = { regular: { height: 27, numberSize: 24 }, short: { height: 21, numberSize: 19 } };
-const MARK_ICON_SIZE = 11;
+const SHORT_CELL_HEIGHT = 65;
+const HEADER_HEIGHTS = { regular: 28, small: 21 };
 
-/** The end of a shift that began the day before. Without `width`, only its arrow. */
-function ContinuationMark({ entry, width }: { entry: CalendarEntry; width?: number }) {
+/** The end of a shift that began the day before, on a day that has nothing else. */
+function ContinuationMark({ entry, width }: { entry: CalendarEntry; width: number }) {
   const styles = useStyles();
   const color = useTheme().getShiftColor(getShiftIdentity(entry, useReferenceData()).colour);
   const { listTimeForms } = useEntryDetails();
   return (
     <View style={styles.continuation}>
       <Icon name="chevron-double-right" size={MARK_ICON_SIZE} tint={color} />
-      {width !== undefined && (
-        <FittedText
-          candidates={listTimeForms(entry.endAt)}
-          width={width - MARK_ICON_SIZE}
-          maxFontSize={10}
-          color={color}
-        />
-      )}
+      <FittedText
+        candidates={listTimeForms(entry.endAt)}
+        width={width - MARK_ICON_SIZE}
+        maxFontSize={10}
+        color={color}
+      />
     </View>
   );
 }
@@ -55,43 +52,34 @@ const PHONE_SIZES: BlockSize[] = ['regular', 'compact'];
 const TABLET_SIZES: BlockSize[] = ['tall', ...PHONE_SIZES];
 
 export const DayCell = memo(function DayCell(props: DayCellProps) {
-  const { day, width, height, isToday, isOutside, isHighlighted, isTablet, onPress } = props;
+  const { width, height, isOutside, isTablet, ...dayProps } = props;
+  const { day } = dayProps;
   const styles = useStyles();
   const { colors } = useTheme();
-  const entries = day.entries.filter(isShownInMonth);
+  const entries = listSummaryEntries(day);
   const overtimeMin = sumOvertimeMin(day);
   const continuedEntry = listContinuedEntries(day).at(-1);
 
   const blockCount = day.leaves.length + entries.length;
-  const header = height < SHORT_CELL_HEIGHT ? HEADERS.short : HEADERS.regular;
-  const plan = planCell(height - header.height, blockCount, isTablet ? TABLET_SIZES : PHONE_SIZES);
+  const numberSize = height < SHORT_CELL_HEIGHT ? 'small' : 'regular';
+  const headerHeight = HEADER_HEIGHTS[numberSize];
+  const plan = planCell(height - headerHeight, blockCount, isTablet ? TABLET_SIZES : PHONE_SIZES);
+  // Overtime without a line of its own shrinks to an icon beside the day number.
+  const hasOvertimeLine = overtimeMin > 0 && plan.freeLineCount > 0;
+  const canGrow = plan.freeLineCount >= blockCount + (hasOvertimeLine ? 1 : 0);
   const frame = { size: plan.blockSize, width: width - (isTablet ? 6 : 4) };
   const blocks = [
     ...day.leaves.map((leave) => <LeaveBlock key={leave.id} leave={leave} {...frame} />),
-    ...entries.map((entry) => <EntryBlock key={entry.id} entry={entry} {...frame} />),
+    ...entries.map((entry) => (
+      <EntryBlock key={entry.id} entry={entry} canGrow={canGrow} {...frame} />
+    )),
   ];
-  // A mark without a line of its own shrinks to an icon beside the day number.
-  const hasOvertimeLine = overtimeMin > 0 && plan.hasFreeLine;
-  const hasContinuationLine = blockCount === 0;
 
   return (
-    <DayButton
-      day={day}
-      isToday={isToday}
-      isHighlighted={isHighlighted}
-      onPress={onPress}
-      style={{ width, height }}
-    >
-      <View style={[styles.header, { height: header.height }]}>
-        <View style={styles.headerMark}>
-          {continuedEntry && !hasContinuationLine && <ContinuationMark entry={continuedEntry} />}
-        </View>
-        <DayNumber
-          date={day.date}
-          isToday={isToday}
-          isOutside={isOutside}
-          size={header.numberSize}
-        />
+    <DayButton {...dayProps} style={{ width, height }}>
+      <View style={[styles.header, { height: headerHeight }]}>
+        <View style={styles.headerMark}>{day.holidays.length > 0 && <HolidayMark />}</View>
+        <DayNumber {...dayProps} isOutside={isOutside} size={numberSize} />
         <View style={styles.headerMark}>
           {overtimeMin > 0 && !hasOvertimeLine && (
             <Icon name="plus-circle" size={MARK_ICON_SIZE} color="statusOvertime" />
@@ -108,7 +96,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
         />
       )}
       {hasOvertimeLine && <OvertimeMark overtimeMin={overtimeMin} width={frame.width} />}
-      {continuedEntry && hasContinuationLine && (
+      {continuedEntry && blockCount === 0 && (
         <ContinuationMark entry={continuedEntry} width={frame.width} />
       )}
     </DayButton>

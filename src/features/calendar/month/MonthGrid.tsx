@@ -5,23 +5,17 @@ import { useLayout } from '../../../ui/layout/useLayout';
 import { Text } from '../../../ui/Text';
 import { createThemedStyles } from '../../../ui/theme/theme';
 import { useFormatter } from '../../../ui/useFormatter';
-import type { GridProps } from '../gridProps';
+import { toDayProps, type GridProps } from '../gridProps';
 import { DayCell } from './DayCell';
 
-const HEADER_HEIGHT = 28;
+export const WEEKDAY_ROW_HEIGHT = 28;
 const SIDE_PADDING = 3;
 const DIVIDER_WIDTH = 1;
 /** A day number and one regular block. A grid that needs more height than it has scrolls. */
 const MIN_CELL_HEIGHT = 57;
 
-export function MonthGrid({
-  days,
-  month,
-  size,
-  today,
-  highlightedRange,
-  onPressDate,
-}: GridProps & { month: DateRange }) {
+export function MonthGrid({ month, ...grid }: GridProps & { month: DateRange }) {
+  const { days, size } = grid;
   const styles = useStyles();
   const { formatDate } = useFormatter();
   const { isTablet } = useLayout();
@@ -31,7 +25,7 @@ export function MonthGrid({
   const cellWidth = (size.width - 2 * SIDE_PADDING) / DAYS_PER_WEEK;
   const cellHeight = Math.max(
     MIN_CELL_HEIGHT,
-    Math.floor((size.height - HEADER_HEIGHT) / weeks.length) - DIVIDER_WIDTH,
+    Math.floor((size.height - WEEKDAY_ROW_HEIGHT) / weeks.length) - DIVIDER_WIDTH,
   );
 
   return (
@@ -55,16 +49,11 @@ export function MonthGrid({
             {week.map((day) => (
               <DayCell
                 key={day.date}
-                day={day}
+                {...toDayProps(day, grid)}
                 width={cellWidth}
                 height={cellHeight}
-                isToday={day.date === today}
                 isOutside={!isDateInRange(day.date, month)}
-                isHighlighted={
-                  highlightedRange !== null && isDateInRange(day.date, highlightedRange)
-                }
                 isTablet={isTablet}
-                onPress={onPressDate}
               />
             ))}
           </View>
@@ -78,7 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: HEADER_HEIGHT,
+    height: WEEKDAY_ROW_HEIGHT,
     paddingHorizontal: SIDE_PADDING,
   },
   weekday: { flex: 1 },

@@ -9,8 +9,8 @@ interface CellPlan {
   blockSize: BlockSize;
   /** Fewer than `blockCount` leaves a line for the number of the others. */
   visibleCount: number;
-  /** A line of text fits under the blocks. */
-  hasFreeLine: boolean;
+  /** The lines of text that fit under the blocks. */
+  freeLineCount: number;
 }
 
 /** Chooses the largest of `sizes` at which `blockCount` blocks fit `height` points. */
@@ -23,9 +23,9 @@ export function planCell(
     height - blockCount * (BLOCK_HEIGHTS[size] + BLOCK_GAP);
   const blockSize = sizes.find((size) => getFreeHeight(size) >= 0);
   if (blockSize) {
-    const hasFreeLine = getFreeHeight(blockSize) >= LINE_HEIGHT;
-    return { blockSize, visibleCount: blockCount, hasFreeLine };
+    const freeLineCount = Math.floor(getFreeHeight(blockSize) / LINE_HEIGHT);
+    return { blockSize, visibleCount: blockCount, freeLineCount };
   }
   const visibleCount = Math.floor((height - LINE_HEIGHT) / (BLOCK_HEIGHTS.compact + BLOCK_GAP));
-  return { blockSize: 'compact', visibleCount, hasFreeLine: false };
+  return { blockSize: 'compact', visibleCount, freeLineCount: 0 };
 }

@@ -11,9 +11,9 @@ import { RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/theme';
 import { useFormatter } from '../../../ui/useFormatter';
 import { DayButton } from '../DayButton';
+import { HolidayMark, OvertimeMark } from '../DayMarks';
 import { DayNumber } from '../DayNumber';
 import type { DayProps } from '../gridProps';
-import { OvertimeMark } from '../OvertimeMark';
 import { LeaveBar, SegmentGroupBars } from './TimelineBars';
 
 export const COLUMN_HEADER_HEIGHT = 62;
@@ -31,8 +31,8 @@ function NowLine({ timelineHeight }: { timelineHeight: number }) {
 }
 
 /** `height` is that of the 24 hours, without the header. */
-export const DayColumn = memo(function DayColumn(props: DayProps) {
-  const { day, width, height, isToday, isHighlighted, onPress } = props;
+export const DayColumn = memo(function DayColumn({ width, height, ...dayProps }: DayProps) {
+  const { day, isToday } = dayProps;
   const styles = useStyles();
   const { formatDate } = useFormatter();
   const overtimeMin = sumOvertimeMin(day);
@@ -40,19 +40,16 @@ export const DayColumn = memo(function DayColumn(props: DayProps) {
   const [leave] = day.leaves;
 
   return (
-    <DayButton
-      day={day}
-      isToday={isToday}
-      isHighlighted={isHighlighted}
-      onPress={onPress}
-      style={{ width, paddingBottom: COLUMN_PADDING_BOTTOM }}
-    >
+    <DayButton {...dayProps} style={{ width, paddingBottom: COLUMN_PADDING_BOTTOM }}>
       <View style={styles.header}>
         <Text variant="micro" color={isToday ? 'primary' : 'textSecondary'}>
           {formatDate(day.date, 'weekdayShort')}
         </Text>
-        <DayNumber date={day.date} isToday={isToday} />
-        {overtimeMin > 0 && <OvertimeMark overtimeMin={overtimeMin} width={timeline.width} />}
+        <DayNumber {...dayProps} />
+        <View style={styles.marks}>
+          {day.holidays.length > 0 && <HolidayMark />}
+          {overtimeMin > 0 && <OvertimeMark overtimeMin={overtimeMin} width={timeline.width} />}
+        </View>
       </View>
       <View style={timeline}>
         {leave && <LeaveBar leave={leave} timeline={timeline} />}
@@ -67,6 +64,7 @@ export const DayColumn = memo(function DayColumn(props: DayProps) {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { alignItems: 'center', height: COLUMN_HEADER_HEIGHT, paddingTop: SPACING.sm },
+  marks: { flexDirection: 'row', alignItems: 'center' },
   nowLine: {
     position: 'absolute',
     left: -COLUMN_INSET,

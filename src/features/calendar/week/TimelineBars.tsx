@@ -5,14 +5,13 @@ import type { Leave } from '../../../domain/records/leave';
 import { MINUTES_PER_DAY } from '../../../domain/time/units';
 import { getLeaveIdentity } from '../../../i18n/leaveIdentity';
 import { getShiftIdentity } from '../../../i18n/shiftIdentity';
-import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { FITTED_LINE_HEIGHT, FittedText } from '../../../ui/FittedText';
 import { Icon, toIconName } from '../../../ui/Icon';
 import { listNameTexts } from '../../../ui/ShiftBlock';
 import type { PageSize } from '../Pager';
 import { getBlockKind, useBlockPaint, type BlockKind } from '../useBlockPaint';
-import { useEntryDetails } from '../useEntryDetails';
+import { listLeaveNames, useEntryDetails } from '../useEntryDetails';
 
 // In points.
 const MIN_BAR_HEIGHT = 6;
@@ -103,14 +102,14 @@ export function SegmentGroupBars({ group, timeline }: { group: SegmentGroup; tim
 
 /** Leave has no times, so it shades the whole day, behind any shift. */
 export function LeaveBar({ leave, timeline }: { leave: Leave; timeline: PageSize }) {
-  const { name, icon, colour } = getLeaveIdentity(leave.kind);
+  const { icon, colour } = getLeaveIdentity(leave.kind);
   return (
     <Bar
       frame={{ left: 0, top: 0, ...timeline }}
       kind="leave"
       colour={colour}
       icon={icon}
-      lines={[[name, t(`calendar.cell.leaveMarks.${leave.kind}`)]]}
+      lines={[listLeaveNames(leave.kind)]}
     />
   );
 }

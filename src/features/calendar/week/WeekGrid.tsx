@@ -1,53 +1,71 @@
 import { ScrollView, View } from 'react-native';
-import { isDateInRange } from '../../../domain/time/localDate';
 import { fromMinuteOfDay } from '../../../domain/time/localTime';
 import { DAYS_PER_WEEK, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../../domain/time/units';
-import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme/metrics';
-import { createThemedStyles } from '../../../ui/theme/theme';
+import { FITTED_LINE_HEIGHT, FittedText } from '../../../ui/FittedText';
+import { MIN_TOUCH_SIZE, SPACING } from '../../../ui/theme/metrics';
+import { createThemedStyles, useTheme } from '../../../ui/theme/theme';
 import { useFormatter } from '../../../ui/useFormatter';
-import type { GridProps } from '../gridProps';
+import { toDayProps, type GridProps } from '../gridProps';
 import { COLUMN_HEADER_HEIGHT, COLUMN_PADDING_BOTTOM, DayColumn } from './DayColumn';
 
-const AXIS_WIDTH = 32;
 const AXIS_HOURS = [0, 3, 6, 9, 12, 15, 18, 21, 24];
-const AXIS_ROW_HEIGHT = 16;
+// In points. The axis narrows before a day becomes narrower than `MIN_TOUCH_SIZE`.
+const MIN_AXIS_WIDTH = 12;
+const MAX_AXIS_WIDTH = 32;
 /** A shorter timeline would leave an hour too thin to read, so the page scrolls instead. */
 const MIN_TIMELINE_HEIGHT = 264;
 
-export function WeekGrid({ days, size, today, highlightedRange, onPressDate }: GridProps) {
+function HourLine({ hour, top, labelWidth }: { hour: number; top: number; labelWidth: number }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { formatCompactTime } = useFormatter();
-  const columnWidth = (size.width - AXIS_WIDTH - SPACING.xs) / DAYS_PER_WEEK;
+  const label = formatCompactTime(fromMinuteOfDay((hour * MINUTES_PER_HOUR) % MINUTES_PER_DAY));
+  return (
+    <View aria-hidden style={[styles.hourLine, { top: top - FITTED_LINE_HEIGHT / 2 }]}>
+      <View style={[styles.label, { width: labelWidth }]}>
+        <FittedText
+          candidates={labelWidth < MAX_AXIS_WIDTH ? [label.replace(/\D/g, '')] : [label]}
+          width={labelWidth}
+          color={colors.textSecondary}
+        />
+      </View>
+      <View style={styles.line} />
+    </View>
+  );
+}
+
+export function WeekGrid(grid: GridProps) {
+  const { days, size } = grid;
+  const styles = useStyles();
+  const spareWidth = Math.max(MIN_AXIS_WIDTH, size.width - DAYS_PER_WEEK * MIN_TOUCH_SIZE);
+  const axisWidth = Math.min(MAX_AXIS_WIDTH, spareWidth);
+  const endPadding = Math.min(SPACING.xs, spareWidth - axisWidth);
+  const columnWidth = (size.width - axisWidth - endPadding) / DAYS_PER_WEEK;
   const timelineHeight = Math.max(
     MIN_TIMELINE_HEIGHT,
     Math.floor(size.height) - COLUMN_HEADER_HEIGHT - COLUMN_PADDING_BOTTOM,
   );
+  const pointsPerHour = (timelineHeight * MINUTES_PER_HOUR) / MINUTES_PER_DAY;
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.columns}>
-      {AXIS_HOURS.map((hour) => {
-        const minute = hour * MINUTES_PER_HOUR;
-        const top =
-          COLUMN_HEADER_HEIGHT + (minute / MINUTES_PER_DAY) * timelineHeight - AXIS_ROW_HEIGHT / 2;
-        return (
-          <View key={hour} aria-hidden style={[styles.axisRow, { top }]}>
-            <Text variant="micro" color="textSecondary" align="center" style={styles.axisLabel}>
-              {formatCompactTime(fromMinuteOfDay(minute % MINUTES_PER_DAY))}
-            </Text>
-            <View style={styles.axisLine} />
-          </View>
-        );
-      })}
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.columns, { paddingLeft: axisWidth }]}
+    >
+      {AXIS_HOURS.map((hour) => (
+        <HourLine
+          key={hour}
+          hour={hour}
+          top={COLUMN_HEADER_HEIGHT + hour * pointsPerHour}
+          labelWidth={axisWidth}
+        />
+      ))}
       {days.map((day) => (
         <DayColumn
           key={day.date}
-          day={day}
+          {...toDayProps(day, grid)}
           width={columnWidth}
           height={timelineHeight}
-          isToday={day.date === today}
-          isHighlighted={highlightedRange !== null && isDateInRange(day.date, highlightedRange)}
-          onPress={onPressDate}
         />
       ))}
     </ScrollView>
@@ -55,15 +73,16 @@ export function WeekGrid({ days, size, today, highlightedRange, onPressDate }: G
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  columns: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
-  axisRow: {
+  columns: { flexDirection: 'row' },
+  hourLine: {
     position: 'absolute',
     left: 0,
     right: SPACING.xs,
-    height: AXIS_ROW_HEIGHT,
+    height: FITTED_LINE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
   },
-  axisLabel: { width: AXIS_WIDTH },
-  axisLine: { flex: 1, height: 1, backgroundColor: colors.divider },
+  // A label may reach into the inset of the first day, which keeps it off the screen's edge.
+  label: { alignItems: 'center', marginLeft: 2 },
+  line: { flex: 1, height: 1, backgroundColor: colors.divider },
 }));

@@ -1,14 +1,15 @@
 import { useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { Template } from '../../domain/records/template';
-import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
-import { t } from '../../i18n/translate';
-import { Icon, toIconName } from '../../ui/Icon';
-import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme/metrics';
-import { createThemedStyles } from '../../ui/theme/theme';
-import { Touchable } from '../../ui/Touchable';
-import { useBlockPaint } from './useBlockPaint';
+import type { Template } from '../../../domain/records/template';
+import { DEFAULT_SHIFT_ICON } from '../../../i18n/shiftIdentity';
+import { t } from '../../../i18n/translate';
+import { Icon, toIconName } from '../../../ui/Icon';
+import { Text } from '../../../ui/Text';
+import { RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { createThemedStyles } from '../../../ui/theme/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { MAX_TEXT_SCALE } from '../textScale';
+import { useBlockPaint } from '../useBlockPaint';
 
 const BUTTON_HEIGHT = 48;
 
@@ -30,7 +31,12 @@ function TemplateButton({ template, isSelected, onPress }: TemplateButtonProps) 
       style={[styles.template, frame]}
     >
       <Icon name={toIconName(template.icon ?? DEFAULT_SHIFT_ICON)} size={18} tint={textColor} />
-      <Text weight="semibold" maxScale={1.3} numberOfLines={1} style={{ color: textColor }}>
+      <Text
+        weight="semibold"
+        maxScale={MAX_TEXT_SCALE}
+        numberOfLines={1}
+        style={{ color: textColor }}
+      >
         {template.name}
       </Text>
     </Touchable>

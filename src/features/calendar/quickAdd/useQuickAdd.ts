@@ -1,19 +1,21 @@
 import { Mutex } from 'async-mutex';
+import { router } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
-import { revertShiftChange } from '../../commands/revertShiftChange';
+import { revertShiftChange } from '../../../commands/revertShiftChange';
 import {
   toggleTemplateShift,
   type ToggleTemplateShiftInput,
-} from '../../commands/toggleTemplateShift';
-import type { CalendarFilter } from '../../domain/calendar/calendarFilter';
-import type { ShiftChange } from '../../domain/shifts/shiftChange';
-import type { LocalDate } from '../../domain/time/localDate';
-import { t } from '../../i18n/translate';
-import { useAppContext } from '../../state/useAppContext';
-import { useCommand } from '../../state/useCommand';
-import { useToast } from '../../ui/overlays/ToastProvider';
-import { useTemplateSelection } from '../templates/useTemplateSelection';
-import { useOfferedTemplates } from './useOfferedTemplates';
+} from '../../../commands/toggleTemplateShift';
+import type { CalendarFilter } from '../../../domain/calendar/calendarFilter';
+import type { ShiftChange } from '../../../domain/shifts/shiftChange';
+import type { LocalDate } from '../../../domain/time/localDate';
+import { t } from '../../../i18n/translate';
+import { useAppContext } from '../../../state/useAppContext';
+import { useCommand } from '../../../state/useCommand';
+import { useToast } from '../../../ui/overlays/ToastProvider';
+import { useTemplateSelection } from '../../templates/useTemplateSelection';
+import { toFilterParams } from '../toFilterParams';
+import { useOfferedTemplates } from '../useOfferedTemplates';
 
 /**
  * Each tap is stored at once. Taps and undos queue on a mutex, so none is dropped while another is
@@ -79,7 +81,6 @@ export function useQuickAdd(filter: CalendarFilter) {
 
   return {
     isActive,
-    filter,
     templates,
     hasAnyTemplate,
     template,
@@ -88,6 +89,8 @@ export function useQuickAdd(filter: CalendarFilter) {
     selectTemplate,
     toggleDate,
     undo,
+    openNewTemplate: () =>
+      router.navigate({ pathname: '/templates/new', params: toFilterParams(filter) }),
     start: () => {
       clear();
       setLastTappedDate(null);

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { NO_FILTER } from '../../domain/calendar/calendarFilter';
 import { getPage, getPageIndex, isInCalendar } from '../../domain/calendar/calendarPages';
-import type { DateRange, LocalDate } from '../../domain/time/localDate';
+import { listDates, type DateRange, type LocalDate } from '../../domain/time/localDate';
+import { DAYS_PER_WEEK } from '../../domain/time/units';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { useLayout } from '../../ui/layout/useLayout';
@@ -11,37 +12,47 @@ import { Section } from '../../ui/Section';
 import { RADIUS } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
-import { MonthGrid } from './month/MonthGrid';
+import { MonthGrid, WEEKDAY_ROW_HEIGHT } from './month/MonthGrid';
 import { useCalendarRange } from './useCalendarRange';
 
-/** In points. Each day of a six-week month has room for two shifts. */
-const GRID_HEIGHT = 440;
+/** In points, with room for two shifts a day. */
+const WEEK_HEIGHT = 80;
 
-interface MonthCardProps {
-  /** Highlighted. The card shows the month of its first date. */
+interface RosterCardProps {
+  /** Highlighted. The card shows the month or the week of its first date. */
   range: DateRange;
   hint: string;
   onPressDate: (date: LocalDate) => void;
 }
 
-function MonthSection({ range, hint, onPressDate }: MonthCardProps) {
+function RosterSection({ range, hint, onPressDate }: RosterCardProps) {
   const styles = useStyles();
   const today = useToday();
-  const { formatDate } = useFormatter();
+  const { formatDate, formatDateRange } = useFormatter();
+  const layout = useLayout();
   const { weekStart } = useReferenceData().settings;
   const [width, setWidth] = useState(0);
-  const page = getPage('month', getPageIndex('month', range.fromDate, weekStart), weekStart);
+  // A tablet on its side has room for one week under the form.
+  const view = layout.width > layout.height ? 'week' : 'month';
+  const page = getPage(view, getPageIndex(view, range.fromDate, weekStart), weekStart);
+  const weekCount = listDates(page.gridRange).length / DAYS_PER_WEEK;
+  const height = WEEKDAY_ROW_HEIGHT + weekCount * WEEK_HEIGHT;
+  const title =
+    view === 'week' ? formatDateRange(page.range, today) : formatDate(range.fromDate, 'monthYear');
   const query = useCalendarRange(page, NO_FILTER);
   return (
-    <Section title={formatDate(range.fromDate, 'monthYear')} footnote={hint}>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.card}>
+    <Section title={`${title} · ${hint}`}>
+      <View
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[styles.card, { height }]}
+      >
         <QueryView query={query}>
           {({ days }) =>
             width > 0 && (
               <MonthGrid
                 days={days}
                 month={page.range}
-                size={{ width, height: GRID_HEIGHT }}
+                size={{ width, height }}
                 today={today}
                 highlightedRange={range}
                 onPressDate={onPressDate}
@@ -55,14 +66,13 @@ function MonthSection({ range, hint, onPressDate }: MonthCardProps) {
 }
 
 /** The roster under an editor, for choosing dates beside the other shifts. Only on a tablet. */
-export function MonthCard(props: MonthCardProps) {
+export function RosterCard(props: RosterCardProps) {
   const { isTablet } = useLayout();
-  return isTablet && isInCalendar(props.range.fromDate) && <MonthSection {...props} />;
+  return isTablet && isInCalendar(props.range.fromDate) && <RosterSection {...props} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   card: {
-    height: GRID_HEIGHT,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',

@@ -6,7 +6,7 @@ async function pickFile(page: Page, files: Parameters<Page['setInputFiles']>[1])
   const chooser = page.waitForEvent('filechooser');
   await press(page, /^Restore from a file/);
   await (await chooser).setFiles(files);
-  await page.getByRole('button', { name: /^(Restore|Choose another)$/ }).waitFor();
+  await page.getByRole('button', { name: /^(Restore|Choose file)$/ }).waitFor();
 }
 
 export const scenes: Scene[] = [

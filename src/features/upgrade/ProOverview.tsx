@@ -23,7 +23,7 @@ const FEATURES = [
 
 /** `reservedHeight` is what the header, the texts, the features and the footer take of the window. */
 const ARTWORK_SIZES = {
-  phone: { reservedHeight: 756, minHeight: 40, maxHeight: 180 },
+  phone: { reservedHeight: 756, minHeight: 40, maxHeight: 150 },
   tabletPortrait: { reservedHeight: 820, minHeight: 160, maxHeight: 400 },
   tabletLandscape: { reservedHeight: 490, minHeight: 220, maxHeight: 400 },
 };

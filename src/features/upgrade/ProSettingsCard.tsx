@@ -14,7 +14,7 @@ import { createThemedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { BarsArtwork } from './BarsArtwork';
 
-const BAR_PITCH = 18;
+const BAR_PITCH = 17;
 
 const openUpgrade = () => router.navigate('/upgrade');
 
@@ -66,7 +66,7 @@ export function ProSettingsCard() {
 
 const useStyles = createThemedStyles(() => ({
   rounded: { borderRadius: RADIUS.card },
-  card: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: 0 },
+  card: { flexDirection: 'row', gap: SPACING.lg, paddingVertical: 0 },
   texts: { flex: 1, gap: 2, paddingVertical: SPACING.lg },
   title: { flexDirection: 'row', alignItems: 'center' },
   artwork: { alignSelf: 'flex-end', height: 56 },

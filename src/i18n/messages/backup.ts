@@ -22,7 +22,7 @@ export const backup = {
   nothingToRestore: 'Everything in that backup is already here',
   refusedTitle: 'Can’t restore this file',
   nothingChanged: 'Nothing on this device was changed.',
-  chooseAnother: 'Choose another',
+  chooseAnother: 'Choose file',
   problems: {
     tooLarge: 'The file is larger than {{megabytes}} MB, the most a backup can be.',
     notUtf8:
@@ -32,7 +32,7 @@ export const backup = {
     damaged: 'The backup is cut short, damaged or edited. Copy or download the original again.',
     newerVersion:
       'The backup is from a newer version of Shift Planner. Update the app, then try again.',
-    invalid: 'Part of the backup was changed after it was made. Use the original file.',
+    invalid: 'The backup was edited or damaged after it was made. Use the original file.',
   },
   problemDetails: {
     invalidField: '{{field}}: {{reason}}',
@@ -41,7 +41,7 @@ export const backup = {
   deleteAll: {
     label: 'Delete all data',
     title: 'Delete all data?',
-    message: 'All your hours, shifts and rates are removed for good. A Pro purchase stays yours.',
+    message: 'Your hours, shifts and rates are removed for good. A Pro purchase stays yours.',
     backUpFirst: 'Back up first',
     confirm: 'Delete everything',
     thisDevice: 'Delete from this device',

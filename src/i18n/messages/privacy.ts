@@ -9,7 +9,7 @@ export const privacy = {
   topics: {
     records: {
       title: 'Shifts, hours and pay',
-      text: 'Kept on this device. Reminders are scheduled here too.',
+      text: 'Kept on this device, which also schedules your reminders.',
     },
     wearables: {
       title: 'Widgets and watch',

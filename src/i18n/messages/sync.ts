@@ -1,7 +1,7 @@
 export const sync = {
   toggle: 'Cloud sync',
   explanation:
-    'Sync copies your shifts, hours, rates and notes to our server, for your other devices on the same store account.',
+    'Sync copies your hours, shifts, rates and notes to our server, and on to your other devices.',
   status: {
     locked: 'Part of Pro',
     off: 'Off',

@@ -4,7 +4,7 @@ export const upgrade = {
   subtitle: 'One purchase. No\u00A0subscription.',
   ownedTitle: 'Pro is yours',
   ownedSubtitle: 'Thank you. Everything is unlocked.',
-  coverage: 'One purchase covers all your devices on the same store account.',
+  coverage: 'Covers all your devices on this store account.',
   buyForPrice: 'Buy Pro · {{price}}',
   loadingPrice: 'Getting the price…',
   buying: 'Buying Pro…',

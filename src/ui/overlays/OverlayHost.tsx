@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { SetToastAtTopContext } from './ToastProvider';
 
 const SetOverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
@@ -19,13 +20,16 @@ export const PathnameContext = createContext<string | null>(null);
 /** Renders sheets and dialogs above `children`, and hides `children` from screen readers meanwhile. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlayCount, setOverlayCount] = useState(0);
+  const hasOverlay = overlayCount > 0;
   const pathname = usePathname();
+  const setToastAtTop = use(SetToastAtTopContext);
+  useEffect(() => setToastAtTop?.(hasOverlay), [hasOverlay, setToastAtTop]);
   return (
     <SetOverlayCountContext value={setOverlayCount}>
       <PathnameContext value={pathname}>
         <Portal.Host>
           {/* A collapsable view would become native with `aria-hidden`, which reattaches every screen. */}
-          <View collapsable={false} aria-hidden={overlayCount > 0} style={styles.content}>
+          <View collapsable={false} aria-hidden={hasOverlay} style={styles.content}>
             {children}
           </View>
         </Portal.Host>

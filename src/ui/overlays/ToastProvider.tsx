@@ -23,6 +23,9 @@ const LONG_DURATION_MS = 10_000;
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
 
+/** While a sheet or a dialog is open, a toast shows at the top, clear of its buttons. */
+export const SetToastAtTopContext = createContext<((isAtTop: boolean) => void) | null>(null);
+
 /** Returns a function that shows a toast, which outlives the screen that called it. */
 export function useToast() {
   return useRequiredContext(ToastContext, 'ToastProvider');
@@ -32,13 +35,14 @@ interface ToastViewProps {
   toast: Toast;
   /** The height of the focused screen's bottom bars, which include the bottom inset. */
   offset: number;
+  isAtTop: boolean;
   onDismiss: () => void;
 }
 
 /** A tap anywhere but on its action dismisses it. */
-function ToastView({ toast, offset, onDismiss }: ToastViewProps) {
+function ToastView({ toast, offset, isAtTop, onDismiss }: ToastViewProps) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { message, isError, action } = toast;
 
   useEffect(() => {
@@ -55,7 +59,10 @@ function ToastView({ toast, offset, onDismiss }: ToastViewProps) {
     <Animated.View
       entering={FadeInDown.duration(MOTION_DURATION_MS)}
       exiting={FadeOut.duration(MOTION_DURATION_MS)}
-      style={[styles.container, { bottom: Math.max(offset, bottom) + SPACING.sm }]}
+      style={[
+        styles.container,
+        isAtTop ? { top: top + SPACING.sm } : { bottom: Math.max(offset, bottom) + SPACING.sm },
+      ]}
     >
       <ThemeContext value={HERO_THEME}>
         <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.toast}>
@@ -84,11 +91,16 @@ function ToastView({ toast, offset, onDismiss }: ToastViewProps) {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
   const [offset, setOffset] = useState(0);
+  const [isAtTop, setIsAtTop] = useState(false);
   const dismissToast = useCallback(() => setToast(null), []);
   return (
     <ToastContext value={setToast}>
-      <SetToastOffsetContext value={setOffset}>{children}</SetToastOffsetContext>
-      {toast && <ToastView toast={toast} offset={offset} onDismiss={dismissToast} />}
+      <SetToastOffsetContext value={setOffset}>
+        <SetToastAtTopContext value={setIsAtTop}>{children}</SetToastAtTopContext>
+      </SetToastOffsetContext>
+      {toast && (
+        <ToastView toast={toast} offset={offset} isAtTop={isAtTop} onDismiss={dismissToast} />
+      )}
     </ToastContext>
   );
 }

@@ -9,6 +9,7 @@ const DAY_COUNT = 4 * DAYS_PER_WEEK;
 
 export interface CalendarGroupUsage {
   group: CalendarGroup;
+  fromDate: LocalDate;
   /** The number of its shifts on each day, starting with `fromDate`. */
   dailyShiftCounts: number[];
 }
@@ -26,7 +27,7 @@ export function getCalendarGroupUsage(
       const dailyShiftCounts = listDates(range).map(
         (date) => ownShifts.filter((shift) => shift.date === date).length,
       );
-      return { group, dailyShiftCounts };
+      return { group, fromDate, dailyShiftCounts };
     });
   });
 }

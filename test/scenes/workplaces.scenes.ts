@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CAFE_ID, HOSPITAL_ID } from '../../dev/scenarios/nurseSetup';
 import { buildPayPolicy, buildPremium, buildWorkplace, WORKPLACE_ID } from '../builders/entities';
-import { press } from '../browser/preview';
+import { press, scrollToText } from '../browser/preview';
 import type { Scene } from './scene';
 
 const HOSPITAL_PATH = `/workplaces/${HOSPITAL_ID}`;
@@ -109,6 +109,15 @@ export const scenes: Scene[] = [
     name: 'workplace-rules-presets',
     path: `${HOSPITAL_PATH}/rules`,
     steps: (page) => press(page, /^Overtime preset/),
+  },
+  {
+    name: 'workplace-rules-period',
+    path: `${HOSPITAL_PATH}/rules`,
+    async steps(page) {
+      await press(page, /^Overtime preset/);
+      await press(page, 'US firefighter, 14 days', 'radio');
+      await scrollToText(page, 'Overtime period');
+    },
   },
   {
     name: 'workplace-rules-tier',

@@ -52,11 +52,21 @@ describe('rotations', () => {
   test('24/48 creates only the 24-hour template', async () => {
     const context = await renderApp({ path: '/rotations' });
     await press(/^24\/48/);
-    await chooseToday('Day 1, 24 h');
+    await chooseToday('Day 1, Duty');
     await press(/^Generate/);
     expect(await readEntities(context, 'Template')).toMatchObject([
-      { name: '24 h', startTime: '07:00', endTime: '07:00' },
+      { name: 'Duty', startTime: '07:00', endTime: '07:00' },
     ]);
+  });
+
+  test('the Calendar opens on next month when the first shift is in it', async () => {
+    await renderApp({
+      path: '/rotations/new?pattern=twentyFourFortyEight',
+      now: '2027-02-28 19:00',
+    });
+    await chooseToday('Day 3, Off');
+    await press(/^Generate/);
+    expect(screen.getByLabelText(/^March 2027/, { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test('a template that a pattern creates belongs to the chosen workplace', async () => {
@@ -66,7 +76,7 @@ describe('rotations', () => {
         Workplace: [buildWorkplace(), buildWorkplace({ id: 'fire', name: 'Station 9' })],
       },
     });
-    await chooseToday('Day 1, 24 h');
+    await chooseToday('Day 1, Duty');
     await press(/^Workplace/);
     await press('Station 9', 'radio');
     await press(/^Generate/);
@@ -75,9 +85,9 @@ describe('rotations', () => {
 
   test('the end of a 24-hour shift follows its start', async () => {
     await renderApp({ path: '/rotations/new?pattern=twentyFourFortyEight' });
-    await chooseToday('Day 1, 24 h');
-    await enterTime('24 h start', '8');
-    expect(screen.getByRole('button', { name: /^24 h end, 08:00/ })).toBeOnTheScreen();
+    await chooseToday('Day 1, Duty');
+    await enterTime('Duty start', '8');
+    expect(screen.getByRole('button', { name: /^Duty end, 08:00/ })).toBeOnTheScreen();
   });
 
   test('a higher cycle count adds the shifts of the new cycles', async () => {
@@ -116,6 +126,14 @@ test('a template’s new end time can be given to its future shifts', async () =
   await press('Save');
   await press('Update 2 shifts');
   expect((await readShiftOn(context, '2027-01-19')).endAt).toBe(parseInstant('2027-01-19 16:00'));
+});
+
+test('a new template that starts at 19:00 gets the moon icon', async () => {
+  const context = await renderApp({ path: '/templates/new' });
+  await typeText('Name', 'Long night');
+  await enterTime('Start time', '19');
+  await press('Save');
+  expect(await readEntities(context, 'Template')).toMatchObject([{ icon: 'weather-night' }]);
 });
 
 test('Undo brings back a deleted template', async () => {

@@ -50,6 +50,13 @@ export function listWorkDays(cycle: RotationCycle, range: DateRange) {
   });
 }
 
+/** The first date from `today` on that is not off. Null once the rotation has ended. */
+export function findNextWorkDate(cycle: RotationCycle, today: LocalDate): LocalDate | null {
+  const fromDate = getLaterDate(cycle.anchorDate, today);
+  const toDate = addDays(fromDate, cycle.days.length - 1);
+  return listWorkDays(cycle, { fromDate, toDate })[0]?.date ?? null;
+}
+
 /** The dates that Generate covers. `fromDate` follows `toDate` when there are none. */
 export function getGenerationRange(
   cycle: RotationCycle,

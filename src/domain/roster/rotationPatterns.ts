@@ -1,5 +1,5 @@
 import type { Template } from '../records/template';
-import { STARTER_TEMPLATES, type StarterKind } from './starterTemplates';
+import { classifyTemplate, STARTER_TEMPLATES, type StarterKind } from './starterTemplates';
 
 /**
  * D is day, S swing, N night, W any one template, X a 24-hour shift and O off. A 12-hour pattern
@@ -38,12 +38,6 @@ const TWELVE_HOUR_TIMES = {
   day: { startTime: '07:00', endTime: '19:00' },
   night: { startTime: '19:00', endTime: '07:00' },
 };
-
-function classifyTemplate({ startTime, endTime }: Template): StarterKind {
-  if (startTime === endTime) return 'fullDay';
-  if (startTime < '04:00' || startTime >= '18:00') return 'night';
-  return startTime < '12:00' ? 'day' : 'evening';
-}
 
 /** One entry per day of the cycle; null is a day off. */
 export function listPatternKinds(name: PatternName): (StarterKind | null)[] {

@@ -25,7 +25,7 @@ export const STARTER_TEMPLATES = {
   fullDay: {
     startTime: '07:00',
     endTime: '07:00',
-    colour: SHIFT_COLOURS.red.light,
+    colour: SHIFT_COLOURS.blue.light,
     icon: 'hours-24',
   },
 } as const satisfies Record<string, StarterFields>;
@@ -36,6 +36,16 @@ export const STARTER_KINDS = Object.keys(STARTER_TEMPLATES) as StarterKind[];
 
 /** Offered while there is no template. Only a rotation pattern creates `fullDay`. */
 export const OFFERED_STARTER_KINDS = ['day', 'evening', 'night'] as const;
+
+/** The kind of starter that is nearest to these times. */
+export function classifyTemplate({
+  startTime,
+  endTime,
+}: Pick<Template, 'startTime' | 'endTime'>): StarterKind {
+  if (startTime === endTime) return 'fullDay';
+  if (startTime < '04:00' || startTime >= '18:00') return 'night';
+  return startTime < '12:00' ? 'day' : 'evening';
+}
 
 export function createStarterTemplate(
   kind: StarterKind,

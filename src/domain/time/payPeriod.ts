@@ -1,10 +1,10 @@
 import type { PayPeriodKind, Settings } from '../records/settings';
 import type { Workplace } from '../records/workplace';
+import { getFixedLengthPeriod } from './fixedLengthPeriod';
 import {
   addDays,
   addMonths,
   getDaysBetween,
-  getModulo,
   getMonthRange,
   type DateRange,
   type LocalDate,
@@ -50,7 +50,5 @@ export function getPayPeriodRange(date: LocalDate, rule: PayPeriodRule): DateRan
     const firstDay = anchorDay > HALF_MONTH_DAYS ? anchorDay - HALF_MONTH_DAYS : anchorDay;
     return getMonthBasedPeriod(date, [firstDay, firstDay + HALF_MONTH_DAYS]);
   }
-  const dayCount = PERIOD_DAYS[payPeriod];
-  const fromDate = addDays(date, -getModulo(getDaysBetween(payPeriodAnchor, date), dayCount));
-  return { fromDate, toDate: addDays(fromDate, dayCount - 1) };
+  return getFixedLengthPeriod(date, payPeriodAnchor, PERIOD_DAYS[payPeriod]);
 }

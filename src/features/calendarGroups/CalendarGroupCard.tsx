@@ -4,10 +4,14 @@ import { t } from '../../i18n/translate';
 import type { CalendarGroupUsage } from '../../queries/getCalendarGroupUsage';
 import { DayStrip } from '../../ui/DayStrip';
 import { IconTile } from '../../ui/IconTile';
+import { useLayout } from '../../ui/layout/useLayout';
 import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
+import { CalendarGroupWeeks } from './CalendarGroupWeeks';
 
-export function CalendarGroupCard({ group, dailyShiftCounts }: CalendarGroupUsage) {
+export function CalendarGroupCard({ usage }: { usage: CalendarGroupUsage }) {
+  const { isTablet, isLargeText } = useLayout();
+  const { group, dailyShiftCounts } = usage;
   const { id, name, colour } = group;
   const summary = t('calendarGroups.shiftCount', {
     count: sumBy(dailyShiftCounts, (shiftCount) => shiftCount),
@@ -16,7 +20,7 @@ export function CalendarGroupCard({ group, dailyShiftCounts }: CalendarGroupUsag
     <LinkCard
       label={t('common.labelWithValue', { label: name, value: summary })}
       onPress={() => router.navigate({ pathname: '/calendars/[id]', params: { id } })}
-      leading={<IconTile icon="calendar-blank-outline" storedColour={colour} />}
+      leading={!isLargeText && <IconTile icon="calendar-blank-outline" storedColour={colour} />}
       titles={
         <>
           <Text weight="semibold">{name}</Text>
@@ -26,7 +30,13 @@ export function CalendarGroupCard({ group, dailyShiftCounts }: CalendarGroupUsag
         </>
       }
     >
-      <DayStrip colours={dailyShiftCounts.map((shiftCount) => (shiftCount > 0 ? colour : null))} />
+      {isTablet ? (
+        <CalendarGroupWeeks {...usage} />
+      ) : (
+        <DayStrip
+          colours={dailyShiftCounts.map((shiftCount) => (shiftCount > 0 ? colour : null))}
+        />
+      )}
     </LinkCard>
   );
 }

@@ -43,7 +43,7 @@ export function CalendarGroupsScreen() {
             <Section footnote={t('calendarGroups.footnote')}>
               <CardGrid hasTwoColumns={hasTwoColumns}>
                 {usages.map((usage) => (
-                  <CalendarGroupCard key={usage.group.id} {...usage} />
+                  <CalendarGroupCard key={usage.group.id} usage={usage} />
                 ))}
               </CardGrid>
             </Section>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../domain/records/limits';
 import type { Template } from '../../domain/records/template';
 import { getCycleIndex } from '../../domain/roster/rotationCycle';
@@ -8,12 +8,12 @@ import type { LocalDate } from '../../domain/time/localDate';
 import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { FieldError } from '../../ui/fields/FieldError';
 import { Stepper } from '../../ui/fields/Stepper';
 import { Icon, toIconName } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
@@ -71,39 +71,39 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
         todayIndex={getCycleIndex(draft, today)}
         onPressDay={toggleDay}
       />
-      {hasError ? (
-        <FieldError error={t('rotations.errors.noShifts')} />
-      ) : (
-        <Text variant="caption" color="textSecondary">
-          {t('rotations.cycle.hint')}
-        </Text>
-      )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.paletteScrollView}
-      >
-        <View role="radiogroup" aria-label={t('rotations.cycle.palette')} style={styles.palette}>
-          {templates.map(({ id, name, icon, colour }) => (
-            <Chip
-              key={id}
-              isOnSurface
-              label={name}
-              icon={toIconName(icon ?? DEFAULT_SHIFT_ICON)}
-              iconColour={colour}
-              isSelected={id === selectedId}
-              onPress={() => selectTemplate(id)}
-            />
-          ))}
-          <IconButton
-            icon="plus"
-            color="primary"
-            size={22}
-            label={t('rotations.cycle.newTemplate')}
-            onPress={() => router.navigate('/templates/new')}
-          />
+      <View style={styles.hintRow}>
+        <View style={styles.hint}>
+          {hasError ? (
+            <FieldError error={t('rotations.errors.noShifts')} />
+          ) : (
+            <Text variant="caption" color="textSecondary">
+              {t('rotations.cycle.hint')}
+            </Text>
+          )}
         </View>
-      </ScrollView>
+        <Button
+          variant="text"
+          size="small"
+          icon="plus"
+          label={t('rotations.cycle.new')}
+          accessibilityLabel={t('rotations.cycle.newTemplate')}
+          style={styles.newButton}
+          onPress={() => router.navigate('/templates/new')}
+        />
+      </View>
+      <View role="radiogroup" aria-label={t('rotations.cycle.palette')} style={styles.palette}>
+        {templates.map(({ id, name, icon, colour }) => (
+          <Chip
+            key={id}
+            isOnSurface
+            label={name}
+            icon={toIconName(icon ?? DEFAULT_SHIFT_ICON)}
+            iconColour={colour}
+            isSelected={id === selectedId}
+            onPress={() => selectTemplate(id)}
+          />
+        ))}
+      </View>
       {isTypingLength && (
         <WholeNumberDialog
           title={t('rotations.cycle.lengthTitle')}
@@ -132,6 +132,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     borderRadius: RADIUS.small,
   },
-  paletteScrollView: { marginTop: -SPACING.xs, marginHorizontal: -SPACING.lg },
-  palette: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
+  hintRow: { flexDirection: 'row', alignItems: 'center', marginVertical: -SPACING.sm },
+  hint: { flex: 1, paddingVertical: SPACING.sm },
+  newButton: { gap: SPACING.xs, marginRight: -SPACING.sm, paddingHorizontal: SPACING.sm },
+  palette: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
 });

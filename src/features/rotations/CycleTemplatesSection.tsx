@@ -14,7 +14,7 @@ import { OptionSheet } from '../../ui/overlays/OptionSheet';
 import { Section } from '../../ui/Section';
 import { TemplateBadge } from '../templates/TemplateBadge';
 import { useTemplateDescriber } from '../templates/useTemplateDescriber';
-import { toGenerationRequest, type DraftProps } from './rotationDraft';
+import { listNewTemplates, type DraftProps } from './rotationDraft';
 
 interface StarterTimesRowProps {
   starter: Template;
@@ -52,7 +52,7 @@ export function CycleTemplatesSection({
   const { days, starters } = draft;
   const usedTemplates = templates.filter(({ id }) => days.includes(id));
   if (usedTemplates.length === 0) return null;
-  const hasNewTemplates = toGenerationRequest(draft).newTemplates.length > 0;
+  const hasNewTemplates = listNewTemplates(draft).length > 0;
   const hasWorkplaceChoice = workplaces.filter(({ archived }) => !archived).length > 1;
 
   return (

@@ -8,11 +8,12 @@ import { Button } from '../../ui/Button';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useLayout } from '../../ui/layout/useLayout';
+import { Section } from '../../ui/Section';
 import { CycleCard } from './CycleCard';
 import { CycleTemplatesSection } from './CycleTemplatesSection';
 import { PatternChips } from './PatternChips';
 import { RotationDetailsSection } from './RotationDetailsSection';
-import { getPatternChanges, listTemplateChoices } from './rotationDraft';
+import { getPatternChanges, listNewTemplates, listTemplateChoices } from './rotationDraft';
 import { RotationMenu } from './RotationMenu';
 import { RotationPreview } from './RotationPreview';
 import { ScheduleCard } from './ScheduleCard';
@@ -34,6 +35,8 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
   const choices = listTemplateChoices(draft, referenceData);
   const draftProps = { draft, onChange: updateDraft };
   const templatesSection = <CycleTemplatesSection {...draftProps} templates={choices} />;
+  // The times of a new template are a guess, which the user should see before the preview.
+  const showsTemplatesFirst = isTablet || listNewTemplates(draft).length > 0;
 
   function selectPattern(patternName: PatternName | null) {
     updateDraft(
@@ -63,19 +66,21 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
       <TwoPane
         primary={
           <>
-            <CycleCard
-              {...draftProps}
-              templates={choices}
-              today={today}
-              hasError={form.isSubmitted && errorCode === 'noShifts'}
-            />
+            <Section title={isTablet ? t('rotations.cycle.sectionTitle') : undefined}>
+              <CycleCard
+                {...draftProps}
+                templates={choices}
+                today={today}
+                hasError={form.isSubmitted && errorCode === 'noShifts'}
+              />
+            </Section>
             <ScheduleCard
               {...draftProps}
               today={today}
               hasEndError={errorCode === 'endsBeforeStart'}
               onAskToday={() => setIsAskingToday(true)}
             />
-            {isTablet && templatesSection}
+            {showsTemplatesFirst && templatesSection}
           </>
         }
         secondary={
@@ -86,7 +91,7 @@ export function RotationEditor({ stored, initialPattern }: RotationEditorProps) 
               today={today}
               footnote={form.skippedNote}
             />
-            {!isTablet && templatesSection}
+            {!showsTemplatesFirst && templatesSection}
             <RotationDetailsSection form={form} today={today} />
           </>
         }

@@ -6,6 +6,7 @@ import { useAppQuery } from '../../state/useAppQuery';
 import { useToday } from '../../state/useNow';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { CardGrid } from '../../ui/layout/CardGrid';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { QueryView } from '../../ui/QueryView';
@@ -47,9 +48,11 @@ export function RotationsScreen() {
                 />
               ) : (
                 <Section title={t('rotations.listTitle')} footnote={t('rotations.footnote')}>
-                  {rotations.map((rotation) => (
-                    <RotationCard key={rotation.id} rotation={rotation} today={today} />
-                  ))}
+                  <CardGrid hasTwoColumns={false}>
+                    {rotations.map((rotation) => (
+                      <RotationCard key={rotation.id} rotation={rotation} today={today} />
+                    ))}
+                  </CardGrid>
                 </Section>
               )
             }

@@ -90,7 +90,10 @@ export function getPatternChanges(
   return { patternName, ...applyPattern(patternName, activeTemplates, draft.starters) };
 }
 
-/** The templates that a day can be given. Without a stored one, the starters are offered. */
+/**
+ * The templates that a day can be given. Without a stored one, Day, Evening and Night are offered,
+ * unless the cycle has 24-hour shifts.
+ */
 export function listTemplateChoices(
   { days, starters }: RotationDraft,
   referenceData: ReferenceData,
@@ -100,16 +103,21 @@ export function listTemplateChoices(
   const stored = templates.filter(
     (template) => activeTemplates.includes(template) || days.includes(template.id),
   );
+  const offersStarters = stored.length === 0 && !days.includes(starters.fullDay.id);
   const offered = Object.values(starters).filter(
     (starter) =>
       !findById(templates, starter.id) &&
-      (days.includes(starter.id) || (stored.length === 0 && starter !== starters.fullDay)),
+      (days.includes(starter.id) || (offersStarters && starter !== starters.fullDay)),
   );
   return [...stored, ...offered];
 }
 
+/** The starters that the cycle uses, which Generate saves. */
+export function listNewTemplates({ days, starters }: RotationDraft): Template[] {
+  return Object.values(starters).filter(({ id }) => days.includes(id));
+}
+
 export function toGenerationRequest(draft: RotationDraft): GenerationRequest {
   const { starters, starterWorkplaceId, patternName, includesPast, ...rotation } = draft;
-  const newTemplates = Object.values(starters).filter(({ id }) => draft.days.includes(id));
-  return { rotation, newTemplates, includesPast };
+  return { rotation, newTemplates: listNewTemplates(draft), includesPast };
 }

@@ -3,14 +3,16 @@ import { useState } from 'react';
 import { generateRotation } from '../../commands/generateRotation';
 import { allowBlank, nameInput } from '../../domain/input/inputSchemas';
 import type { Rotation } from '../../domain/records/rotation';
-import { validateCycle } from '../../domain/roster/rotationCycle';
+import { findNextWorkDate, validateCycle } from '../../domain/roster/rotationCycle';
 import type { PatternName } from '../../domain/roster/rotationPatterns';
+import { getMonthRange, type LocalDate } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
 import { getGenerationPlan } from '../../queries/getGenerationPlan';
 import { useAppContext } from '../../state/useAppContext';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
 import { useNamedDraftForm } from '../../state/useNamedDraftForm';
+import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { useToast } from '../../ui/overlays/ToastProvider';
 import { createDraft, getPatternChanges, toGenerationRequest } from './rotationDraft';
@@ -29,10 +31,20 @@ function getSubmitLabel(count: number, isGenerated: boolean, isGenerating: boole
   return count === 0 ? t('common.save') : t('rotations.update', { count });
 }
 
+/** Opens on `firstShiftDate` when that is in a later month, because today's would look unchanged. */
+function openCalendar(firstShiftDate: LocalDate | null, today: LocalDate) {
+  const isInLaterMonth = firstShiftDate !== null && firstShiftDate > getMonthRange(today).toDate;
+  router.dismissTo({
+    pathname: '/calendar',
+    params: isInLaterMonth ? { date: firstShiftDate } : {},
+  });
+}
+
 export function useRotationForm(stored?: Rotation, initialPattern?: PatternName) {
   const context = useAppContext();
   const referenceData = useReferenceData();
   const showToast = useToast();
+  const today = useToday();
   const { submitForm, ...form } = useNamedDraftForm(() => {
     const initialDraft = createDraft(context, referenceData, stored);
     const patternChanges =
@@ -63,7 +75,9 @@ export function useRotationForm(stored?: Rotation, initialPattern?: PatternName)
       context.haptics.play('success');
       showToast({ message: count === 0 ? t('rotations.saved') : countMessage });
       setIsClosing(true);
-      form.leaveScreen(stored ? undefined : () => router.dismissTo('/calendar'));
+      form.leaveScreen(
+        stored ? undefined : () => openCalendar(findNextWorkDate(draft, today), today),
+      );
     },
   });
 

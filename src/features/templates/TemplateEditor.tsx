@@ -81,6 +81,12 @@ export function TemplateEditor({ stored }: { stored?: TemplateDetails }) {
             label={t('templates.futureShifts.keep')}
             onPress={() => submitTemplate('keep')}
           />
+          <Button
+            variant="text"
+            size="small"
+            label={t('common.cancel')}
+            onPress={form.cancelSubmission}
+          />
         </Dialog>
       )}
     </StackScreen>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { saveTemplate, type SaveTemplateInput } from '../../commands/saveTemplate';
 import type { Template } from '../../domain/records/template';
 import { pickUnusedColour } from '../../domain/roster/pickUnusedColour';
-import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
+import { classifyTemplate, STARTER_TEMPLATES } from '../../domain/roster/starterTemplates';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
@@ -28,10 +28,13 @@ export function useTemplateForm(stored: Template | undefined) {
       unpaidBreakMin: 0,
       workplaceId,
       colour: pickUnusedColour(templates),
-      icon: DEFAULT_SHIFT_ICON,
+      icon: null,
       archived: false,
     },
   }));
+  // A new template's icon follows its times until the user picks one.
+  const suggestedIcon = stored ? null : STARTER_TEMPLATES[classifyTemplate(form.draft)].icon;
+  const draft = { ...form.draft, icon: form.draft.icon ?? suggestedIcon };
   /** Set while the user is asked whether this many future shifts follow the edit. */
   const [futureShiftCount, setFutureShiftCount] = useState<number | null>(null);
 
@@ -45,11 +48,12 @@ export function useTemplateForm(stored: Template | undefined) {
 
   function submitTemplate(futureShifts?: SaveTemplateInput['futureShifts']) {
     setFutureShiftCount(null);
-    submitForm((name) => save.run({ template: { ...form.draft, name }, futureShifts }));
+    submitForm((name) => save.run({ template: { ...draft, name }, futureShifts }));
   }
 
   return {
     ...form,
+    draft,
     futureShiftCount,
     cancelSubmission: () => setFutureShiftCount(null),
     submitTemplate,

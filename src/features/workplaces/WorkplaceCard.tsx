@@ -10,6 +10,7 @@ import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { IconTile } from '../../ui/IconTile';
+import { useLayout } from '../../ui/layout/useLayout';
 import { LinkCard } from '../../ui/LinkCard';
 import { Text } from '../../ui/Text';
 import { useFormatter } from '../../ui/useFormatter';
@@ -42,6 +43,7 @@ function listRuleTexts(rules: PayRules, workplace: Workplace, formatter: Formatt
 
 export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
   const formatter = useFormatter();
+  const { isLargeText } = useLayout();
   const { id, name, colour, currency, archived } = workplace;
   const policy = getPolicyOnDate(getPolicyHistory(useReferenceData().payPolicies, id), useToday());
   const rate = formatBaseRate(policy.baseRate, currency, formatter);
@@ -53,11 +55,13 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
       label={[name, hasRate ? `${rate} ${t('workplaces.perHour')}` : rate, ...tags].join(', ')}
       onPress={() => router.navigate(`/workplaces/${id}`)}
       leading={
-        <IconTile
-          icon={archived ? 'archive-outline' : 'briefcase-outline'}
-          storedColour={colour}
-          size={48}
-        />
+        !isLargeText && (
+          <IconTile
+            icon={archived ? 'archive-outline' : 'briefcase-outline'}
+            storedColour={colour}
+            size={48}
+          />
+        )
       }
       titles={
         <>

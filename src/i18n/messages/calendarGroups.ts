@@ -2,7 +2,7 @@ export const calendarGroups = {
   title: 'Calendars',
   calendar: 'Calendar',
   add: 'New calendar',
-  namePlaceholder: 'On call, Training, Agency…',
+  namePlaceholder: 'Such as On call',
   emptyTitle: 'Group your shifts',
   emptyMessage: 'Put shifts in a calendar such as On call or Training, and filter by it.',
   footnote: 'Choose a calendar when you edit a shift or a rotation.',

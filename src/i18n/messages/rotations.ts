@@ -34,13 +34,15 @@ export const rotations = {
   },
   cycle: {
     title: '{{count}}-day cycle',
+    sectionTitle: 'Your cycle',
     length: 'cycle length',
     lengthTitle: 'Days in the cycle',
     day: 'Day {{day}}',
     dayLabel: 'Day {{day}}, {{name}}',
     todayLabel: 'Day {{day}}, {{name}}, today',
-    hint: 'Choose a shift, then tap its days.',
+    hint: 'Pick a shift, then its days.',
     palette: 'Shift to place',
+    new: 'New',
     newTemplate: 'New template',
   },
   today: {
@@ -79,7 +81,7 @@ export const rotations = {
     times: 'Times',
     startTime: '{{name}} start',
     endTime: '{{name}} end',
-    newFootnote: 'Generate also saves these new shifts as templates.',
+    newFootnote: 'Check the times. Generate also saves these shifts as templates.',
   },
   details: {
     title: 'Details',

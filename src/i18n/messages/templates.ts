@@ -9,10 +9,10 @@ export const templates = {
   archivedTitle: 'Archived',
   archivedFootnote:
     'Kept on their shifts, but not offered for new ones. Archiving a workplace moves its templates here too.',
-  starters: { day: 'Day', evening: 'Evening', night: 'Night', fullDay: '24 h' },
+  starters: { day: 'Day', evening: 'Evening', night: 'Night', fullDay: 'Duty' },
   addStarters: 'Use these templates',
   block: { hours: '{{hours}}h', minutes: '{{minutes}}m' },
-  namePlaceholder: 'Early, Late, Long day…',
+  namePlaceholder: 'Such as Early',
   startTime: 'Start time',
   endTime: 'End time',
   unpaidBreak: 'Unpaid break',

@@ -39,9 +39,9 @@ export const workplaces = {
     hint: 'Before tax, and without overtime or premiums.',
     change: 'Change rate',
     since: 'Since {{date}}',
-    sinceWas: 'Since {{date}} · was {{rate}}',
+    sinceWas: 'Since {{date}} · was\u00A0{{rate}}',
     base: 'Before tax',
-    unsaved: 'Not saved yet · was {{rate}}',
+    unsaved: 'Not saved yet · was\u00A0{{rate}}',
     upcoming: '{{rate}} from {{date}}',
   },
   currency: {
@@ -131,22 +131,25 @@ export const workplaces = {
     anchor: 'First day of a period',
     anchorHint: 'Check this date with your employer: it decides which hours are overtime.',
     current: 'The current overtime period is {{range}}.',
+    currentUnaligned:
+      'The current overtime period is {{range}}, but your pay period is {{payRange}}.',
+    alignPayPeriod: 'Start my pay period on this day too',
   },
   methods: {
     add: {
-      label: 'Add both extras',
+      label: 'Both extras',
       description: 'Each extra is worked out on your base rate. × 1.25 with × 1.5 pays × 1.75.',
     },
     highest: {
-      label: 'Pay the higher one',
+      label: 'The higher one',
       description: 'You get the premium or the overtime. × 1.25 with × 1.5 pays × 1.5.',
     },
     multiply: {
-      label: 'Multiply them',
+      label: 'Multiplied',
       description: 'Overtime is worked out on the premium rate. × 1.25 with × 1.5 pays × 1.875.',
     },
     averageRate: {
-      label: 'Use my average rate',
+      label: 'Average rate',
       description:
         'The overtime extra is worked out on your average rate for the period, premiums included, as in US federal law.',
     },

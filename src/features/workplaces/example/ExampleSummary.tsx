@@ -10,18 +10,19 @@ import { useExamplePay } from './useExamplePay';
 /** One line above the main button, so that the effect of each edit stays in view. */
 export function ExampleSummary() {
   const { example } = useWorkplaceEditor();
-  const { formatWeekday, formatLocalTime, formatMoney } = useFormatter();
-  const { isLargeText } = useLayout();
+  const { formatWeekday, formatCompactTime, formatLocalTime, formatMoney } = useFormatter();
+  const { isLargeText, isNarrow } = useLayout();
   const pay = useExamplePay();
   if (!pay || isLargeText) return null;
+  const formatTime = isNarrow ? formatCompactTime : formatLocalTime;
   return (
     <View style={styles.row}>
       <Icon name="calculator-variant-outline" size={18} color="textSecondary" />
       <Text variant="caption" color="textSecondary" style={styles.text}>
         {t('workplaces.example.summary', {
           weekday: formatWeekday(example.weekday),
-          start: formatLocalTime(example.startTime),
-          end: formatLocalTime(example.endTime),
+          start: formatTime(example.startTime),
+          end: formatTime(example.endTime),
           gross: formatMoney(pay.gross, pay.currency),
         })}
       </Text>

@@ -59,9 +59,11 @@ export function PremiumScheduleSection({ form }: { form: PremiumForm }) {
             />
             <FieldError error={scheduleError} />
           </View>
-          <View style={styles.block}>
-            <WeekCoverage premium={premium} />
-          </View>
+          {isWindow && (
+            <View style={styles.block}>
+              <WeekCoverage premium={premium} />
+            </View>
+          )}
         </ListCard>
       )}
     </Section>

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import type { Weekday } from '../../../domain/time/localDate';
+import { DAYS_PER_WEEK } from '../../../domain/time/units';
 import { useLayout } from '../../../ui/layout/useLayout';
 import { Text } from '../../../ui/Text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../../ui/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useFormatter } from '../../../ui/useFormatter';
@@ -31,7 +32,7 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
       <Text aria-hidden variant="caption" weight="medium" color="textSecondary">
         {label}
       </Text>
-      <View role="group" aria-label={label} style={styles.row}>
+      <View role="group" aria-label={label} style={[styles.row, !isNarrow && styles.singleRow]}>
         {weekdays.map((weekday) => {
           const isSelected = value.includes(weekday);
           return (
@@ -62,8 +63,9 @@ export function WeekdayPicker({ label, value, onChange }: WeekdayPickerProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The negative margin fits seven 44-point targets on a 360-point screen.
-  row: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', width: '100%' },
+  // On a 360-point screen, seven touch targets extend into the card's padding.
+  singleRow: { minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE + 1 },
   target: { width: '14.28%', height: MIN_TOUCH_SIZE + 2, padding: 2, borderRadius: RADIUS.control },
   narrowTarget: { width: '25%' },
   day: {

@@ -1,7 +1,9 @@
 import { LIMITS } from '../../../domain/records/limits';
 import { getFixedLengthPeriod } from '../../../domain/time/fixedLengthPeriod';
 import { getWeekRange } from '../../../domain/time/localDate';
+import { getPayPeriodRange, getPayPeriodRule } from '../../../domain/time/payPeriod';
 import { DAYS_PER_WEEK } from '../../../domain/time/units';
+import { alignPayPeriod } from '../../../domain/workplaces/alignPayPeriod';
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { DateField } from '../../../ui/fields/DateField';
@@ -9,22 +11,28 @@ import { FieldRow } from '../../../ui/fields/FieldRow';
 import { Stepper } from '../../../ui/fields/Stepper';
 import { SwitchRow } from '../../../ui/fields/Switch';
 import { ListCard } from '../../../ui/ListCard';
+import { ActionRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 
 export function OvertimePeriodSection() {
   const { workplace, today, updateWorkplace } = useWorkplaceEditor();
-  const { weekStart } = useReferenceData().settings;
+  const { settings } = useReferenceData();
   const { formatDateRange } = useFormatter();
   const { otPeriodDays, otPeriodAnchor } = workplace;
-  const weekStartDate = getWeekRange(today, weekStart).fromDate;
+  const weekStartDate = getWeekRange(today, settings.weekStart).fromDate;
   const currentPeriod = getFixedLengthPeriod(today, otPeriodAnchor ?? weekStartDate, otPeriodDays);
+  const alignedPayPeriod = alignPayPeriod(workplace, settings);
+  const currentPayPeriod = getPayPeriodRange(today, getPayPeriodRule(settings, workplace));
 
   return (
     <Section
       title={t('workplaces.period.title')}
-      footnote={t('workplaces.period.current', { range: formatDateRange(currentPeriod, today) })}
+      footnote={t(`workplaces.period.${alignedPayPeriod ? 'currentUnaligned' : 'current'}`, {
+        range: formatDateRange(currentPeriod, today),
+        payRange: formatDateRange(currentPayPeriod, today),
+      })}
     >
       <ListCard>
         <SwitchRow
@@ -57,6 +65,13 @@ export function OvertimePeriodSection() {
               onChange={(date) => updateWorkplace({ otPeriodAnchor: date })}
             />
           </FieldRow>
+        )}
+        {alignedPayPeriod && (
+          <ActionRow
+            icon="calendar-sync-outline"
+            label={t('workplaces.period.alignPayPeriod')}
+            onPress={() => updateWorkplace(alignedPayPeriod)}
+          />
         )}
       </ListCard>
     </Section>

@@ -22,8 +22,7 @@ interface CustomRangeCardProps {
 
 export function CustomRangeCard({ range, today, onChange }: CustomRangeCardProps) {
   const isTooLong = isReportRangeTooLong(range);
-  const { isNarrow, isLargeText } = useLayout();
-  const labelGroup = isNarrow || isLargeText ? 'shortShortcuts' : 'shortcuts';
+  const labelGroup = useLayout().isNarrow ? 'shortShortcuts' : 'shortcuts';
   const shortcuts = [
     { name: 'today', fromDate: today, toDate: today },
     { name: 'month', ...getMonthRange(today) },

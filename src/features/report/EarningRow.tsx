@@ -36,11 +36,9 @@ export function EarningRow({ details, pay, paidMin, overtimeMin = 0, ...row }: E
         .join(', ')}
       subtitle={
         <View>
-          {details.map((detail) => (
-            <Text key={detail} variant="caption" color="textSecondary">
-              {detail}
-            </Text>
-          ))}
+          <Text variant="caption" color="textSecondary">
+            {details.join('\n')}
+          </Text>
           {overtime && (
             <Text variant="caption" weight="medium" color="statusOvertime">
               {overtime}

@@ -13,11 +13,11 @@ export const privacy = {
     },
     wearables: {
       title: 'Widgets and watch',
-      text: 'They get your next shifts, clock state and week totals from this device.',
+      text: 'Widgets get your next shifts, clock state and week totals from this device. A watch never gets your pay.',
     },
     androidWearables: {
       title: 'Widgets and watch',
-      text: 'They get your next shifts, clock state and week totals. Google relays these to a watch that is out of range, and other apps can read what a widget shows.',
+      text: 'Widgets get your next shifts, clock state and week totals. A watch gets your next shifts and clock state, never your pay. Google relays these and its punches when it is out of range.',
     },
     deviceBackup: {
       title: 'Your device’s own backup',

@@ -38,11 +38,11 @@ export const sync = {
     title: 'Your synced data was reset',
     message: 'This device still has everything. To resume sync, keep its data or remove it.',
     upload: 'Keep and sync',
-    remove: 'Remove',
+    remove: 'Remove data',
     confirmTitle: 'Remove the data on this device?',
     confirmMessage:
       'Every shift, session and workplace here is deleted, and replaced by whatever the server holds now. This can’t be undone.',
-    confirm: 'Remove data',
+    confirm: 'Remove',
   },
   turnOff: {
     title: 'Turn off sync?',

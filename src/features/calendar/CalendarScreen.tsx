@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getCalendarStatus, type CalendarStatus } from '../../queries/getCalendarStatus';
 import { useAppQuery } from '../../state/useAppQuery';
 import { TabFrame, useTabPadding } from '../../ui/layout/TabScreen';
@@ -20,18 +20,18 @@ import { useQuickAdd } from './quickAdd/useQuickAdd';
 import { useCalendarFilter } from './useCalendarFilter';
 import { useCalendarPosition } from './useCalendarPosition';
 
-function PhoneFooter({ children }: { children: ReactNode }) {
-  const { paddingHorizontal } = useTabPadding();
+/** A toast shows above `children`, so that it never covers their buttons. */
+function BottomBar({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }) {
   return (
-    <View onLayout={useToastOffset()} style={[styles.phoneFooter, { paddingHorizontal }]}>
-      {children}
+    <View onLayout={useToastOffset()}>
+      <View style={style}>{children}</View>
     </View>
   );
 }
 
 function Calendar({ status }: { status: CalendarStatus }) {
   const { isTablet, isNarrow, width, height } = useLayout();
-  const padding = useTabPadding();
+  const { paddingHorizontal, paddingTop, paddingBottom } = useTabPadding();
   const position = useCalendarPosition();
   const filterState = useCalendarFilter();
   const { filter } = filterState;
@@ -74,11 +74,15 @@ function Calendar({ status }: { status: CalendarStatus }) {
     // Side by side, an upright tablet would leave a day no wider than on a phone.
     const isStacked = height > width;
     return (
-      <View style={[isStacked ? styles.column : styles.panes, padding]}>
+      <View style={[isStacked ? styles.column : styles.panes, { paddingHorizontal, paddingTop }]}>
         <View style={styles.gridPane}>
           {header}
           {grid}
-          {panel ?? footer}
+          {isStacked ? (
+            (panel ?? footer)
+          ) : (
+            <BottomBar style={{ paddingBottom }}>{panel ?? footer}</BottomBar>
+          )}
         </View>
         {isStacked && <Divider />}
         <View style={isStacked ? styles.stackedDayPane : styles.dayPane}>
@@ -97,10 +101,12 @@ function Calendar({ status }: { status: CalendarStatus }) {
     );
   }
   return (
-    <View style={[styles.column, { paddingTop: padding.paddingTop }]}>
-      <View style={{ paddingHorizontal: padding.paddingHorizontal }}>{header}</View>
+    <View style={[styles.column, { paddingTop }]}>
+      <View style={{ paddingHorizontal }}>{header}</View>
       <View style={[styles.phoneGrid, !isNarrow && styles.gridMargin]}>{grid}</View>
-      {panel ?? <PhoneFooter>{footer}</PhoneFooter>}
+      <BottomBar>
+        {panel ?? <View style={[styles.phoneFooter, { paddingHorizontal }]}>{footer}</View>}
+      </BottomBar>
       {offer}
       {selectedDate && (
         <DaySheet
@@ -133,5 +139,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
   gridPane: { flex: 1, gap: SPACING.md },
   dayPane: { width: '32%', minWidth: 264, maxWidth: 400 },
-  stackedDayPane: { height: '30%' },
+  stackedDayPane: { height: '32%' },
 });

@@ -41,6 +41,7 @@ function RangeShortcuts({ value, onChange }: FieldProps<DateRange>) {
         <View key={name} style={styles.shortcut}>
           <Chip
             label={t(`share.shortcuts.${labels}.${name}`)}
+            accessibilityLabel={t(`share.shortcuts.labels.${name}`)}
             isSelected={range.fromDate === value.fromDate && range.toDate === value.toDate}
             onPress={() => onChange(range)}
           />

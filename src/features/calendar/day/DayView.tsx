@@ -5,6 +5,7 @@ import type { LocalDate } from '../../../domain/time/localDate';
 import { t } from '../../../i18n/translate';
 import { getDayDetails, type DayDetails } from '../../../queries/getDayDetails';
 import { useAppQuery } from '../../../state/useAppQuery';
+import { useTabPadding } from '../../../ui/layout/TabScreen';
 import { useLayout } from '../../../ui/layout/useLayout';
 import { Sheet } from '../../../ui/overlays/Sheet';
 import { QueryView } from '../../../ui/QueryView';
@@ -76,10 +77,11 @@ interface DayPaneProps extends DayViewProps {
 export function DayPane({ date, filter, isWide, onSelectDate }: DayPaneProps) {
   const { formatDate } = useFormatter();
   const query = useDayDetails(date, filter);
+  const { paddingBottom } = useTabPadding();
   // The previous day stays on screen while the next loads.
   const shownDate = query.data?.day.date ?? date;
   return (
-    <ScrollView contentContainerStyle={styles.pane}>
+    <ScrollView contentContainerStyle={[styles.pane, { paddingBottom }]}>
       <View style={styles.header}>
         <Text role="heading" variant="figure" weight="bold" style={styles.title}>
           {formatDate(shownDate, 'long')}

@@ -1,6 +1,6 @@
 // In points.
 export const BLOCK_GAP = 2;
-export const BLOCK_HEIGHTS = { tall: 66, regular: 34, compact: 16 } as const;
+export const BLOCK_HEIGHTS = { tall: 64, regular: 34, compact: 16 } as const;
 const LINE_HEIGHT = 13;
 
 export type BlockSize = keyof typeof BLOCK_HEIGHTS;

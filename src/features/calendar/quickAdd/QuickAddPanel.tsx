@@ -9,7 +9,6 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { useBackButton } from '../../../ui/layout/useBackButton';
 import { useLayout } from '../../../ui/layout/useLayout';
-import { useToastOffset } from '../../../ui/overlays/useToastOffset';
 import { Text } from '../../../ui/Text';
 import { RADIUS, SPACING } from '../../../ui/theme/metrics';
 import { createThemedStyles } from '../../../ui/theme/theme';
@@ -53,51 +52,51 @@ export function QuickAddPanel({ quickAdd, template }: { quickAdd: QuickAdd; temp
   useQuickAddNavigation(isTablet, quickAdd.finish);
 
   return (
-    <View onLayout={useToastOffset(!isTablet)} style={[styles.panel, isTablet && styles.card]}>
-      <View style={[styles.content, { paddingBottom }]}>
-        <View style={styles.header}>
-          <View style={styles.texts}>
-            <Text role="heading" weight="semibold" maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
-              {t(`calendar.quickAdd.${isNarrow || isLargeText ? 'shortTitle' : 'title'}`, {
-                name: template.name,
-              })}
-            </Text>
-            <Text
-              aria-live="polite"
-              variant="caption"
-              color="textSecondary"
-              maxScale={MAX_TEXT_SCALE}
-              numberOfLines={1}
-            >
-              {describeHistory(history, isNarrow || isLargeText) ?? times}
-            </Text>
-          </View>
-          <IconButton
-            icon="undo"
-            label={t('common.undo')}
-            isDisabled={history.length === 0}
-            onPress={quickAdd.undo}
-          />
-          <Button
-            size="small"
-            label={t('common.done')}
+    <View style={[styles.panel, isTablet && styles.card, { paddingBottom }]}>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Text role="heading" weight="semibold" maxScale={MAX_TEXT_SCALE} numberOfLines={1}>
+            {t(`calendar.quickAdd.${isNarrow || isLargeText ? 'shortTitle' : 'title'}`, {
+              name: template.name,
+            })}
+          </Text>
+          <Text
+            aria-live="polite"
+            variant="caption"
+            color="textSecondary"
             maxScale={MAX_TEXT_SCALE}
-            onPress={quickAdd.finish}
-          />
+            numberOfLines={1}
+          >
+            {describeHistory(history, isNarrow || isLargeText) ?? times}
+          </Text>
         </View>
-        <TemplatePalette
-          templates={quickAdd.templates}
-          selectedId={template.id}
-          onSelect={quickAdd.selectTemplate}
-          onAdd={quickAdd.openNewTemplate}
+        <IconButton
+          icon="undo"
+          label={t('common.undo')}
+          isDisabled={history.length === 0}
+          onPress={quickAdd.undo}
+        />
+        <Button
+          size="small"
+          label={t('common.done')}
+          maxScale={MAX_TEXT_SCALE}
+          onPress={quickAdd.finish}
         />
       </View>
+      <TemplatePalette
+        templates={quickAdd.templates}
+        selectedId={template.id}
+        onSelect={quickAdd.selectTemplate}
+        onAdd={quickAdd.openNewTemplate}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
+    gap: SPACING.md,
+    paddingTop: SPACING.md,
     borderTopLeftRadius: RADIUS.hero,
     borderTopRightRadius: RADIUS.hero,
     backgroundColor: colors.surface,
@@ -107,7 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: RADIUS.hero,
     borderBottomRightRadius: RADIUS.hero,
   },
-  content: { gap: SPACING.md, paddingTop: SPACING.md },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

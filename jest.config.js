@@ -50,6 +50,8 @@ module.exports = {
   maxWorkers: '100%',
   testTimeout: 120_000,
   workerIdleMemoryLimit: '1500MB',
+  // A worker can take longer than the default 500 ms to free its heap.
+  workerGracefulExitTimeout: 3000,
   projects: [
     {
       ...commonConfig,

@@ -2,6 +2,7 @@ import { View, type DimensionValue } from 'react-native';
 import type { DayInterval } from '../domain/time/dayInterval';
 import { MINUTES_PER_DAY } from '../domain/time/units';
 import { Text } from './Text';
+import { getTint } from './theme/colors';
 import { SPACING } from './theme/metrics';
 import { createThemedStyles } from './theme/theme';
 import { useFormatter } from './useFormatter';
@@ -12,11 +13,21 @@ function toDayPercent(minutes: number): DimensionValue {
   return `${(100 * minutes) / MINUTES_PER_DAY}%`;
 }
 
-/** A bar from midnight to midnight, filled with `color` during `intervals`. */
-export function DayTrack({ intervals, color }: { intervals: DayInterval[]; color: string }) {
+interface DayTrackProps {
+  intervals: DayInterval[];
+  color: string;
+  /** For planned time. */
+  isOutlined?: boolean;
+}
+
+/** A bar from midnight to midnight, marked with `color` during `intervals`. */
+export function DayTrack({ intervals, color, isOutlined = false }: DayTrackProps) {
   const styles = useStyles();
   return (
     <View style={styles.track}>
+      {AXIS_TIMES.map((time, index) => (
+        <View key={time} style={[styles.quarter, index > 0 && styles.gridLine]} />
+      ))}
       {intervals.map(({ startMin, endMin }) => (
         <View
           key={startMin}
@@ -25,13 +36,11 @@ export function DayTrack({ intervals, color }: { intervals: DayInterval[]; color
             {
               left: toDayPercent(startMin),
               width: toDayPercent(endMin - startMin),
-              backgroundColor: color,
+              borderColor: color,
+              backgroundColor: isOutlined ? getTint(color) : color,
             },
           ]}
         />
-      ))}
-      {AXIS_TIMES.map((time, index) => (
-        <View key={time} style={[styles.quarter, index > 0 && styles.gridLine]} />
       ))}
     </View>
   );
@@ -60,7 +69,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
     overflow: 'hidden',
   },
-  interval: { position: 'absolute', top: 0, bottom: 0 },
+  interval: { position: 'absolute', top: 0, bottom: 0, borderWidth: 1.5, borderRadius: SPACING.xs },
   axis: { flexDirection: 'row' },
   quarter: { flex: 1 },
   gridLine: { borderLeftWidth: 1, borderLeftColor: colors.surface },

@@ -30,6 +30,7 @@ export function TemplateTimeline({ templates }: { templates: readonly Template[]
               </Text>
             </View>
             <DayTrack
+              isOutlined
               intervals={listTemplateIntervals(template)}
               color={getShiftColor(template.colour)}
             />

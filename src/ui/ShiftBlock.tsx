@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   mark: {
     position: 'absolute',
     right: -2,
-    top: -7,
+    bottom: -7,
     paddingHorizontal: 3,
     borderRadius: RADIUS.full,
   },

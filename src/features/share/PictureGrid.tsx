@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: LIGHT_COLORS.divider,
   },
-  datedWeek: { minHeight: 70, paddingTop: 6 },
+  datedWeek: { minHeight: 70, paddingTop: 6, paddingBottom: 10 },
   cell: { flex: 1, alignItems: 'center', gap: BLOCK_GAP },
   legend: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

@@ -148,6 +148,21 @@ test('a preset with a 14-day period is stored with its anchor', async () => {
   ]);
 });
 
+test('the pay period can be moved to the first day of the overtime period', async () => {
+  const context = await renderWorkplace({
+    Workplace: [buildWorkplace({ otPeriodDays: 14, otPeriodAnchor: '2027-01-18' })],
+  });
+
+  await press(/^More rules/);
+  await press('Start my pay period on this day too');
+  await press('Done');
+  await press('Save');
+
+  expect(await readEntities(context, 'Workplace')).toMatchObject([
+    { payPeriod: 'fortnightly', payPeriodAnchor: '2027-01-18' },
+  ]);
+});
+
 test('the example follows an unsaved overtime rule', async () => {
   await renderWorkplace();
 

@@ -1,16 +1,14 @@
 import { View } from 'react-native';
 import { addDays } from '../../domain/time/localDate';
-import { DAYS_PER_WEEK } from '../../domain/time/units';
 import type { CalendarGroupUsage } from '../../queries/getCalendarGroupUsage';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles, useTheme } from '../../ui/theme/theme';
-import { useFormatter } from '../../ui/useFormatter';
+import { WEEKDAY_COLUMN_WIDTH, WeekdayHeadings } from '../../ui/WeekdayHeadings';
 
 /** The dates of `dailyShiftCounts` in rows of seven, outlined where there is a shift. */
 export function CalendarGroupWeeks({ group, fromDate, dailyShiftCounts }: CalendarGroupUsage) {
   const styles = useStyles();
-  const { formatDate } = useFormatter();
   const color = useTheme().getShiftColor(group.colour);
   const days = dailyShiftCounts.map((shiftCount, index) => ({
     date: addDays(fromDate, index),
@@ -18,17 +16,7 @@ export function CalendarGroupWeeks({ group, fromDate, dailyShiftCounts }: Calend
   }));
   return (
     <View aria-hidden style={styles.grid}>
-      {days.slice(0, DAYS_PER_WEEK).map(({ date }) => (
-        <Text
-          key={`weekday ${date}`}
-          variant="micro"
-          weight="semibold"
-          align="center"
-          style={styles.cell}
-        >
-          {formatDate(date, 'weekdayShort')}
-        </Text>
-      ))}
+      <WeekdayHeadings fromDate={fromDate} />
       {days.map(({ date, hasShift }) => (
         <View key={date} style={styles.cell}>
           <View style={[styles.day, hasShift ? { borderColor: color } : styles.emptyDay]}>
@@ -50,8 +38,7 @@ export function CalendarGroupWeeks({ group, fromDate, dailyShiftCounts }: Calend
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: 'auto', marginHorizontal: -2 },
-  // Just under a seventh, so that rounding never wraps the last day of a row.
-  cell: { width: '14.28%', padding: 2 },
+  cell: { width: WEEKDAY_COLUMN_WIDTH, padding: 2 },
   day: {
     alignItems: 'center',
     paddingVertical: SPACING.md,

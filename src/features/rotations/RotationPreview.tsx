@@ -17,11 +17,10 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
+import { WEEKDAY_COLUMN_WIDTH, WeekdayHeadings } from '../../ui/WeekdayHeadings';
 import type { RotationDraft } from './rotationDraft';
 
 const PREVIEW_DAY_COUNT = 4 * DAYS_PER_WEEK;
-/** Just under a seventh, so that rounding never wraps the last day of a row. */
-const WEEK_COLUMN_WIDTH = '14.28%';
 const BLOCK_GAP = 2;
 /** Until the grid has been measured; it fits the narrowest phone. */
 const INITIAL_BLOCK_WIDTH = 37;
@@ -42,10 +41,8 @@ export function RotationPreview({ draft, templates, today, footnote }: RotationP
 
   const { fromDate } = getGenerationRange(draft, today, false);
   const { toDate } = getWeekRange(addDays(fromDate, PREVIEW_DAY_COUNT - 1), settings.weekStart);
-  const dates = listDates({
-    fromDate: getWeekRange(fromDate, settings.weekStart).fromDate,
-    toDate,
-  });
+  const gridFromDate = getWeekRange(fromDate, settings.weekStart).fromDate;
+  const dates = listDates({ fromDate: gridFromDate, toDate });
   const shifts = listRotationShifts(draft, { fromDate, toDate }, templates, null);
   const overnightShift = shifts.find(({ date, endAt }) => toLocalDate(endAt, timezone) > date);
   const getIdentity = (shift: Shift) => getShiftIdentity(shift, { workplaces, templates });
@@ -100,18 +97,7 @@ export function RotationPreview({ draft, templates, today, footnote }: RotationP
             if (layout.width > 0) setBlockWidth(layout.width / DAYS_PER_WEEK - BLOCK_GAP);
           }}
         >
-          {dates.slice(0, DAYS_PER_WEEK).map((date) => (
-            <Text
-              key={`weekday ${date}`}
-              aria-hidden
-              variant="micro"
-              weight="semibold"
-              align="center"
-              style={styles.weekday}
-            >
-              {formatDate(date, 'weekdayShort')}
-            </Text>
-          ))}
+          <WeekdayHeadings fromDate={gridFromDate} />
           {dates.map(renderDay)}
         </View>
         {overnightShift && (
@@ -132,9 +118,8 @@ export function RotationPreview({ draft, templates, today, footnote }: RotationP
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, padding: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  weekday: { width: WEEK_COLUMN_WIDTH, paddingVertical: SPACING.sm },
   day: {
-    width: WEEK_COLUMN_WIDTH,
+    width: WEEKDAY_COLUMN_WIDTH,
     alignItems: 'center',
     gap: 3,
     paddingTop: SPACING.xs,

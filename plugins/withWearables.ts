@@ -1,8 +1,10 @@
 import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 import { wearables } from '../src/i18n/messages/wearables';
+import { withoutLibraryImageProvider } from './withoutLibraryImageProvider';
 import { withTimerWidget } from './withTimerWidget';
 import { withWearApp } from './withWearApp';
+import { withWidgetPrivacyManifest } from './withWidgetPrivacyManifest';
 
 const { nextShift, timer, week } = wearables.widgets;
 
@@ -18,7 +20,7 @@ const IOS_WIDGETS = [
   name,
   displayName: texts.title,
   description: texts.description,
-  ios: { supportedFamilies: [family] },
+  ios: { supportedFamilies: [family], initialLayout: './widgets/ios/initialLayout.ts' },
 }));
 
 const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
@@ -39,21 +41,12 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
   })),
 };
 
-/** expo-widgets shares the timelines through the app group's UserDefaults, and does not declare it. */
-const PRIVACY_MANIFEST = {
-  NSPrivacyAccessedAPITypes: [
-    {
-      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-      NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
-    },
-  ],
-};
-
 /** Adds the widgets and the watch apps to the native projects. */
 const withWearables: ConfigPlugin = (config) => {
   const applicationId = config.ios?.bundleIdentifier ?? '';
-  config.ios = { ...config.ios, privacyManifests: PRIVACY_MANIFEST };
   return withPlugins(config, [
+    // Mods run in reverse order, and this one needs the target that expo-widgets creates.
+    withWidgetPrivacyManifest,
     [
       'expo-widgets',
       {
@@ -64,6 +57,7 @@ const withWearables: ConfigPlugin = (config) => {
     ],
     ['@bacons/apple-targets', { root: './watch' }],
     ['react-native-android-widget', ANDROID_WIDGETS],
+    withoutLibraryImageProvider,
     withTimerWidget,
     withWearApp,
   ]);

@@ -27,6 +27,7 @@ echo 'Kotlin logic'
 kotlinc -Werror -classpath "$libraries" -d "$output_directory/kotlin.jar" \
   watch/wear/src/main/java/shiftplanner/wear/core \
   watch/bridge/android/src/main/java/shiftplanner/bridge/core \
+  widgets/images/android/src/main/java/shiftplanner/images/core \
   watch/test/kotlin
 kotlin -classpath "$libraries:$output_directory/kotlin.jar" \
-  org.junit.runner.JUnitCore ScenarioTest SnapshotTest CommandInboxTest
+  org.junit.runner.JUnitCore ScenarioTest SnapshotTest CommandInboxTest ImageRequestTest

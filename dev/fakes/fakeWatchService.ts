@@ -1,7 +1,9 @@
+import type { WatchSnapshot } from '../../src/domain/wearables/watchSnapshot';
 import type { WatchService } from '../../src/services/watchService';
-import { createFakeWidgetService, type FakeWidgetService } from './fakeWidgetService';
 
-export interface FakeWatchService extends WatchService, FakeWidgetService {
+export interface FakeWatchService extends WatchService {
+  /** The last published snapshot. */
+  getSnapshot(): WatchSnapshot | null;
   /** Stores `commands` as a watch's delivery does. They need not be valid. */
   deliverCommands(commands: readonly { id: string }[]): void;
 }
@@ -9,8 +11,13 @@ export interface FakeWatchService extends WatchService, FakeWidgetService {
 export function createFakeWatchService(): FakeWatchService {
   const inbox = new Map<string, string>();
   const listeners = new Set<() => void>();
+  let publishedSnapshot: WatchSnapshot | null = null;
   return {
-    ...createFakeWidgetService(),
+    publishSnapshot(snapshot) {
+      publishedSnapshot = snapshot;
+      return Promise.resolve();
+    },
+    getSnapshot: () => publishedSnapshot,
     readPendingCommands: () => Promise.resolve([...inbox.values()]),
     acknowledgeCommands(ids) {
       for (const id of ids) inbox.delete(id);

@@ -1,8 +1,8 @@
-import type { Snapshot } from '../domain/wearables/snapshot';
+import type { WatchSnapshot } from '../domain/wearables/watchSnapshot';
 
 export interface WatchService {
   /** Replaces the watch's snapshot once the watch is reachable. Does nothing without a watch. */
-  publishSnapshot(snapshot: Snapshot): Promise<void>;
+  publishSnapshot(snapshot: WatchSnapshot): Promise<void>;
   /** The JSON text of each delivered, unacknowledged command, in no particular order. */
   readPendingCommands(): Promise<string[]>;
   /** Removes the commands from the phone's inbox. The watch learns of it from the snapshot. */

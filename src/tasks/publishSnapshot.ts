@@ -1,3 +1,4 @@
+import { createWatchSnapshot } from '../domain/wearables/watchSnapshot';
 import { getSnapshot } from '../queries/getSnapshot';
 import type { Task } from './task';
 
@@ -7,7 +8,7 @@ export const publishSnapshotTask: Task = {
     const snapshot = await getSnapshot(context);
     await Promise.all([
       context.widgets.publishSnapshot(snapshot),
-      context.watch.publishSnapshot(snapshot),
+      context.watch.publishSnapshot(createWatchSnapshot(snapshot)),
     ]);
   },
 };

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { createContext, runInContext } from 'node:vm';
 import { templates } from '../../src/i18n/messages/templates';
 import { ShiftWidget } from '../../widgets/ios/ShiftWidget';
@@ -20,19 +20,30 @@ jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 
 const RUNTIME_PATH = '.cache/ExpoWidgets.bundle';
 const CONTENT_MARGINS = { top: 16, bottom: 16, leading: 16, trailing: 16 };
-const runtime = createContext({ console });
+let runtime;
 let snapshots;
 
-beforeAll(async () => {
+/** Runs one of the scripts that expo-widgets adds to the Xcode build. */
+function runBuildScript(fileName: string, ...args: string[]) {
   execFileSync(
     'node',
-    ['node_modules/expo-widgets/scripts/build-bundle.mjs', process.cwd(), 'ios', RUNTIME_PATH],
+    [`node_modules/expo-widgets/scripts/${fileName}`, process.cwd(), 'ios', ...args],
     {
       env: { ...process.env, NODE_ENV: 'production' },
     },
   );
-  runInContext(readFileSync(RUNTIME_PATH, 'utf8'), runtime);
-  runInContext(`globalThis.__expoWidgetLayout = (${ShiftWidget})`, runtime);
+}
+
+function createRuntime(layout: string) {
+  const context = createContext({ console });
+  runInContext(readFileSync(RUNTIME_PATH, 'utf8'), context);
+  runInContext(`globalThis.__expoWidgetLayout = (${layout})`, context);
+  return context;
+}
+
+beforeAll(async () => {
+  runBuildScript('build-bundle.mjs', RUNTIME_PATH);
+  runtime = createRuntime(String(ShiftWidget));
   snapshots = await createStateSnapshots();
 });
 
@@ -99,16 +110,29 @@ test('on iOS 16 the widget draws its own background', () => {
   expect(findModifier(tree, 'background').style.color).toBe('#191A3C');
 });
 
-test.each([
-  ['NextShift', 'Next shift'],
-  ['ClockTimer', 'Timer'],
-  ['Week', 'This week'],
-])('%s has a placeholder', (widget, title) => {
-  const { initialProps } = createIosWidgets(snapshots.running)[widget];
-  expect(listTexts(runtime.__expoWidgetRender(initialProps, {}))).toEqual([
-    title,
-    'Open Shift Planner to update',
-  ]);
+describe('before the app has run', () => {
+  const CONFIG_PATH = '.cache/ExpoWidgetsLayoutRegistry.config.json';
+  const REGISTRY_PATH = '.cache/ExpoWidgetsLayoutRegistry.json';
+  const TITLES = { NextShift: 'Next shift', ClockTimer: 'Timer', Week: 'This week' };
+
+  beforeAll(() => {
+    const widgets = Object.keys(TITLES).map((name) => ({
+      name,
+      initialLayout: './widgets/ios/initialLayout.ts',
+    }));
+    writeFileSync(CONFIG_PATH, JSON.stringify({ widgets }));
+    runBuildScript('build-layout-registry.mjs', REGISTRY_PATH, CONFIG_PATH);
+  });
+
+  test.each(Object.entries(TITLES))('%s asks the user to open the app', (widget, title) => {
+    const { layout, initialProps } = JSON.parse(readFileSync(REGISTRY_PATH, 'utf8')).widgets[
+      widget
+    ];
+    expect(listTexts(createRuntime(layout).__expoWidgetRender(initialProps, {}))).toEqual([
+      title,
+      'Open Shift Planner to update',
+    ]);
+  });
 });
 
 test('the timer’s timeline ends in the future, so that WidgetKit does not keep reloading it', () => {

@@ -1,4 +1,9 @@
-import { PBXCopyFilesBuildPhase, PBXNativeTarget, XcodeProject } from '@bacons/xcode';
+import {
+  PBXCopyFilesBuildPhase,
+  PBXNativeTarget,
+  PBXResourcesBuildPhase,
+  XcodeProject,
+} from '@bacons/xcode';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
@@ -124,6 +129,24 @@ describe('the Xcode project', () => {
     expect(readText('ios/ShiftPlanner/PrivacyInfo.xcprivacy')).toContain('<string>1C8F.1</string>');
   });
 
+  test.each(['ShiftPlanner', 'ExpoWidgetsTarget'])('bundles the privacy manifest in %s', (name) => {
+    const resourcePaths = findTarget(name)
+      .props.buildPhases.filter(PBXResourcesBuildPhase.is)
+      .flatMap(({ props }) => props.files.map((file) => file.props.fileRef.props.path));
+    expect(resourcePaths.filter((path) => path?.endsWith('.xcprivacy'))).toEqual([
+      'ShiftPlanner/PrivacyInfo.xcprivacy',
+    ]);
+  });
+
+  test('gives each widget its initial layout', () => {
+    const { widgets } = JSON.parse(
+      readText('ios/ExpoWidgetsTarget/ExpoWidgetsLayoutRegistry.config.json'),
+    );
+    expect(widgets.map(({ initialLayout }) => initialLayout)).toEqual(
+      Array(3).fill('./widgets/ios/initialLayout.ts'),
+    );
+  });
+
   test('gives the watch app the phone app’s version, as the App Store requires', () => {
     const { CFBundleShortVersionString, CFBundleVersion } = readPlist(
       'ios/ShiftPlanner/Info.plist',
@@ -173,6 +196,38 @@ describe('the Android project', () => {
       '.widget.Week',
       'shiftplanner.timer.TimerWidgetProvider',
     ]);
+  });
+
+  describe('the widgets’ image provider', () => {
+    const readProviders = async (path?: string) =>
+      (await readManifest(path)).application[0].provider.map(({ $ }) => $);
+    const LIBRARY_MANIFEST_PATH =
+      'node_modules/react-native-android-widget/android/src/main/AndroidManifestNew.xml';
+
+    test('is removed from the library’s manifest', async () => {
+      const libraryProviders = await readProviders(LIBRARY_MANIFEST_PATH);
+      expect(await readProviders()).toMatchObject(
+        libraryProviders.map((provider) => ({
+          'android:name': `com.reactnativeandroidwidget${provider['android:name']}`,
+          'tools:node': 'remove',
+        })),
+      );
+    });
+
+    test('is replaced by a linked module’s, under the library’s authority', async () => {
+      const [libraryProvider] = await readProviders(LIBRARY_MANIFEST_PATH);
+      const { projects } = resolveModules('android').find(
+        ({ packageName }) => packageName === 'images',
+      );
+      expect(
+        await readProviders(join(projects[0].sourceDir, 'src/main/AndroidManifest.xml')),
+      ).toMatchObject([
+        {
+          'android:name': 'shiftplanner.images.WidgetImageProvider',
+          'android:authorities': libraryProvider['android:authorities'],
+        },
+      ]);
+    });
   });
 
   test('links the watch bridge and the timer widget', () => {

@@ -22,7 +22,7 @@ export function createFixtureContext() {
   });
 }
 
-/** What the phone publishes in the state that each file in watch/fixtures/snapshots stands for. */
+/** The phone's snapshot in the state that each file in watch/fixtures/snapshots stands for. */
 export const SNAPSHOT_BUILDERS = {
   async idle() {
     return getSnapshot(await createFixtureContext());

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createWatchSnapshot } from '../../src/domain/wearables/watchSnapshot';
 import { getSnapshot } from '../../src/queries/getSnapshot';
 import { deliverCommands } from './deliverCommands';
 import { createFixtureContext, SNAPSHOT_BUILDERS } from './fixtureSnapshots';
@@ -12,7 +13,9 @@ function readFixture(path: string) {
 test.each(Object.entries(SNAPSHOT_BUILDERS))(
   'the phone publishes the %s snapshot',
   async (name, buildSnapshot) => {
-    expect(await buildSnapshot()).toStrictEqual(readFixture(`snapshots/${name}`));
+    expect(createWatchSnapshot(await buildSnapshot())).toStrictEqual(
+      readFixture(`snapshots/${name}`),
+    );
   },
 );
 

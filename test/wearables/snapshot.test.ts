@@ -136,6 +136,26 @@ describe('the publishing task', () => {
     expect(watch.getSnapshot().watch.clock.state).toBe('running');
   });
 
+  test('keeps the week’s figures from the watch', async () => {
+    const { watch } = await runWithTask(clockIn);
+    expect(Object.keys(watch.getSnapshot())).toEqual([
+      'version',
+      'publishedAt',
+      'isPro',
+      'nextShift',
+      'watch',
+    ]);
+  });
+
+  test('sends a locked watch neither shifts nor the clock', async () => {
+    const { watch } = await runWithTask(async (context) => {
+      await clockIn(context);
+      await updateDeviceState(context, { proUnlocked: false });
+    });
+    const snapshot = watch.getSnapshot();
+    expect([snapshot.nextShift, snapshot.watch.clock]).toEqual([[], { state: 'idle' }]);
+  });
+
   test('locks the watch when Pro lapses', async () => {
     const { watch } = await runWithTask((context) =>
       updateDeviceState(context, { proUnlocked: false }),

@@ -1,4 +1,5 @@
 import { MS_PER_DAY } from '../../src/domain/time/units';
+import { createDeepLink } from '../../src/domain/wearables/deepLink';
 import type {
   MessageCard,
   ShiftCard,
@@ -7,8 +8,7 @@ import type {
   TimerCard,
   WeekCard,
 } from '../../src/domain/wearables/snapshot';
-import { formatTimer } from '../../src/i18n/durations';
-import { createExpiredCard } from '../../src/queries/snapshot/messageCards';
+import { wearables } from '../../src/i18n/messages/wearables';
 import { CARD_COLOURS, getTimerTitleColour, MESSAGE_ICONS, TIMER_COLOURS } from '../widgetTheme';
 import { SYMBOLS } from './symbols';
 
@@ -33,13 +33,25 @@ function createProps(card: Card): WidgetProps {
     colours: CARD_COLOURS,
     symbols: SYMBOLS,
     messageIcons: MESSAGE_ICONS,
-    idleTimerText: formatTimer(0),
+    idleTimerText: wearables.widgets.timer.idleTime,
   };
 }
 
 function createTimerProps(card: Snapshot['timer']): WidgetProps {
   return { ...createProps(card), colours: TIMER_COLOURS, titleColour: getTimerTitleColour(card) };
 }
+
+/** Reads the messages directly, because i18next is not available to initialLayout.ts. */
+function createInitialCard({ title }: { title: string }): MessageCard {
+  return { kind: 'expired', title, message: wearables.widgets.expired, url: createDeepLink('/') };
+}
+
+/** What each widget shows before the first snapshot, and while WidgetKit loads its entries. */
+export const INITIAL_PROPS = {
+  NextShift: createProps(createInitialCard(wearables.widgets.nextShift)),
+  ClockTimer: createTimerProps(createInitialCard(wearables.widgets.timer)),
+  Week: createProps(createInitialCard(wearables.widgets.week)),
+};
 
 /**
  * expo-widgets has WidgetKit reload a timeline whose last date has passed, which spends the daily
@@ -58,22 +70,19 @@ function createEntries<EntryCard>(
   }));
 }
 
-/**
- * The widgets by name, as plugins/withWearables.ts declares them. WidgetKit renders `initialProps`
- * as the placeholder while it loads `entries`; without them the widget function gets no props.
- */
+/** The widgets by name, as plugins/withWearables.ts declares them. */
 export function createIosWidgets({ publishedAt, nextShift, timer, week }: Snapshot) {
   return {
     NextShift: {
-      initialProps: createProps(createExpiredCard('nextShift')),
+      initialProps: INITIAL_PROPS.NextShift,
       entries: createEntries(nextShift, createProps),
     },
     ClockTimer: {
-      initialProps: createTimerProps(createExpiredCard('timer')),
+      initialProps: INITIAL_PROPS.ClockTimer,
       entries: createEntries([{ fromAt: publishedAt, card: timer }], createTimerProps),
     },
     Week: {
-      initialProps: createProps(createExpiredCard('week')),
+      initialProps: INITIAL_PROPS.Week,
       entries: createEntries(week, createProps),
     },
   };

@@ -23,6 +23,7 @@ export const wearables = {
     timer: {
       title: 'Timer',
       description: 'Your running time, with a button to clock in or out.',
+      idleTime: '0:00:00',
     },
     week: {
       title: 'This week',

@@ -4,11 +4,11 @@ import { listAcknowledgedCommandIds, listWatchCommands } from '../../database/wa
 import type { Session } from '../../domain/records/session';
 import { findOpenBreak } from '../../domain/session/clockState';
 import { getPlannedEndAt } from '../../domain/session/forgottenClockOut';
+import { createDeepLink } from '../../domain/wearables/deepLink';
 import type { TimerCard, WatchData } from '../../domain/wearables/snapshot';
 import type { ClockAction } from '../../domain/wearables/watchCommand';
 import type { Formatter } from '../../i18n/formatter';
 import { t } from '../../i18n/translate';
-import { createDeepLink } from './messageCards';
 
 const BUTTON_ACTIONS: Record<TimerCard['kind'], ClockAction> = {
   idle: 'clockIn',

@@ -1,12 +1,8 @@
+import { createDeepLink } from '../../domain/wearables/deepLink';
 import type { MessageCard } from '../../domain/wearables/snapshot';
 import { t } from '../../i18n/translate';
 
 type WidgetKey = 'nextShift' | 'timer' | 'week';
-
-/** `path` is a route, with its leading slash. The scheme is that of app.config.ts. */
-export function createDeepLink(path: string): string {
-  return `shiftplanner://${path}`;
-}
 
 function createMessageCard(
   key: WidgetKey,

@@ -4,10 +4,11 @@ import type { Shift } from '../../domain/records/shift';
 import type { Instant } from '../../domain/time/instant';
 import { addDays } from '../../domain/time/localDate';
 import { toInstant, toLocalDate } from '../../domain/time/zonedTime';
+import { createDeepLink } from '../../domain/wearables/deepLink';
 import type { ShiftCard, Snapshot } from '../../domain/wearables/snapshot';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
-import { createDeepLink, createEmptyCard, createExpiredCard } from './messageCards';
+import { createEmptyCard, createExpiredCard } from './messageCards';
 import { toThemedColour, type SnapshotInput } from './snapshotInput';
 
 /** Each shift adds up to four entries, and a Wear OS data item holds at most 100 KB. */

@@ -6,6 +6,7 @@ import { getWeekDays, type WeekDay } from '../../domain/session/weekDays';
 import { addDays, getWeekRange, type DateRange } from '../../domain/time/localDate';
 import { DAYS_PER_WEEK } from '../../domain/time/units';
 import { toInstantRange, toLocalDate } from '../../domain/time/zonedTime';
+import { createDeepLink } from '../../domain/wearables/deepLink';
 import type { DayTile, MessageCard, Snapshot, WeekCard } from '../../domain/wearables/snapshot';
 import { formatHours } from '../../i18n/durations';
 import { getLeaveIdentity } from '../../i18n/leaveIdentity';
@@ -13,7 +14,7 @@ import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { describeWeekDay } from '../../i18n/weekDayText';
 import { readPayInput } from '../getPayInput';
-import { createDeepLink, createEmptyCard, createExpiredCard } from './messageCards';
+import { createEmptyCard, createExpiredCard } from './messageCards';
 import { toThemedColour, type SnapshotInput } from './snapshotInput';
 
 function createDayTile(day: WeekDay, { formatter, referenceData }: SnapshotInput): DayTile {

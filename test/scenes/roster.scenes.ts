@@ -111,7 +111,7 @@ export const scenes: Scene[] = [
     name: 'rotation-preview',
     path: `/rotations/${STOPPED_ROTATION.id}`,
     entities: ROSTER_ENTITIES,
-    steps: (page) => scrollToText(page, 'Ends'),
+    steps: (page) => scrollToText(page, 'First 4 weeks'),
   },
   { name: 'rotation-ends', path: NURSE_ROTATION_PATH, steps: (page) => press(page, /^Ends, /) },
   {

@@ -1,29 +1,40 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useController, useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
-import { noteInput } from '../domain/input/inputSchemas';
 import { useDiscardGuard } from '../ui/layout/useDiscardGuard';
 
-/** The form of an editor whose only typed text is a note. Pickers set every field of `draft`. */
-export function useDraftForm<Draft extends object>(initialDraft: Draft, initialNote: string) {
-  const { control, formState, handleSubmit, getValues, setValue } = useForm<{
-    draft: object;
-    note: string;
-  }>({
-    defaultValues: { draft: initialDraft, note: initialNote },
-    resolver: zodResolver(z.object({ draft: z.custom<object>(), note: noteInput })),
+interface FormValues<Draft = object> {
+  draft: Draft;
+  text: string;
+}
+
+export type DraftControl = Control<FormValues>;
+
+/**
+ * The form of an editor with one typed field, `text`, which is a name or a note. Pickers set every
+ * field of `draft`.
+ */
+export function useDraftForm<Draft extends object>(
+  textSchema: z.ZodType<string, string>,
+  createInitialValues: () => FormValues<Draft>,
+) {
+  const [defaultValues] = useState<FormValues>(createInitialValues);
+  const { control, formState, getValues, handleSubmit } = useForm<FormValues>({
+    defaultValues,
+    resolver: zodResolver(z.object({ draft: z.custom<object>(), text: textSchema })),
   });
+  const { field } = useController({ control, name: 'draft' });
   return {
     control,
+    draft: field.value as Draft,
     isDirty: formState.isDirty,
-    draft: useWatch({ control, name: 'draft' }) as Draft,
+    isSubmitted: formState.isSubmitted,
     leaveScreen: useDiscardGuard(formState.isDirty),
-    updateDraft: (changes: Partial<Draft>) => {
-      setValue('draft', { ...getValues('draft'), ...changes }, { shouldDirty: true });
-    },
-    /** Calls `onValid` with the trimmed note, or focuses the note and shows its error. */
-    submitForm: (onValid: (note: string) => void) => {
-      void handleSubmit(({ note }) => onValid(note))();
+    updateDraft: (changes: Partial<Draft>) => field.onChange({ ...getValues('draft'), ...changes }),
+    /** Calls `onValid` with the trimmed text, or focuses its field and shows the error. */
+    submitForm: (onValid: (text: string) => void) => {
+      void handleSubmit(({ text }) => onValid(text))();
     },
   };
 }

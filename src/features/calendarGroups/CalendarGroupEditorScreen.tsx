@@ -2,13 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { deleteCalendarGroup } from '../../commands/deleteCalendarGroup';
 import { saveCalendarGroup } from '../../commands/saveCalendarGroup';
+import { nameInput } from '../../domain/input/inputSchemas';
 import type { CalendarGroup } from '../../domain/records/calendarGroup';
 import { findById } from '../../domain/referenceData';
 import { pickUnusedColour } from '../../domain/roster/pickUnusedColour';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
-import { useNamedDraftForm } from '../../state/useNamedDraftForm';
+import { useDraftForm } from '../../state/useDraftForm';
 import { useReferenceData } from '../../state/useSharedData';
 import { useUndoToast } from '../../state/useUndoToast';
 import { Button } from '../../ui/Button';
@@ -20,8 +21,8 @@ import { Section } from '../../ui/Section';
 
 function CalendarGroupEditor({ group, isNew }: { group: CalendarGroup; isNew: boolean }) {
   const showUndoToast = useUndoToast();
-  const { control, draft, updateDraft, submitForm, leaveScreen } = useNamedDraftForm(() => ({
-    name: group.name,
+  const { control, draft, updateDraft, submitForm, leaveScreen } = useDraftForm(nameInput, () => ({
+    text: group.name,
     draft: group,
   }));
   const save = useCommand(saveCalendarGroup, { onSuccess: () => leaveScreen() });
@@ -54,7 +55,7 @@ function CalendarGroupEditor({ group, isNew }: { group: CalendarGroup; isNew: bo
       <Section footnote={t(`calendarGroups.${isNew ? 'footnote' : 'deleteFootnote'}`)}>
         <NameAndColourCard
           control={control}
-          name="name"
+          name="text"
           placeholder={t('calendarGroups.namePlaceholder')}
           autoFocus={isNew}
           colour={draft.colour}

@@ -1,5 +1,6 @@
 import { deleteLeaves } from '../../commands/deleteLeaves';
 import { saveLeave } from '../../commands/saveLeave';
+import { noteInput } from '../../domain/input/inputSchemas';
 import { validateLeaveRange, type LeaveDraft } from '../../domain/leave/leaveDraft';
 import { LEAVE_KINDS } from '../../domain/records/leave';
 import type { LocalDate } from '../../domain/time/localDate';
@@ -33,7 +34,10 @@ interface LeaveEditorProps {
 export function LeaveEditor({ initialValues, details }: LeaveEditorProps) {
   const showToast = useToast();
   const showUndoToast = useUndoToast();
-  const form = useDraftForm(initialValues, details?.leave.note ?? '');
+  const form = useDraftForm(noteInput, () => ({
+    draft: initialValues,
+    text: details?.leave.note ?? '',
+  }));
   const { draft: values, updateDraft, leaveScreen } = form;
   const { fromDate, toDate, workplaceId, kind } = values;
   const id = details?.leave.id ?? null;

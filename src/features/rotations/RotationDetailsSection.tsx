@@ -24,7 +24,7 @@ export function RotationDetailsSection({ form, today }: { form: RotationForm; to
         <View style={styles.name}>
           <FormTextField
             control={form.control}
-            name="name"
+            name="text"
             label={t('common.name')}
             placeholder={form.defaultName}
           />

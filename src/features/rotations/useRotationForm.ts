@@ -11,7 +11,7 @@ import { getGenerationPlan } from '../../queries/getGenerationPlan';
 import { useAppContext } from '../../state/useAppContext';
 import { useAppQuery } from '../../state/useAppQuery';
 import { useCommand } from '../../state/useCommand';
-import { useNamedDraftForm } from '../../state/useNamedDraftForm';
+import { useDraftForm } from '../../state/useDraftForm';
 import { useToday } from '../../state/useNow';
 import { useReferenceData } from '../../state/useSharedData';
 import { useToast } from '../../ui/overlays/ToastProvider';
@@ -45,12 +45,12 @@ export function useRotationForm(stored?: Rotation, initialPattern?: PatternName)
   const referenceData = useReferenceData();
   const showToast = useToast();
   const today = useToday();
-  const { submitForm, ...form } = useNamedDraftForm(() => {
+  const { submitForm, ...form } = useDraftForm(optionalNameInput, () => {
     const initialDraft = createDraft(context, referenceData, stored);
     const patternChanges =
       initialPattern && getPatternChanges(initialDraft, initialPattern, referenceData);
-    return { name: stored?.name ?? '', draft: { ...initialDraft, ...patternChanges } };
-  }, optionalNameInput);
+    return { text: stored?.name ?? '', draft: { ...initialDraft, ...patternChanges } };
+  });
   const { draft } = form;
   // The plan is empty once it is stored, and the button must not show that while the screen closes.
   const [isClosing, setIsClosing] = useState(false);

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { noteInput } from '../../domain/input/inputSchemas';
 import { estimateSession } from '../../domain/pay/estimateSession';
 import { excludeShiftsOnLeave } from '../../domain/pay/scheduledTime';
 import { findById } from '../../domain/referenceData';
@@ -18,7 +19,7 @@ export type SessionFormState = ReturnType<typeof useSessionForm>;
 /** The values of the form, and everything that follows from them and the nearby records. */
 export function useSessionForm(data: SessionEditorData) {
   const { timezone } = useFormatter();
-  const draftForm = useDraftForm(data.draft, data.draft.note);
+  const draftForm = useDraftForm(noteInput, () => ({ draft: data.draft, text: data.draft.note }));
   const { draft: values, control, isDirty, leaveScreen } = draftForm;
   // A new session, or one moved to another workplace, links to the shift that it overlaps until
   // the user chooses a link.

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { deleteShift } from '../../commands/deleteShift';
 import { saveShift } from '../../commands/saveShift';
+import { noteInput } from '../../domain/input/inputSchemas';
 import { resolveShiftTimes, validateShift, type ShiftDraft } from '../../domain/shifts/shiftDraft';
 import { t } from '../../i18n/translate';
 import type { ShiftDetails } from '../../queries/getShiftDetails';
@@ -31,7 +32,7 @@ export function ShiftEditor({ initialDraft, details }: ShiftEditorProps) {
   const { timezone } = useFormatter();
   const showToast = useToast();
   const showUndoToast = useUndoToast();
-  const form = useDraftForm(initialDraft, initialDraft.note);
+  const form = useDraftForm(noteInput, () => ({ draft: initialDraft, text: initialDraft.note }));
   const { draft, updateDraft, leaveScreen } = form;
   const id = details?.shift.id ?? null;
   const times = resolveShiftTimes(draft, timezone, details?.shift ?? null);

@@ -44,7 +44,7 @@ export function TemplateEditor({ stored }: { stored?: TemplateDetails }) {
             <Card>
               <FormTextField
                 control={control}
-                name="name"
+                name="text"
                 label={t('common.name')}
                 placeholder={t('templates.namePlaceholder')}
               />

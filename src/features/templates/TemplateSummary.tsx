@@ -4,7 +4,7 @@ import { formatDurationInWords, formatHours } from '../../i18n/durations';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { formatTemplateTimes } from '../../i18n/templateText';
 import { t } from '../../i18n/translate';
-import type { NameControl } from '../../state/useNamedDraftForm';
+import type { DraftControl } from '../../state/useDraftForm';
 import { useReferenceData } from '../../state/useSharedData';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { useFormatter } from '../../ui/useFormatter';
@@ -15,10 +15,10 @@ export function TemplateSummary({
   control,
   draft,
 }: {
-  control: NameControl;
+  control: DraftControl;
   draft: TemplateDraft;
 }) {
-  const name = useWatch({ control, name: 'name' });
+  const name = useWatch({ control, name: 'text' });
   const formatter = useFormatter();
   const referenceData = useReferenceData();
   const { unpaidBreakMin, workplaceId } = draft;

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { saveTemplate, type SaveTemplateInput } from '../../commands/saveTemplate';
+import { nameInput } from '../../domain/input/inputSchemas';
 import type { Template } from '../../domain/records/template';
 import { pickUnusedColour } from '../../domain/roster/pickUnusedColour';
 import { classifyTemplate, STARTER_TEMPLATES } from '../../domain/roster/starterTemplates';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { useCommand } from '../../state/useCommand';
-import { useNamedDraftForm } from '../../state/useNamedDraftForm';
+import { useDraftForm } from '../../state/useDraftForm';
 import { useNewRecordParams } from '../../state/useNewRecordParams';
 import { useReferenceData } from '../../state/useSharedData';
 import { useToast } from '../../ui/overlays/ToastProvider';
@@ -19,8 +20,8 @@ export function useTemplateForm(stored: Template | undefined) {
   const { templates } = useReferenceData();
   const { workplaceId } = useNewRecordParams();
   const showToast = useToast();
-  const { submitForm, ...form } = useNamedDraftForm<TemplateDraft>(() => ({
-    name: stored?.name ?? '',
+  const { submitForm, ...form } = useDraftForm<TemplateDraft>(nameInput, () => ({
+    text: stored?.name ?? '',
     draft: stored ?? {
       id: createId(),
       startTime: '09:00',

@@ -5,7 +5,7 @@ import { FormTextField } from './FormTextField';
 
 interface NoteCardProps {
   /** From `useDraftForm`. */
-  control: Control<{ draft: object; note: string }>;
+  control: Control<{ draft: object; text: string }>;
   placeholder: string;
 }
 
@@ -17,7 +17,7 @@ export function NoteCard({ control, placeholder }: NoteCardProps) {
         isCard
         isLabelHidden
         control={control}
-        name="note"
+        name="text"
         label={t('common.note')}
         placeholder={placeholder}
       />

@@ -91,7 +91,9 @@ describe('with a rise in the period', () => {
   test('a payslip at the previous rate names the rise, and nothing else', async () => {
     const { causes } = await checkPayslip({ grossAmount: '340', paidMin: 960 }, entities);
 
-    expect(causes).toEqual([{ kind: 'previousRate', date: '2027-01-20', rate: '20' }]);
+    expect(causes).toEqual([
+      { kind: 'previousRate', date: '2027-01-20', rate: '20', amount: '340.00' },
+    ]);
   });
 
   test('a shortfall that equals the overtime at both rates names the overtime', async () => {
@@ -99,6 +101,41 @@ describe('with a rise in the period', () => {
 
     expect(causes).toMatchObject([{ kind: 'equalsLine', lines: [{ rate: '10' }, { rate: '11' }] }]);
   });
+});
+
+test('of two sessions within rounding of a shortfall, the nearer is named', async () => {
+  const Session = [
+    buildSessionAt('2027-01-19 09:00-10:00'),
+    buildSessionAt('2027-01-20 09:00-10:00', { rateOverride: '20.04' }),
+  ];
+
+  const { causes } = await checkPayslip({ grossAmount: '20.04' }, { Session });
+
+  expect(causes).toMatchObject([{ kind: 'equalsSession', row: { gross: '20.00' } }]);
+});
+
+test('a shortfall that equals the end of the previous period’s night is no missing session', async () => {
+  const Session = [buildSessionAt('2027-01-17 22:00-06:00'), buildSession()];
+
+  const { causes } = await checkPayslip({ grossAmount: '160' }, { Session });
+
+  expect(causes).toMatchObject([{ kind: 'crossesPeriod', row: { gross: '120.00' } }]);
+});
+
+test('no session is missing from a payslip that has all the hours', async () => {
+  const Session = [buildSession(), buildSessionAt('2027-01-20 09:00-09:30')];
+
+  const { causeKinds } = await checkPayslip({ grossAmount: '160', paidMin: 510 }, { Session });
+
+  expect(causeKinds).toEqual(['sameHours']);
+});
+
+test('a shift with no session follows the causes that can explain a shortfall', async () => {
+  const Shift = [buildShift({ date: '2027-01-20' })];
+
+  const { causeKinds } = await checkPayslip({ grossAmount: '150', paidMin: 450 }, { Shift });
+
+  expect(causeKinds).toEqual(['hours', 'missedShifts']);
 });
 
 test('hours that include paid leave count as matching', async () => {

@@ -29,7 +29,7 @@ export const CLOCK_CHANGES = [
   ['Pacific/Chatham', '2026-09-27'],
 ] as const;
 
-const DAY_COUNT = 17;
+const DAYS_FROM_CHANGE = 6;
 const MINUTE_MS = 60_000;
 
 /** Uniform: by default fast-check prefers values near the bounds. */
@@ -156,8 +156,10 @@ function createWork(date: string, workplaceId: string, timezone: string) {
  * Two workplaces around `changeDate`. `main` has work on nearly every day, so that seventh days
  * occur, and more sessions that may overlap, of which some are in another zone.
  */
-export function createPayCase(timezone: string, changeDate: string) {
-  const dates = Array.from({ length: DAY_COUNT }, (_, index) => addDays(changeDate, index - 11));
+export function createPayCase(timezone: string, changeDate: string, precedingDayCount = 11) {
+  const dates = Array.from({ length: precedingDayCount + DAYS_FROM_CHANGE }, (_, index) =>
+    addDays(changeDate, index - precedingDayCount),
+  );
   const date = fc.constantFrom(...dates);
   const workplaceId = fc.constantFrom('main', 'second');
   const extraWork = fc

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { EntitySet } from '../../src/domain/records/recordTypes';
-import { buildSession, WORKPLACE_ID } from '../builders/entities';
+import { buildLeave, buildSession, WORKPLACE_ID } from '../builders/entities';
 import { buildSessionAt } from '../builders/pay';
 import { readEntities } from '../support/createTestContext';
 import { press, typeText } from '../support/renderApp';
@@ -51,6 +51,18 @@ test('the check compares with one week once the pay period is changed to weekly'
   await press('Done');
 
   expect(screen.getByText('Your payslip matches')).toBeOnTheScreen();
+});
+
+test('the recorded hours include paid leave when the payslip’s hours do', async () => {
+  const Leave = [buildLeave({ date: '2027-01-20', paidMin: 480 })];
+  await renderPayslip({ Session: [buildSession()], Leave });
+
+  await typeText('Gross pay, before tax', '300');
+  await typeText('Paid hours', '15');
+
+  expect(
+    screen.getByLabelText('Paid + leave: payslip 15:00, your records 16:00'),
+  ).toBeOnTheScreen();
 });
 
 test('the saved figures can be edited', async () => {

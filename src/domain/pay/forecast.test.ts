@@ -7,6 +7,7 @@ import {
 import {
   buildPayInput,
   buildSessionAt,
+  parseTimes,
   WEEK,
   type PayInputOverrides,
 } from '../../../test/builders/pay';
@@ -64,6 +65,22 @@ test('a remaining shift changes the average rate of overtime already worked', ()
     shifts: [buildShift({ date: FRIDAY })],
   });
   expect(forecast?.pay).toMatchObject([{ gross: '570.00' }]);
+});
+
+test('a shift whose UTC date is in the next week changes the average rate of its own week', () => {
+  const timezone = 'America/New_York';
+  const forecast = computeTestForecast({
+    policy: { dailyOTThresholdMin: 480, otCalculationMethod: 'averageRate' },
+    sessions: [buildSessionAt('2027-01-18 08:00-18:00', { rateOverride: '38', timezone })],
+    shifts: [
+      buildShift({
+        date: '2027-01-24',
+        timezone,
+        ...parseTimes('2027-01-24 21:00-23:00', timezone),
+      }),
+    ],
+  });
+  expect(forecast?.pay).toMatchObject([{ gross: '455.00' }]);
 });
 
 test('a shift in progress counts in full', () => {

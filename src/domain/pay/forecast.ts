@@ -1,6 +1,7 @@
 import type { Session } from '../records/session';
 import { createPlannedSession } from '../session/sessionDraft';
 import type { Instant } from '../time/instant';
+import { addDays } from '../time/localDate';
 import { toInstantRange, toLocalDate } from '../time/zonedTime';
 import { sumRowMinutes, type MinuteTotals } from './minuteTotals';
 import type { EndedSession, PayInput } from './payInput';
@@ -36,7 +37,9 @@ function listRemainingShifts(input: PayInput, unsavedSessions: readonly Session[
 /** Work before the result and work from `instant` on have no effect on each other's pay. */
 function getWindowStartAt(instant: Instant, input: PayInput): Instant {
   const date = toLocalDate(instant, 'UTC');
-  return toInstantRange(getPayWindow({ fromDate: date, toDate: date }, input), 'UTC').startAt;
+  // West of UTC the local date can be the previous one, which may lie in another overtime period.
+  const range = { fromDate: addDays(date, -1), toDate: date };
+  return toInstantRange(getPayWindow(range, input), 'UTC').startAt;
 }
 
 /** Adds `plannedSessions` to `savedEntries`, and prices again only the entries that they can affect. */

@@ -11,6 +11,8 @@ export interface PayslipComparison {
   outcome: 'equal' | 'lower' | 'higher';
   /** The distance between the two, rounded to the currency's digits. */
   difference: Decimal;
+  /** The paid leave that the payslip's paid minutes are taken to include. */
+  includedLeaveMin: number;
   /** The payslip's minutes less the recorded ones. Null when the payslip's are not given. */
   paidDifferenceMin: number | null;
   overtimeDifferenceMin: number | null;
@@ -22,10 +24,8 @@ export function getEstimatedGross(report: Report): Decimal {
 }
 
 /** A payslip's hours may or may not include paid leave, so the closer reading is taken. */
-function getPaidDifferenceMin(paidMin: number, { totals }: Report): number {
-  const withoutLeaveMin = paidMin - totals.paidMin;
-  const withLeaveMin = withoutLeaveMin - totals.paidLeaveMin;
-  return Math.abs(withLeaveMin) < Math.abs(withoutLeaveMin) ? withLeaveMin : withoutLeaveMin;
+function getIncludedLeaveMin(paidMin: number, { totals }: Report): number {
+  return paidMin > totals.paidMin + totals.paidLeaveMin / 2 ? totals.paidLeaveMin : 0;
 }
 
 export function comparePayslip(
@@ -37,10 +37,12 @@ export function comparePayslip(
     .round(getCurrencyDigits(currency))
     .sub(getEstimatedGross(report));
   const direction = difference.lt(0) ? 'lower' : 'higher';
+  const includedLeaveMin = getIncludedLeaveMin(paidMin ?? 0, report);
   return {
     outcome: difference.equals(0) ? 'equal' : direction,
     difference: difference.abs().toString(),
-    paidDifferenceMin: paidMin === null ? null : getPaidDifferenceMin(paidMin, report),
+    includedLeaveMin,
+    paidDifferenceMin: paidMin === null ? null : paidMin - report.totals.paidMin - includedLeaveMin,
     overtimeDifferenceMin: overtimeMin === null ? null : overtimeMin - report.totals.overtimeMin,
   };
 }

@@ -26,8 +26,9 @@ export type LikelyCause =
   | { kind: 'missedShifts'; count: number; shift: Shift }
   | { kind: 'unsavedSessions'; count: number; session: Session }
   /** `lines` are one premium, the overtime or the leave, at each of its rates. */
-  | { kind: 'equalsLine'; lines: PayLine[] }
-  | { kind: 'previousRate'; date: LocalDate; rate: Decimal }
+  | { kind: 'equalsLine'; lines: PayLine[]; amount: Decimal }
+  /** `amount` is the gross at `rate`. */
+  | { kind: 'previousRate'; date: LocalDate; rate: Decimal; amount: Decimal }
   | { kind: 'equalsSession' | 'crossesPeriod'; row: SessionRow }
   | { kind: 'rateChange'; date: LocalDate }
   | {
@@ -55,31 +56,72 @@ function listRecordGaps({ report, missedShifts, unsavedSessions }: PeriodRecords
   return isEmpty && causes.length === 0 ? [{ kind: 'noSessions' }] : causes;
 }
 
-function isWithinRounding(first: Decimal, second: Decimal, { pay: [pay] }: Report): boolean {
-  const minorUnitsPerUnit = 10 ** (pay ? getCurrencyDigits(pay.currency) : 0);
-  return new Fraction(first).sub(second).abs().mul(minorUnitsPerUnit).lte(MAX_ROUNDING_UNITS);
+function getDistance(first: Decimal, second: Decimal): Fraction {
+  return new Fraction(first).sub(second).abs();
 }
 
-/** The parts of the estimate whose amount is what the payslip lacks. */
-function listShortfallMatches(
+function isWithinRounding(first: Decimal, second: Decimal, { pay: [pay] }: Report): boolean {
+  const minorUnitsPerUnit = 10 ** (pay ? getCurrencyDigits(pay.currency) : 0);
+  return getDistance(first, second).mul(minorUnitsPerUnit).lte(MAX_ROUNDING_UNITS);
+}
+
+/** The item whose `amount` is nearest to `shortfall`, within rounding. The first wins a tie. */
+function findNearest<Item extends { amount: Decimal }>(
+  items: readonly Item[],
+  shortfall: Decimal,
+  report: Report,
+): Item | undefined {
+  return items
+    .filter(({ amount }) => isWithinRounding(amount, shortfall, report))
+    .sort((a, b) => getDistance(a.amount, shortfall).compare(getDistance(b.amount, shortfall)))[0];
+}
+
+function isCrossingPeriod({ session }: SessionRow, { range }: Report): boolean {
+  return [session.startAt, session.endAt - 1].some(
+    (instant) => !isDateInRange(toLocalDate(instant, session.timezone), range),
+  );
+}
+
+function matchPreviousRate(
   { report, previousRate }: PeriodRecords,
   shortfall: Decimal,
-): LikelyCause[] {
-  const causes: LikelyCause[] = [];
-  const isShortfall = (amount: Decimal) => isWithinRounding(amount, shortfall, report);
-  if (previousRate) {
-    const { changeDate: date, rate, gross } = previousRate;
-    const riseAmount = new Fraction(getEstimatedGross(report)).sub(gross).toString();
-    if (isShortfall(riseAmount)) causes.push({ kind: 'previousRate', date, rate });
-  }
+): LikelyCause | null {
+  if (!previousRate) return null;
+  const { changeDate: date, rate, gross } = previousRate;
+  const riseAmount = new Fraction(getEstimatedGross(report)).sub(gross).toString();
+  return isWithinRounding(riseAmount, shortfall, report)
+    ? { kind: 'previousRate', date, rate, amount: gross }
+    : null;
+}
+
+function matchLines(report: Report, shortfall: Decimal): LikelyCause | null {
   const extraLines = report.pay[0]?.lines.filter(({ kind }) => kind !== 'base') ?? [];
-  const lines = [...groupBy(extraLines, ({ kind, name }) => `${kind}/${name ?? ''}`).values()].find(
-    (group) => isShortfall(sumDecimals(group.map(({ amount }) => amount))),
+  const groups = [...groupBy(extraLines, ({ kind, name }) => `${kind}/${name ?? ''}`).values()].map(
+    (lines) => ({ lines, amount: sumDecimals(lines.map(({ amount }) => amount)) }),
   );
-  if (lines) causes.push({ kind: 'equalsLine', lines });
-  const row = report.sessionRows.findLast(({ gross }) => isShortfall(gross));
-  if (row) causes.push({ kind: 'equalsSession', row });
-  return causes;
+  const group = findNearest(groups, shortfall, report);
+  return group ? { kind: 'equalsLine', ...group } : null;
+}
+
+/** The part of a session that crosses the period is more likely on another payslip than unpaid. */
+function matchSession(report: Report, shortfall: Decimal): LikelyCause | null {
+  const latestFirst = report.sessionRows.map((row) => ({ row, amount: row.gross })).reverse();
+  const row = findNearest(latestFirst, shortfall, report)?.row;
+  if (!row) return null;
+  return { kind: isCrossingPeriod(row, report) ? 'crossesPeriod' : 'equalsSession', row };
+}
+
+/** The parts of the estimate whose amount is what a lower payslip lacks. */
+function listShortfallMatches(
+  records: PeriodRecords,
+  { difference, paidDifferenceMin }: PayslipComparison,
+): LikelyCause[] {
+  const mayLackHours = paidDifferenceMin === null || paidDifferenceMin < 0;
+  return [
+    matchPreviousRate(records, difference),
+    matchLines(records.report, difference),
+    mayLackHours ? matchSession(records.report, difference) : null,
+  ].filter((cause) => cause !== null);
 }
 
 function explainPaidHours({ totals, sessionRows }: Report, differenceMin: number): LikelyCause {
@@ -106,15 +148,27 @@ function listHourCauses(report: Report, comparison: PayslipComparison): LikelyCa
 
 /** What payroll may have put in another period than the app does. */
 function listBoundaryCauses({ report, previousRate }: PeriodRecords): LikelyCause[] {
-  const { range, sessionRows } = report;
-  const row = sessionRows.find(({ session: { startAt, endAt, timezone } }) =>
-    [startAt, endAt - 1].some((instant) => !isDateInRange(toLocalDate(instant, timezone), range)),
-  );
+  const row = report.sessionRows.find((sessionRow) => isCrossingPeriod(sessionRow, report));
   const date = previousRate?.changeDate;
   return [
     ...(row ? [{ kind: 'crossesPeriod', row } as const] : []),
-    ...(date && isDateInRange(date, range) ? [{ kind: 'rateChange', date } as const] : []),
+    ...(date && isDateInRange(date, report.range) ? [{ kind: 'rateChange', date } as const] : []),
   ];
+}
+
+function listShortfallCauses(
+  records: PeriodRecords,
+  comparison: PayslipComparison,
+  hourCauses: LikelyCause[],
+): LikelyCause[] {
+  const matches = listShortfallMatches(records, comparison);
+  // A match accounts for the whole difference, so the causes that only guess are left out.
+  if (matches.length > 0) {
+    return [...matches, ...hourCauses.filter(({ kind }) => kind !== 'sameHours')];
+  }
+  const causes = [...hourCauses, ...listBoundaryCauses(records)];
+  const paidShare = 1 - Number(comparison.difference) / Number(getEstimatedGross(records.report));
+  return paidShare < AFTER_TAX_SHARE ? [...causes, { kind: 'afterTax' }] : causes;
 }
 
 /** The possible reasons for a difference in gross, the best supported first. */
@@ -128,17 +182,12 @@ export function listLikelyCauses(
   if (report.pay.length > 0 && isWithinRounding(difference, '0', report)) {
     return [{ kind: 'centRounding' }];
   }
-  const matches = outcome === 'lower' ? listShortfallMatches(records, difference) : [];
   const recordGaps = listRecordGaps(records);
   const hourCauses = listHourCauses(report, comparison);
-  // A match accounts for the whole difference, so the causes that only guess are left out.
-  if (matches.length > 0) {
-    return [...matches, ...recordGaps, ...hourCauses.filter(({ kind }) => kind !== 'sameHours')];
-  }
-  const causes = [...recordGaps, ...hourCauses, ...listBoundaryCauses(records)];
   if (outcome === 'higher') {
+    const causes = [...recordGaps, ...hourCauses, ...listBoundaryCauses(records)];
     return recordGaps.length > 0 ? causes : [...causes, { kind: 'extraPay' }];
   }
-  const paidShare = 1 - Number(difference) / Number(getEstimatedGross(report));
-  return paidShare < AFTER_TAX_SHARE ? [...causes, { kind: 'afterTax' }] : causes;
+  // A gap lowers the estimate, so it can hide part of a shortfall but never cause one.
+  return [...listShortfallCauses(records, comparison, hourCauses), ...recordGaps];
 }

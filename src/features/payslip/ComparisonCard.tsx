@@ -69,6 +69,7 @@ export function ComparisonCard({ check, figures, comparison }: ComparisonCardPro
   const estimate = formatAmount(getEstimatedGross(report));
   const estimateKey = useToday() > report.range.toDate ? 'estimate' : 'estimateSoFar';
   const outcome = comparison && OUTCOME_STYLES[comparison.outcome];
+  const leaveMin = comparison?.includedLeaveMin ?? 0;
   const isDifferent = outcome && comparison.outcome !== 'equal';
   const mainFigure = isDifferent ? outcome.sign + formatAmount(comparison.difference) : estimate;
 
@@ -108,9 +109,9 @@ export function ComparisonCard({ check, figures, comparison }: ComparisonCardPro
           records={estimate}
         />
         <ComparisonRow
-          label={t('common.figures.paid')}
+          label={t(leaveMin > 0 ? 'payslip.result.paidWithLeave' : 'common.figures.paid')}
           payslip={formatTyped(figures?.paidMin)}
-          records={formatHours(report.totals.paidMin)}
+          records={formatHours(report.totals.paidMin + leaveMin)}
         />
         <ComparisonRow
           label={t('common.figures.overtime')}

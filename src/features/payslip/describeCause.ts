@@ -40,13 +40,15 @@ const CAUSE_ICONS: Record<LikelyCause['kind'], IconName> = {
 
 /** The values that the messages of `cause` interpolate. Each message uses only some of them. */
 function getMessageValues(cause: LikelyCause, currency: string, formatter: Formatter) {
-  const { formatDate } = formatter;
-  const values = { count: 0, date: '', hours: '', name: '', rate: '', terms: '' };
+  const { formatDate, formatMoney } = formatter;
+  const values = { amount: '', count: 0, date: '', hours: '', name: '', rate: '', terms: '' };
   if ('count' in cause) values.count = cause.count;
   if ('shift' in cause) values.date = formatDate(cause.shift.date);
   if ('date' in cause) values.date = formatDate(cause.date, 'dayMonth');
   if ('differenceMin' in cause) values.hours = formatHours(Math.abs(cause.differenceMin));
+  if ('amount' in cause) values.amount = formatMoney(cause.amount, currency);
   if ('row' in cause) {
+    values.amount = formatMoney(cause.row.gross, currency);
     values.date = formatDate(toLocalDate(cause.row.session.startAt, cause.row.session.timezone));
   }
   if ('rate' in cause) values.rate = formatter.formatRate(cause.rate, currency);

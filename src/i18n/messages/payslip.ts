@@ -20,6 +20,7 @@ export const payslip = {
     payslipColumn: 'Payslip',
     recordsColumn: 'Your records',
     gross: 'Gross',
+    paidWithLeave: 'Paid + leave',
     row: '{{label}}: payslip {{payslip}}, your records {{records}}',
   },
   form: {
@@ -72,19 +73,20 @@ export const payslip = {
     },
     previousRate: {
       title: 'Your pay rise may be missing',
-      message: 'The payslip equals your hours at {{rate}}, the rate you had before {{date}}.',
+      message: 'At {{rate}}, your rate before {{date}}, these hours come to {{amount}}.',
     },
     equalsLine: {
       title: '“{{name}}” may be missing',
-      message: 'The difference equals that part of your estimate: {{terms}}.',
+      message: 'It comes to {{amount}} in your estimate: {{terms}}.',
     },
     equalsSession: {
       title: 'A session may be missing',
-      message: 'The difference equals the pay of one session, such as {{date}}.',
+      message: 'The difference matches one session’s pay, such as {{amount}} on {{date}}.',
     },
     crossesPeriod: {
       title: 'A shift crosses into another period',
-      message: 'The app splits {{date}} at midnight. Payroll may pay all of it in one period.',
+      message:
+        'The app splits {{date}} at midnight, and counts {{amount}} here. Payroll may pay all of it in one period.',
     },
     rateChange: {
       title: 'Your rate changed on {{date}}',

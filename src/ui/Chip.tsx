@@ -13,7 +13,7 @@ interface ChipProps {
   /** A stored shift colour for `icon`. */
   iconColour?: string;
   trailingIcon?: IconName;
-  /** Makes the chip a choice, with `role`. */
+  /** Makes the chip a choice, with `role` and a label that wraps. */
   isSelected?: boolean;
   role?: 'radio' | 'checkbox';
   /** True on a card or in a dialog, where the default fill would not show. */
@@ -32,12 +32,13 @@ export function Chip({
   isOnSurface,
 }: ChipProps) {
   const { colors, getShiftColor } = useTheme();
+  const isChoice = isSelected !== undefined;
   const color = isSelected ? 'primary' : 'text';
   const idleFill = isOnSurface ? colors.surfaceVariant : colors.surface;
   return (
     <Touchable
       label={accessibilityLabel}
-      role={isSelected === undefined ? 'button' : role}
+      role={isChoice ? role : 'button'}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, { backgroundColor: isSelected ? colors.primaryContainer : idleFill }]}
@@ -49,7 +50,7 @@ export function Chip({
         variant="caption"
         weight="semibold"
         color={color}
-        numberOfLines={1}
+        numberOfLines={isChoice ? undefined : 1}
         style={styles.label}
       >
         {label}
@@ -70,7 +71,8 @@ const styles = StyleSheet.create({
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.full,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.hero,
   },
   label: { flexShrink: 1 },
 });

@@ -16,6 +16,7 @@ export function useLayout() {
     height,
     textScale,
     isTablet: width >= TABLET_MIN_WIDTH,
+    isTabletLandscape: width >= TABLET_MIN_WIDTH && width > height,
     isNarrow: width <= NARROW_MAX_WIDTH,
     /** Content that normally stands side by side should stack. */
     isLargeText: textScale >= LARGE_TEXT_MIN_SCALE,

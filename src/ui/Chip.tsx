@@ -41,7 +41,12 @@ export function Chip({
       role={isChoice ? role : 'button'}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.primaryContainer : idleFill }]}
+      style={[
+        styles.chip,
+        isSelected
+          ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
+          : { backgroundColor: idleFill, borderColor: idleFill },
+      ]}
     >
       {icon && (
         <Icon name={icon} size={18} color={color} tint={iconColour && getShiftColor(iconColour)} />
@@ -60,6 +65,8 @@ export function Chip({
   );
 }
 
+const BORDER_WIDTH = 1.5;
+
 const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
@@ -70,7 +77,8 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
+    paddingHorizontal: SPACING.lg - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.hero,
   },

@@ -80,7 +80,7 @@ export const common = {
     loadFailedTitle: 'Couldn’t load this',
     loadFailed: 'Your records are still on this device.',
     notFoundTitle: 'This is no longer here',
-    notFound: 'It may have been deleted, here or on another device.',
+    notFound: 'It may have been deleted, on this device or another.',
     goHome: 'Go to Home',
   },
   inputErrors: {

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 import { deviceLifecycle } from './deviceLifecycle';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
@@ -14,6 +14,11 @@ function setTimezone(timeZone: string) {
     .mockReturnValue([{ timeZone, calendar: null, uses24hourClock: null, firstWeekday: null }]);
 }
 
+function setAppState(state: AppStateStatus) {
+  const [, onChange] = jest.mocked(AppState.addEventListener).mock.calls[0] ?? [];
+  onChange?.(state);
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   setTimezone('Europe/London');
@@ -26,9 +31,7 @@ test.each([
   ['active', 1],
   ['background', 0],
 ] as const)('the app state %s calls the listener %i times', (state, expectedCount) => {
-  const [, onChange] = jest.mocked(AppState.addEventListener).mock.calls[0] ?? [];
-
-  onChange?.(state);
+  setAppState(state);
 
   expect(listener).toHaveBeenCalledTimes(expectedCount);
 });
@@ -39,6 +42,20 @@ test('a change of time zone in the foreground calls the listener once', () => {
   jest.advanceTimersByTime(60_000);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('polling stops in the background', () => {
+  setAppState('background');
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('polling resumes in the foreground', () => {
+  setAppState('background');
+
+  setAppState('active');
+
+  expect(jest.getTimerCount()).toBe(1);
 });
 
 test('polling stops with the last subscription', () => {

@@ -13,18 +13,27 @@ let stopObserving: (() => void) | undefined;
 
 function startObserving(): () => void {
   let timezone = deviceTime.getTimezone();
+  let interval: ReturnType<typeof setInterval> | undefined;
 
   function notifyListeners() {
     timezone = deviceTime.getTimezone();
     for (const listener of [...listeners]) listener();
   }
 
+  // Timers also run while a watch or a widget keeps the app awake in the background.
+  function updatePolling(state: typeof AppState.currentState) {
+    clearInterval(interval);
+    if (state === 'background') return;
+    interval = setInterval(() => {
+      if (deviceTime.getTimezone() !== timezone) notifyListeners();
+    }, TIMEZONE_POLL_INTERVAL_MS);
+  }
+
+  updatePolling(AppState.currentState);
   const subscription = AppState.addEventListener('change', (state) => {
+    updatePolling(state);
     if (state === 'active') notifyListeners();
   });
-  const interval = setInterval(() => {
-    if (deviceTime.getTimezone() !== timezone) notifyListeners();
-  }, TIMEZONE_POLL_INTERVAL_MS);
   return () => {
     subscription.remove();
     clearInterval(interval);

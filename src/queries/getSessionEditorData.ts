@@ -2,6 +2,7 @@ import { canResumeSession, readClockState } from '../database/clockState';
 import type { Reader } from '../database/database';
 import { findEntity } from '../database/entities';
 import { listLinkedSessions } from '../database/sessions';
+import { listOpenShifts } from '../database/shifts';
 import { hasEnded, type PayInput } from '../domain/pay/payInput';
 import { findById } from '../domain/referenceData';
 import {
@@ -10,9 +11,9 @@ import {
   toSessionDraft,
   type SessionDraft,
 } from '../domain/session/sessionDraft';
-import type { InstantRange } from '../domain/time/instant';
+import type { Instant, InstantRange } from '../domain/time/instant';
 import { addDays, type LocalDate } from '../domain/time/localDate';
-import { toLocalDate, toShiftRange } from '../domain/time/zonedTime';
+import { toInstantRange, toLocalDate, toShiftRange } from '../domain/time/zonedTime';
 import type { AppContext } from '../services/services';
 import { readPayInput } from './getPayInput';
 
@@ -76,19 +77,35 @@ export function getSessionEditorData(
   });
 }
 
-/** A draft from the shift `shiftId`, else for `range`, else from 09:00 to 17:00 on `date`. */
+/** The times of the shift on `date` that started by `now` and has no session, else 09:00 to 17:00. */
+async function readDefaultRange(
+  reader: Reader,
+  { date, workplaceId }: NewSessionParams,
+  now: Instant,
+  timezone: string,
+): Promise<InstantRange> {
+  const dateRange = toInstantRange({ fromDate: date, toDate: date }, timezone);
+  const shift = (await listOpenShifts(reader, dateRange)).find(
+    (other) => other.date === date && other.workplaceId === workplaceId && other.startAt <= now,
+  );
+  const { startAt, endAt } = shift ?? toShiftRange(date, '09:00', '17:00', timezone);
+  return { startAt, endAt };
+}
+
+/** A draft from the shift `shiftId`, else for `range`, else on `date`. */
 export function getNewSessionData(
   { database, time, createId }: AppContext,
-  { shiftId, date, workplaceId, range }: NewSessionParams,
+  params: NewSessionParams,
 ): Promise<SessionEditorData> {
   return database.read(async (reader) => {
+    const { shiftId, workplaceId, range } = params;
     const timezone = time.getTimezone();
     const shift = shiftId === undefined ? null : await findEntity(reader, 'Shift', shiftId);
     const draft = shift
       ? createPlannedSession(shift, createId())
       : {
           ...SESSION_DEFAULTS,
-          ...(range ?? toShiftRange(date, '09:00', '17:00', timezone)),
+          ...(range ?? (await readDefaultRange(reader, params, time.getNow(), timezone))),
           id: createId(),
           workplaceId,
           timezone,

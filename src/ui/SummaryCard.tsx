@@ -12,14 +12,16 @@ interface SummaryCardProps {
   subtitle: string;
   figure: string;
   caption?: string;
+  /** Puts the figure beside the titles. */
+  isWide?: boolean;
 }
 
 /** The head of an editor: what saving the form will store. */
-export function SummaryCard({ badge, title, subtitle, figure, caption }: SummaryCardProps) {
+export function SummaryCard({ badge, title, subtitle, figure, caption, isWide }: SummaryCardProps) {
   const { isNarrow } = useLayout();
   return (
-    <HeroCard>
-      <View style={styles.header}>
+    <HeroCard style={isWide && styles.wideCard}>
+      <View style={[styles.header, isWide && styles.wideHeader]}>
         {badge}
         <View style={styles.titles}>
           <Text weight="semibold" maxScale={1.5}>
@@ -30,12 +32,12 @@ export function SummaryCard({ badge, title, subtitle, figure, caption }: Summary
           </Text>
         </View>
       </View>
-      <View>
+      <View style={isWide && styles.wideFigure}>
         <Text variant={isNarrow ? 'figure' : 'title'} weight="bold">
           {figure}
         </Text>
         {caption && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" align={isWide ? 'right' : undefined}>
             {caption}
           </Text>
         )}
@@ -47,4 +49,7 @@ export function SummaryCard({ badge, title, subtitle, figure, caption }: Summary
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   titles: { flex: 1 },
+  wideCard: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xxl },
+  wideHeader: { flex: 1 },
+  wideFigure: { flex: 1, alignItems: 'flex-end' },
 });

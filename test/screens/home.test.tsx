@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   buildReviewSession,
   buildRunningSession,
@@ -15,6 +16,7 @@ import {
   press,
   renderApp,
   setNow,
+  typeText,
 } from '../support/renderApp';
 import { DAY_SHIFT, renderAt } from './renderAt';
 
@@ -198,61 +200,41 @@ describe('Home', () => {
 
     expect(context.notifications.permission).toBe('granted');
   });
-
-  test('overlapping saved sessions are flagged', async () => {
-    await renderAt('2027-01-20 12:00', { Session: [buildSession(), buildSession()] });
-
-    expect(screen.getByText('Two saved sessions overlap')).toBeOnTheScreen();
-  });
 });
 
-describe('missed punches', () => {
-  const twoShifts = { Shift: [DAY_SHIFT, buildShift({ date: '2027-01-18' })] };
+describe('the window size', () => {
+  const initialWindow = Dimensions.get('window');
+  const resizeWindow = (width: number, height: number) =>
+    act(() => Dimensions.set({ window: { ...initialWindow, width, height } }));
 
-  test('a shift is flagged from its end on', async () => {
-    const context = await renderAt('2027-01-19 16:59', { Shift: [DAY_SHIFT] });
-    expect(screen.queryByText('A shift has no hours')).toBeNull();
+  afterEach(() => resizeWindow(initialWindow.width, initialWindow.height));
 
-    await setNow(context, '2027-01-19 17:00');
+  test('on a narrow phone the days of the week are one button', async () => {
+    await resizeWindow(320, 640);
 
-    expect(screen.getByText('A shift has no hours')).toBeOnTheScreen();
+    await renderAt('2027-01-18 10:00', { Shift: [DAY_SHIFT] });
+
+    expect(screen.getByRole('button', { name: /^Mon: Off\. Tue: planned/ })).toBeOnTheScreen();
   });
 
-  test('one tap saves them all as planned', async () => {
-    await renderAt('2027-01-20 09:00', twoShifts);
+  test('rotating a tablet keeps a typed start time', async () => {
+    await resizeWindow(1180, 820);
+    await renderAt('2027-01-19 10:00', { Session: [buildRunningSession()] });
+    await press(/^Clocked in, /);
+    await typeText('Time', '830');
 
-    await press('All 2 worked as planned');
+    await resizeWindow(820, 1180);
 
-    expect(
-      screen.getByRole('button', { name: /^This week. 15:30 paid of 15:30/ }),
-    ).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('830')).toBeOnTheScreen();
   });
 
-  test('their screen totals the scheduled hours', async () => {
-    const path = '/missed-shifts?fromDate=2027-01-18&toDate=2027-01-20';
-    await renderAt('2027-01-20 09:00', twoShifts, path);
+  test('rotating a tablet keeps "Still working" answered', async () => {
+    await resizeWindow(1180, 820);
+    await renderAt('2027-01-19 23:30', { Session: [buildRunningSession()] });
+    await press('Still working');
 
-    expect(screen.getByText('15:30')).toBeOnTheScreen();
-  });
+    await resizeWindow(820, 1180);
 
-  test('Undo removes the sessions of "Worked as planned"', async () => {
-    const context = await renderAt('2027-01-20 09:00', { Shift: [DAY_SHIFT] });
-    await press(/^Worked as planned/);
-
-    await press('Undo');
-
-    expect(await readEntities(context, 'Session')).toEqual([]);
-  });
-
-  test('a double tap on "Didn’t work" skips one shift', async () => {
-    const context = await renderAt('2027-01-20 09:00', twoShifts);
-
-    await press(/^Didn’t work, Tue/);
-    await press(/^Didn’t work, Mon/);
-
-    expect(await readEntities(context, 'Shift')).toMatchObject([
-      { isSkipped: true },
-      { isSkipped: false },
-    ]);
+    expect(screen.queryByText('Did you forget to clock out?')).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import type { EntitySet } from '../../src/domain/records/recordTypes';
+import type { Session } from '../../src/domain/records/session';
 import { buildPayPolicy, buildShift, buildWorkplace } from '../builders/entities';
 import { renderApp } from '../support/renderApp';
 
@@ -11,4 +12,12 @@ export function renderAt(now: string, entities: EntitySet = {}, path = '/') {
     path,
     entities: { Workplace: [buildWorkplace()], PayPolicy: [buildPayPolicy()], ...entities },
   });
+}
+
+export function renderSessionForm(session: Session, entities: EntitySet = {}) {
+  return renderAt(
+    '2027-01-19 17:00',
+    { ...entities, Session: [session, ...(entities.Session ?? [])] },
+    `/session/${session.id}`,
+  );
 }

@@ -1,6 +1,6 @@
 import { getDurationMin, truncateToMinute, type InstantRange } from '../time/instant';
 import { MS_PER_MINUTE } from '../time/units';
-import type { EndedBreak, SessionDraft } from './sessionDraft';
+import type { EndedBreak, SessionTimes } from './sessionDraft';
 
 const DEFAULT_BREAK_MIN = 30;
 const START_STEP_MS = 5 * MS_PER_MINUTE;
@@ -21,10 +21,7 @@ export function sortBreaks(breaks: readonly EndedBreak[]): EndedBreak[] {
 }
 
 /** A break of up to `lengthMin` in the middle of the longest gap between the breaks of `session`. */
-export function suggestBreak(
-  session: Pick<SessionDraft, 'startAt' | 'endAt' | 'breaks'>,
-  lengthMin = DEFAULT_BREAK_MIN,
-): InstantRange {
+export function suggestBreak(session: SessionTimes, lengthMin = DEFAULT_BREAK_MIN): InstantRange {
   const breaks = sortBreaks(clipBreaks(session.breaks, session));
   const gap = [session.startAt, ...breaks.map(({ endAt }) => endAt)]
     .map((startAt, index) => ({ startAt, endAt: breaks[index]?.startAt ?? session.endAt }))

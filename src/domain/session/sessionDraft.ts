@@ -12,6 +12,8 @@ export interface SessionDraft extends Omit<EndedSession, 'workplaceId' | 'breaks
   breaks: EndedBreak[];
 }
 
+export type SessionTimes = Pick<SessionDraft, 'startAt' | 'endAt' | 'breaks'>;
+
 export const SESSION_DEFAULTS = {
   shiftId: null,
   state: 'saved',

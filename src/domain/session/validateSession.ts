@@ -1,9 +1,7 @@
 import type { EndedSession } from '../pay/payInput';
 import { LIMITS } from '../records/limits';
 import { doRangesOverlap, getDurationMin, toEpochMinute, type InstantRange } from '../time/instant';
-import type { EndedBreak, SessionDraft } from './sessionDraft';
-
-type SessionTimes = Pick<SessionDraft, 'startAt' | 'endAt' | 'breaks'>;
+import type { EndedBreak, SessionTimes } from './sessionDraft';
 
 export type RangeErrorCode = 'endNotAfterStart' | 'tooLong';
 export type BreakErrorCode = 'breakEndNotAfterStart' | 'breakOutsideSession' | 'breaksOverlap';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Session } from '../../domain/records/session';
 import type { Shift } from '../../domain/records/shift';
@@ -11,14 +10,14 @@ import { SPACING } from '../../ui/theme/metrics';
 import { ActiveSessionTitle } from './ActiveSessionTitle';
 import { SessionDial } from './SessionDial';
 import { StartTimeButton } from './StartTimeButton';
-import { StartTimeDialog } from './StartTimeDialog';
 import type { ClockActions } from './useClockActions';
-import { WorkplaceSheet } from './WorkplaceSheet';
+import type { SessionPrompts } from './useSessionPrompts';
 
 export interface ActiveSessionProps {
   session: Session;
   shift: Shift | null;
   actions: ClockActions;
+  prompts: SessionPrompts;
 }
 
 function ClockButtons({ isOnBreak, actions }: { isOnBreak: boolean; actions: ClockActions }) {
@@ -51,11 +50,9 @@ export function ActiveSessionCard({
   session,
   shift,
   actions,
+  prompts: { setOverlay },
   isWide,
 }: ActiveSessionProps & { isWide: boolean }) {
-  const [overlay, setOverlay] = useState<'startTime' | 'workplace' | null>(null);
-  const closeOverlay = () => setOverlay(null);
-
   const title = (
     <ActiveSessionTitle session={session} shift={shift} onPress={() => setOverlay('workplace')} />
   );
@@ -66,31 +63,20 @@ export function ActiveSessionCard({
   );
   const buttons = <ClockButtons isOnBreak={session.state === 'onBreak'} actions={actions} />;
 
-  return (
-    <>
-      {isWide ? (
-        <HeroCard style={styles.wideCard}>
-          {dial}
-          <View style={styles.wideControls}>
-            {title}
-            {buttons}
-          </View>
-        </HeroCard>
-      ) : (
-        <HeroCard style={styles.card}>
-          {title}
-          {dial}
-          {buttons}
-        </HeroCard>
-      )}
-      {/* Outside `HeroCard`, whose colours they would take. */}
-      {overlay === 'startTime' && (
-        <StartTimeDialog startAt={session.startAt} onClose={closeOverlay} />
-      )}
-      {overlay === 'workplace' && (
-        <WorkplaceSheet workplaceId={session.workplaceId} onClose={closeOverlay} />
-      )}
-    </>
+  return isWide ? (
+    <HeroCard style={styles.wideCard}>
+      {dial}
+      <View style={styles.wideControls}>
+        {title}
+        {buttons}
+      </View>
+    </HeroCard>
+  ) : (
+    <HeroCard style={styles.card}>
+      {title}
+      {dial}
+      {buttons}
+    </HeroCard>
   );
 }
 

@@ -4,9 +4,8 @@ import type { Shift } from '../../domain/records/shift';
 import { getShiftIdentity } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { useReferenceData } from '../../state/useSharedData';
-import { Icon } from '../../ui/Icon';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
-import { Touchable } from '../../ui/Touchable';
+import { MIN_TOUCH_SIZE, SPACING } from '../../ui/theme/metrics';
+import { InlineButton } from './InlineButton';
 import { ShiftTitle } from './ShiftTitle';
 
 interface ActiveSessionTitleProps {
@@ -22,34 +21,35 @@ export function ActiveSessionTitle({ session, shift, onPress }: ActiveSessionTit
   const hasOtherWorkplace = referenceData.workplaces.some(
     ({ id, archived }) => !archived && id !== session.workplaceId,
   );
-  if (!hasOtherWorkplace) {
-    return (
-      <View style={styles.title}>
-        <ShiftTitle {...ids} />
-      </View>
-    );
-  }
   return (
-    <Touchable
-      label={getShiftIdentity(ids, referenceData).description}
-      accessibilityHint={t('home.workplace.hint')}
-      onPress={onPress}
-      style={styles.title}
-    >
-      <ShiftTitle {...ids} />
-      <Icon name="chevron-down" size={20} color="textSecondary" />
-    </Touchable>
+    <View style={styles.row}>
+      {hasOtherWorkplace ? (
+        <InlineButton
+          label={getShiftIdentity(ids, referenceData).description}
+          accessibilityHint={t('home.workplace.hint')}
+          icon="chevron-down"
+          iconSize={20}
+          onPress={onPress}
+          style={styles.title}
+        >
+          <ShiftTitle {...ids} />
+        </InlineButton>
+      ) : (
+        <View style={styles.title}>
+          <ShiftTitle {...ids} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: {
-    flexDirection: 'row',
+  // The negative margin cancels the button's padding, so that the text has the card's full width.
+  row: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xs,
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADIUS.control,
+    marginHorizontal: -SPACING.sm,
   },
+  title: { maxWidth: '100%', padding: SPACING.sm },
 });

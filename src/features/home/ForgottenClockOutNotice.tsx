@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   getPlannedEndAt,
   isClockOutOverdue,
@@ -15,12 +14,11 @@ import { Notice } from '../../ui/Notice';
 import { useFormatter } from '../../ui/useFormatter';
 import type { ActiveSessionProps } from './ActiveSessionCard';
 
-export function ForgottenClockOutNotice({ session, shift, actions }: ActiveSessionProps) {
+export function ForgottenClockOutNotice({ session, shift, actions, prompts }: ActiveSessionProps) {
   const { formatTime } = useFormatter();
   const { templates } = useReferenceData();
   const now = useNow();
-  const [hiddenUntil, setHiddenUntil] = useState(0);
-  if (now < hiddenUntil || !isClockOutOverdue(session, shift, templates, now)) return null;
+  if (now < prompts.snoozedUntil || !isClockOutOverdue(session, shift, templates, now)) return null;
 
   const plannedEndAt = getPlannedEndAt(session, shift);
   const duration = formatDurationInWords(getDurationMin({ startAt: session.startAt, endAt: now }));
@@ -49,7 +47,7 @@ export function ForgottenClockOutNotice({ session, shift, actions }: ActiveSessi
           size="small"
           variant="neutral"
           label={t('home.forgotten.stillWorking')}
-          onPress={() => setHiddenUntil(now + OVERRUN_TIMEOUT_MS)}
+          onPress={() => prompts.snoozeUntil(now + OVERRUN_TIMEOUT_MS)}
         />
       </ButtonRow>
     </Notice>

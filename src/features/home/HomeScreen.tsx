@@ -14,15 +14,18 @@ import { InexactAlarmNotice } from '../reminders/InexactAlarmNotice';
 import { SyncPausedNotice } from '../sync/SyncPausedNotice';
 import { WatchPunchNotice } from '../wearables/WatchPunchNotice';
 import { ActiveSessionCard } from './ActiveSessionCard';
-import { UpcomingShifts } from './UpcomingShifts';
 import { ForgottenClockOutNotice } from './ForgottenClockOutNotice';
 import { NextShiftCard } from './NextShiftCard';
 import { RatePrompt } from './RatePrompt';
 import { RecentSessions } from './RecentSessions';
 import { ReviewCard } from './ReviewCard';
+import { StartTimeDialog } from './StartTimeDialog';
 import { TodayTotals } from './TodayTotals';
+import { UpcomingShifts } from './UpcomingShifts';
 import { useClockActions } from './useClockActions';
+import { useSessionPrompts } from './useSessionPrompts';
 import { WeekCard } from './WeekCard';
+import { WorkplaceSheet } from './WorkplaceSheet';
 
 /** On a tablet the two lists fill their panes. */
 const ROW_COUNTS = {
@@ -37,11 +40,13 @@ const MIN_SHIFT_COUNT_TO_FILL_PANE = 6;
 /** Nothing here follows the clock: each card that does subscribes by itself. */
 function HomeContent({ data }: { data: HomeData }) {
   const actions = useClockActions();
-  const { isTablet, width, height } = useLayout();
-  const isTabletPortrait = isTablet && height > width;
+  const { isTablet, isTabletLandscape } = useLayout();
+  const isTabletPortrait = isTablet && !isTabletLandscape;
   const tabletRowCounts = isTabletPortrait ? ROW_COUNTS.portrait : ROW_COUNTS.landscape;
   const rowCounts = isTablet ? tabletRowCounts : ROW_COUNTS.phone;
   const { activeSession: session, reviewSessions, linkedShifts, payInput, problems } = data;
+  const prompts = useSessionPrompts(session?.id);
+  const closeOverlay = () => prompts.setOverlay(null);
   const shift = findById(linkedShifts, session?.shiftId) ?? null;
   const hasFigures =
     isTablet ||
@@ -53,11 +58,17 @@ function HomeContent({ data }: { data: HomeData }) {
 
   const clockCard = session ? (
     <>
-      <ForgottenClockOutNotice key={session.id} session={session} shift={shift} actions={actions} />
+      <ForgottenClockOutNotice
+        session={session}
+        shift={shift}
+        actions={actions}
+        prompts={prompts}
+      />
       <ActiveSessionCard
         session={session}
         shift={shift}
         actions={actions}
+        prompts={prompts}
         isWide={isTabletPortrait}
       />
     </>
@@ -101,6 +112,12 @@ function HomeContent({ data }: { data: HomeData }) {
           </>
         }
       />
+      {session && prompts.overlay === 'startTime' && (
+        <StartTimeDialog startAt={session.startAt} onClose={closeOverlay} />
+      )}
+      {session && prompts.overlay === 'workplace' && (
+        <WorkplaceSheet workplaceId={session.workplaceId} onClose={closeOverlay} />
+      )}
     </>
   );
 }

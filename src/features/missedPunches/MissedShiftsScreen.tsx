@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { dateField, idField } from '../../domain/records/fields';
 import type { Shift } from '../../domain/records/shift';
@@ -9,16 +8,16 @@ import { getRecordProblems } from '../../queries/getRecordProblems';
 import { useAppQuery } from '../../state/useAppQuery';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { CardGrid } from '../../ui/layout/CardGrid';
 import { EditorLoader } from '../../ui/layout/EditorLoader';
 import { goBack } from '../../ui/layout/goBack';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { useLayout } from '../../ui/layout/useLayout';
 import { ListCard } from '../../ui/ListCard';
 import { Section } from '../../ui/Section';
-import { SPACING } from '../../ui/theme/metrics';
 import { MissedShiftRow } from './MissedShiftRow';
 import { MissedShiftsSummary } from './MissedShiftsSummary';
-import { useMissedShifts, type MissedShifts } from './useMissedShifts';
+import { useMissedShifts } from './useMissedShifts';
 
 const MAX_ROW_COUNT = 30;
 
@@ -26,22 +25,8 @@ const paramsSchema = z
   .object({ fromDate: dateField, toDate: dateField, workplaceId: idField.optional() })
   .transform(({ workplaceId, ...range }) => ({ range, workplaceId }));
 
-function MissedShiftGrid({ missed }: { missed: MissedShifts }) {
-  const { isTablet } = useLayout();
-  return (
-    <View style={[styles.column, isTablet && styles.grid]}>
-      {missed.shifts.slice(0, MAX_ROW_COUNT).map((shift) => (
-        <View key={shift.id} style={isTablet && styles.cell}>
-          <ListCard>
-            <MissedShiftRow shift={shift} missed={missed} />
-          </ListCard>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 function MissedShiftList({ openShifts, range }: { openShifts: Shift[]; range: DateRange }) {
+  const { isTablet } = useLayout();
   const missed = useMissedShifts(openShifts);
   const count = missed.shifts.length;
   if (count === 0) {
@@ -70,7 +55,13 @@ function MissedShiftList({ openShifts, range }: { openShifts: Shift[]; range: Da
     <StackScreen isWide title={t('home.missed.screenTitle')} footer={footer}>
       <MissedShiftsSummary shifts={missed.shifts} range={range} />
       <Section title={t('home.missed.listHint')} footnote={footnote}>
-        <MissedShiftGrid missed={missed} />
+        <CardGrid hasTwoColumns={isTablet}>
+          {missed.shifts.slice(0, MAX_ROW_COUNT).map((shift) => (
+            <ListCard key={shift.id}>
+              <MissedShiftRow shift={shift} missed={missed} />
+            </ListCard>
+          ))}
+        </CardGrid>
       </Section>
     </StackScreen>
   );
@@ -90,9 +81,3 @@ export function MissedShiftsScreen() {
     </EditorLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { rowGap: SPACING.md },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.md / 2 },
-  cell: { width: '50%', paddingHorizontal: SPACING.md / 2 },
-});

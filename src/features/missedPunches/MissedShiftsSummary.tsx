@@ -6,6 +6,7 @@ import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../state/useNow';
 import { IconTile } from '../../ui/IconTile';
+import { useLayout } from '../../ui/layout/useLayout';
 import { SummaryCard } from '../../ui/SummaryCard';
 import { useFormatter } from '../../ui/useFormatter';
 
@@ -17,6 +18,7 @@ interface MissedShiftsSummaryProps {
 /** The paid time that saving all of `shifts` as planned would add. */
 export function MissedShiftsSummary({ shifts, range }: MissedShiftsSummaryProps) {
   const { formatDateRange } = useFormatter();
+  const { isTablet } = useLayout();
   const today = useToday();
   const scheduledMin = sumBy(shifts, (shift) =>
     Math.max(0, getDurationMin(shift) - shift.unpaidBreakMin),
@@ -28,6 +30,7 @@ export function MissedShiftsSummary({ shifts, range }: MissedShiftsSummaryProps)
       subtitle={formatDateRange(range, today)}
       figure={formatHours(scheduledMin)}
       caption={t('home.missed.scheduledCaption')}
+      isWide={isTablet}
     />
   );
 }

@@ -48,25 +48,26 @@ function Introduction() {
 export function OnboardingScreen() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height, isTablet } = useLayout();
+  const { width, isTablet, isTabletLandscape } = useLayout();
   const complete = useCommand(completeOnboarding);
   if (useDeviceState().hasCompletedOnboarding) return <Redirect href="/" />;
 
-  const isSideBySide = isTablet && width > height;
-  const columnWidth = isSideBySide
+  const columnWidth = isTabletLandscape
     ? Math.min((width - 3 * COLUMN_GAP) / 2, MAX_COLUMN_WIDTH)
     : Math.min(width - 2 * SPACING.lg, MAX_COLUMN_WIDTH);
   const illustration = <RosterIllustration width={columnWidth} />;
   const safeArea = { paddingTop: insets.top, paddingBottom: Math.max(insets.bottom, SPACING.sm) };
   return (
     <View style={[styles.screen, safeArea]}>
-      {isSideBySide && <View style={[styles.column, { width: columnWidth }]}>{illustration}</View>}
+      {isTabletLandscape && (
+        <View style={[styles.column, { width: columnWidth }]}>{illustration}</View>
+      )}
       <View style={[styles.column, { width: columnWidth }]}>
         <ScrollView
           style={isTablet ? styles.tabletScrollView : styles.scrollView}
           contentContainerStyle={styles.content}
         >
-          {!isSideBySide && illustration}
+          {!isTabletLandscape && illustration}
           <Introduction />
         </ScrollView>
         <View style={styles.buttons}>

@@ -11,13 +11,14 @@ import { ListRow } from '../../ui/ListRow';
 import { useFormatter } from '../../ui/useFormatter';
 import type { SessionFormState } from './useSessionForm';
 
-export function RateCard({ form: { draft, changeDraft } }: { form: SessionFormState }) {
+export function RateCard({ form: { draft, estimate, changeDraft } }: { form: SessionFormState }) {
   const { locale } = useAppContext();
   const { workplaces } = useReferenceData();
   const { formatRate, formatDecimal, decimalSign } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const currency = findById(workplaces, draft.workplaceId)?.currency ?? locale.getLocale().currency;
   const rate = draft.rateOverride;
+  const defaultText = t(estimate?.isRateMissing ? 'session.rate.missing' : 'session.rate.usual');
   return (
     <>
       <ListCard>
@@ -25,7 +26,7 @@ export function RateCard({ form: { draft, changeDraft } }: { form: SessionFormSt
           title={t('session.rate.title')}
           value={
             rate === null
-              ? t('session.rate.usual')
+              ? defaultText
               : t('session.rate.value', { rate: formatRate(rate, currency) })
           }
           onPress={() => setIsOpen(true)}

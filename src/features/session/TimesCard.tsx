@@ -38,7 +38,7 @@ export function TimesCard({ form, onSplit }: TimesCardProps) {
           value={draft.startAt}
           punchAt={draft.clockInAt}
           error={isStartOverlapped ? overlapError : undefined}
-          onChange={(startAt) => changeDraft({ startAt })}
+          onChange={form.changeStart}
         />
         {areFixesForStart && <QuickFixes quickFixes={quickFixes} />}
       </View>

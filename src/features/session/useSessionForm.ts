@@ -3,11 +3,12 @@ import { noteInput } from '../../domain/input/inputSchemas';
 import { estimateSession } from '../../domain/pay/estimateSession';
 import { excludeShiftsOnLeave } from '../../domain/pay/scheduledTime';
 import { findById } from '../../domain/referenceData';
+import { moveSession } from '../../domain/session/moveSession';
 import type { SessionDraft } from '../../domain/session/sessionDraft';
 import { canLinkShift } from '../../domain/session/shiftLink';
 import { getPartCount, MAX_PART_COUNT } from '../../domain/session/splitLongSession';
-import { listOverlappingSessions } from '../../domain/session/validateSession';
-import { doRangesOverlap } from '../../domain/time/instant';
+import { listOverlappingSessions, validateRange } from '../../domain/session/validateSession';
+import { doRangesOverlap, type Instant } from '../../domain/time/instant';
 import { toLocalDate } from '../../domain/time/zonedTime';
 import { getNearbyRecords, type SessionEditorData } from '../../queries/getSessionEditorData';
 import { useAppQuery } from '../../state/useAppQuery';
@@ -61,6 +62,12 @@ export function useSessionForm(data: SessionEditorData) {
     draftForm.updateDraft(changes);
   }
 
+  /** In a stored session or an invalid range, a new start corrects only the start. */
+  function changeStart(startAt: Instant) {
+    const movesSession = data.mode === 'new' && validateRange(draft) === null;
+    changeDraft(movesSession ? moveSession(draft, startAt, timezone) : { startAt });
+  }
+
   return {
     control,
     isDirty,
@@ -74,6 +81,7 @@ export function useSessionForm(data: SessionEditorData) {
     conflictingSession: overlaps.find(({ workplaceId }) => workplaceId === draft.workplaceId),
     otherWorkplaceSession: overlaps.find(({ workplaceId }) => workplaceId !== draft.workplaceId),
     changeDraft,
+    changeStart,
     /** Calls `onValid` unless the note is invalid. */
     submitDraft: (onValid: (draft: SessionDraft) => void) =>
       draftForm.submitForm((note) => onValid({ ...draft, note })),

@@ -51,6 +51,7 @@ export const session = {
   rate: {
     title: 'Rate for this session',
     usual: 'Usual rate',
+    missing: 'Not set',
     value: '{{rate}} per hour',
     message: 'Replaces the workplace’s hourly rate for this session only.',
     hint: 'Leave it blank for the usual rate.',

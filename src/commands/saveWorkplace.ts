@@ -3,10 +3,12 @@ import { updatePolicyHistory } from '../database/payPolicies';
 import type { Workplace } from '../domain/records/workplace';
 import type { LocalDate } from '../domain/time/localDate';
 import { applyFromDate, applyToAllWork, type RuleChange } from '../domain/workplaces/policyHistory';
+import { scalePeriodRules } from '../domain/workplaces/scalePeriodRules';
 import type { AppContext } from '../services/services';
 
 interface SaveWorkplaceInput {
   workplace: Workplace;
+  /** Both sides count over `workplace.otPeriodDays`. */
   ruleChange: RuleChange;
   /** Null applies `ruleChange` to all work. */
   fromDate: LocalDate | null;
@@ -22,8 +24,15 @@ export function saveWorkplace(
     await saveEntities(writer, 'Workplace', [
       { ...workplace, archived: stored?.archived ?? false },
     ]);
-    await updatePolicyHistory(writer, workplace.id, (history) =>
-      fromDate ? applyFromDate(history, ruleChange, fromDate) : applyToAllWork(history, ruleChange),
-    );
+    await updatePolicyHistory(writer, workplace.id, (storedHistory) => {
+      // `otPeriodDays` has no effective date, so the thresholds of every policy follow it.
+      const history = storedHistory.map((policy) => ({
+        ...policy,
+        ...scalePeriodRules(policy, (stored ?? workplace).otPeriodDays, workplace.otPeriodDays),
+      }));
+      return fromDate
+        ? applyFromDate(history, ruleChange, fromDate)
+        : applyToAllWork(history, ruleChange);
+    });
   });
 }

@@ -3,7 +3,7 @@ import type { AppContext } from '../services/services';
 import type { RotationRemoval } from './removeFutureShifts';
 import { applyShiftReversal } from './revertShiftChange';
 
-/** Undo for `removeFutureShifts` and `deleteRotation`. */
+/** Undo for `removeFutureShifts`, `deleteRotation` and `removeWorkplaceShifts`. */
 export function undoRotationRemoval(
   { database }: AppContext,
   removal: RotationRemoval,

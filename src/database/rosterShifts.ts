@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, gte, notExists } from 'drizzle-orm';
+import { and, asc, eq, gt, gte, notExists, type SQL } from 'drizzle-orm';
 import type { Shift } from '../domain/records/shift';
 import type { Instant } from '../domain/time/instant';
 import { addDays } from '../domain/time/localDate';
@@ -8,12 +8,8 @@ import type { Reader } from './database';
 import { sessions, shifts } from './schema/entities';
 import { listShiftsByDate } from './shifts';
 
-/** The shifts that start after `now` and that the user has not edited, skipped or worked. */
-export function listUneditedFutureShifts(
-  { orm }: Reader,
-  now: Instant,
-  { rotationId, templateId }: { rotationId?: string; templateId?: string } = {},
-): Promise<Shift[]> {
+/** The shifts that meet `condition`, start after `now`, and are neither skipped nor worked. */
+function listFutureShifts({ orm }: Reader, now: Instant, condition?: SQL): Promise<Shift[]> {
   // Bounds the scan of each index on `date`: no time zone is more than a day behind UTC.
   const minDate = addDays(toLocalDate(now, 'UTC'), -1);
   return orm
@@ -21,11 +17,9 @@ export function listUneditedFutureShifts(
     .from(shifts)
     .where(
       and(
-        rotationId === undefined ? undefined : eq(shifts.rotationId, rotationId),
-        templateId === undefined ? undefined : eq(shifts.templateId, templateId),
+        condition,
         gte(shifts.date, minDate),
         gt(shifts.startAt, now),
-        eq(shifts.editedAfterGenerate, false),
         eq(shifts.isSkipped, false),
         notExists(
           orm.select({ id: sessions.id }).from(sessions).where(eq(sessions.shiftId, shifts.id)),
@@ -33,6 +27,27 @@ export function listUneditedFutureShifts(
       ),
     )
     .orderBy(asc(shifts.date));
+}
+
+export function listFutureWorkplaceShifts(
+  reader: Reader,
+  now: Instant,
+  workplaceId: string,
+): Promise<Shift[]> {
+  return listFutureShifts(reader, now, eq(shifts.workplaceId, workplaceId));
+}
+
+export function listUneditedFutureShifts(
+  reader: Reader,
+  now: Instant,
+  { rotationId, templateId }: { rotationId?: string; templateId?: string } = {},
+): Promise<Shift[]> {
+  const condition = and(
+    rotationId === undefined ? undefined : eq(shifts.rotationId, rotationId),
+    templateId === undefined ? undefined : eq(shifts.templateId, templateId),
+    eq(shifts.editedAfterGenerate, false),
+  );
+  return listFutureShifts(reader, now, condition);
 }
 
 /** The stored shifts that have the id or a date of `candidates`, which are in date order. */

@@ -122,6 +122,7 @@ export const COMMAND_CASES: Record<string, CommandCase> = {
   receiveWatchCommands: { input: [watchClockIn] },
   removeFutureShifts: { input: rotation.id },
   removeTemplate: { input: template.id },
+  removeWorkplaceShifts: { input: WORKPLACE_ID },
   requestSync: {},
   resolveDataReset: {
     input: 'remove',

@@ -32,6 +32,7 @@ const QUERY_PARAMS = {
   getCalendarGroupUsage: date,
   getCalendarRange: { range, gridRange: range, filter: NO_FILTER },
   getDayDetails: { date, filter: NO_FILTER },
+  getFutureShiftCount: workplaceId,
   getGenerationPlan: { rotation: ROTATION, newTemplates: [], includesPast: true },
   getInsights: range,
   getLeaveDetails: LEAVE.id,

@@ -5,10 +5,17 @@ import { press, scrollToText } from '../browser/preview';
 import type { Scene } from './scene';
 
 const HOSPITAL_PATH = `/workplaces/${HOSPITAL_ID}`;
+const CAFE_PATH = `/workplaces/${CAFE_ID}`;
 const LONG_NAME = 'St Bartholomew’s University Hospital ICU';
 
 function fillText(page: Page, name: string, text: string) {
   return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+async function archiveWorkplace(page: Page) {
+  await press(page, 'More options');
+  await press(page, /^Archive workplace/);
+  await page.getByRole('button', { name: 'Keep', exact: true }).waitFor();
 }
 
 /** A workplace with every additional rule and a future rise. */
@@ -69,12 +76,13 @@ export const scenes: Scene[] = [
       await press(page, 'Save');
     },
   },
+  { name: 'workplace-archive-shifts', path: CAFE_PATH, steps: archiveWorkplace },
   {
     name: 'workplace-archived',
-    path: `/workplaces/${CAFE_ID}`,
+    path: CAFE_PATH,
     async steps(page) {
-      await press(page, 'More options');
-      await press(page, /^Archive workplace/);
+      await archiveWorkplace(page);
+      await press(page, 'Keep');
     },
   },
   { name: 'workplace-currency', path: HOSPITAL_PATH, steps: (page) => press(page, /^Currency/) },

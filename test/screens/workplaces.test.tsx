@@ -163,6 +163,42 @@ test('the pay period can be moved to the first day of the overtime period', asyn
   ]);
 });
 
+test('a period lengthened from 7 days to 14 doubles its threshold', async () => {
+  const context = await renderWorkplace({
+    Workplace: [buildWorkplace({ otPeriodAnchor: '2027-01-18' })],
+    PayPolicy: [buildPayPolicy({ weeklyOTThresholdMin: 2400 })],
+  });
+
+  await press(/^More rules/);
+  for (let dayCount = 7; dayCount < 14; dayCount += 1) await press(/^Increase/);
+  expect(screen.getByText(/^Overtime now starts after 80:00 in 14 days/)).toBeOnTheScreen();
+  await press('Done');
+  await press('Save');
+
+  expect(await readEntities(context, 'PayPolicy')).toMatchObject([{ weeklyOTThresholdMin: 4800 }]);
+});
+
+test('a 14-day preset from a date doubles the weekly threshold of earlier work', async () => {
+  const context = await renderWorkplace({
+    PayPolicy: [buildPayPolicy({ weeklyOTThresholdMin: 2400 })],
+    Session: [buildSession()],
+  });
+
+  await press(/^More rules/);
+  await press(/^Overtime preset/);
+  await press('US firefighter, 14 days', 'radio');
+  await press('Done');
+  await press('Save');
+  await press('Change all');
+  await press('From a date', 'radio');
+  await press('Apply');
+
+  expect(await readEntities(context, 'PayPolicy')).toMatchObject([
+    { effectiveFrom: null, weeklyOTThresholdMin: 4800 },
+    { effectiveFrom: '2027-01-19', weeklyOTThresholdMin: 6360 },
+  ]);
+});
+
 test('the example follows an unsaved overtime rule', async () => {
   await renderWorkplace();
 
@@ -192,6 +228,16 @@ test('deleting a workplace that has a shift offers to archive it', async () => {
   await press(/^Archive workplace/);
 
   expect(await readEntities(context, 'Workplace')).toMatchObject([{ archived: true }]);
+});
+
+test('archiving offers to remove the upcoming shifts', async () => {
+  const context = await renderWorkplace({ Shift: [buildShift({ date: '2027-02-01' })] });
+
+  await press('More options');
+  await press(/^Archive workplace/);
+  await press('Remove');
+
+  expect(await readEntities(context, 'Shift')).toEqual([]);
 });
 
 test('leaving with an unsaved rule asks first', async () => {

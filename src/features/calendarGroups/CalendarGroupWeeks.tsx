@@ -45,5 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1.5,
     borderRadius: RADIUS.control,
   },
-  emptyDay: { borderColor: colors.background, backgroundColor: colors.background },
+  emptyDay: { borderColor: colors.surfaceVariant, backgroundColor: colors.surfaceVariant },
 }));

@@ -9,7 +9,6 @@ import { DEFAULT_SHIFT_ICON } from '../../i18n/shiftIdentity';
 import { t } from '../../i18n/translate';
 import { useAppContext } from '../../state/useAppContext';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { Chip } from '../../ui/Chip';
 import { FieldError } from '../../ui/fields/FieldError';
 import { Stepper } from '../../ui/fields/Stepper';
@@ -19,6 +18,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import { useTemplateSelection } from '../templates/useTemplateSelection';
 import { CycleGrid } from './CycleGrid';
+import { CycleGridCard } from './CycleGridCard';
 import { resizeCycle, type DraftProps } from './rotationDraft';
 import { WholeNumberDialog } from './WholeNumberDialog';
 
@@ -51,7 +51,7 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
   }
 
   return (
-    <Card>
+    <CycleGridCard>
       <View style={styles.header}>
         <Touchable label={title} onPress={() => setIsTypingLength(true)} style={styles.title}>
           <Text variant="heading">{title}</Text>
@@ -113,7 +113,7 @@ export function CycleCard({ draft, onChange, templates, today, hasError }: Cycle
           onClose={() => setIsTypingLength(false)}
         />
       )}
-    </Card>
+    </CycleGridCard>
   );
 }
 

@@ -3,7 +3,6 @@ import type { Rotation } from '../../domain/records/rotation';
 import type { Template } from '../../domain/records/template';
 import { findById } from '../../domain/referenceData';
 import { t } from '../../i18n/translate';
-import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
@@ -12,8 +11,6 @@ import { CycleTile } from './CycleTile';
 import { getCycleColumnCount } from './getCycleColumnCount';
 
 const TILE_SIZE = 40;
-/** Seven touch targets are wider than a card on a screen of less than 360 points. */
-const NARROW_COLUMN_COUNT = 6;
 
 interface CycleGridProps {
   days: Rotation['days'];
@@ -22,11 +19,10 @@ interface CycleGridProps {
   onPressDay: (index: number) => void;
 }
 
-/** The days of a cycle, inside a `Card`. */
+/** The days of a cycle, inside a `CycleGridCard`. */
 export function CycleGrid({ days, templates, todayIndex, onPressDay }: CycleGridProps) {
   const styles = useStyles();
-  const { isNarrow } = useLayout();
-  const columnCount = getCycleColumnCount(days.length, isNarrow ? NARROW_COLUMN_COUNT : undefined);
+  const columnCount = getCycleColumnCount(days.length);
   // The grid extends into the card's padding where the touch targets need the width.
   const minWidth = columnCount * MIN_TOUCH_SIZE + 1;
   // Just under 100% in all, so that rounding never wraps the last day of a row.
@@ -70,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignSelf: 'center',
     width: '100%',
+    rowGap: SPACING.xs,
     marginVertical: -SPACING.xs,
   },
   day: { alignItems: 'center', paddingBottom: SPACING.xs },

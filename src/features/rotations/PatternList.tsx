@@ -17,10 +17,14 @@ import { SPACING } from '../../ui/theme/metrics';
 function PatternRow({ name }: { name: PatternName }) {
   const kinds = listPatternKinds(name);
   const title = t(`rotations.patterns.${name}`);
-  const summary = t('rotations.patternSummary', {
-    count: kinds.filter((kind) => kind !== null).length,
+  const shiftKinds = kinds.filter((kind) => kind !== null);
+  const kindNames = [...new Set(shiftKinds)].map((kind) => t(`templates.starters.${kind}`));
+  const counts = t('rotations.patternSummary', {
+    count: shiftKinds.length,
     dayCount: kinds.length,
   });
+  // The names tell the colours of the strip apart.
+  const summary = kindNames.length > 1 ? `${counts} · ${kindNames.join(', ')}` : counts;
   return (
     <ListRow
       title={title}

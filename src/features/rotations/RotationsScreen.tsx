@@ -9,6 +9,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { CardGrid } from '../../ui/layout/CardGrid';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
 import { CycleStrip } from './CycleStrip';
@@ -22,6 +23,7 @@ const SAMPLE_DAYS = [...SAMPLE_CYCLE, ...SAMPLE_CYCLE].slice(0, 14);
 
 export function RotationsScreen() {
   const today = useToday();
+  const { isTablet } = useLayout();
   const query = useAppQuery(['rotations'], getRotations);
   return (
     <StackScreen
@@ -41,11 +43,13 @@ export function RotationsScreen() {
             secondary={<PatternList />}
             primary={
               rotations.length === 0 ? (
-                <EmptyState
-                  illustration={<CycleStrip templates={SAMPLE_DAYS} />}
-                  title={t('rotations.emptyTitle')}
-                  message={t('rotations.emptyMessage')}
-                />
+                <Section title={isTablet ? t('rotations.listTitle') : undefined}>
+                  <EmptyState
+                    illustration={<CycleStrip templates={SAMPLE_DAYS} />}
+                    title={t('rotations.emptyTitle')}
+                    message={t('rotations.emptyMessage')}
+                  />
+                </Section>
               ) : (
                 <Section title={t('rotations.listTitle')} footnote={t('rotations.footnote')}>
                   <CardGrid hasTwoColumns={false}>

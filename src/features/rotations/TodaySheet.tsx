@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import type { Template } from '../../domain/records/template';
 import { addDays, type LocalDate } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
-import { Card } from '../../ui/Card';
 import { Sheet } from '../../ui/overlays/Sheet';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { useFormatter } from '../../ui/useFormatter';
 import { CycleGrid } from './CycleGrid';
+import { CycleGridCard } from './CycleGridCard';
 import type { DraftProps } from './rotationDraft';
 
 interface TodaySheetProps extends DraftProps {
@@ -24,7 +24,7 @@ export function TodaySheet({ draft, onChange, templates, today, onClose }: Today
       <Text color="textSecondary" style={styles.message}>
         {t('rotations.today.message', { date: formatDate(today, 'long') })}
       </Text>
-      <Card>
+      <CycleGridCard>
         <CycleGrid
           days={draft.days}
           templates={templates}
@@ -34,7 +34,7 @@ export function TodaySheet({ draft, onChange, templates, today, onClose }: Today
             onChange({ anchorDate: addDays(today, -index) });
           }}
         />
-      </Card>
+      </CycleGridCard>
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { FormTextField } from '../../ui/fields/FormTextField';
 import { SwitchRow } from '../../ui/fields/Switch';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { Divider, ListCard } from '../../ui/ListCard';
 import { Dialog } from '../../ui/overlays/Dialog';
 import { Section } from '../../ui/Section';
@@ -17,6 +18,7 @@ import { TemplateTimesCard } from './TemplateTimesCard';
 import { useTemplateForm } from './useTemplateForm';
 
 export function TemplateEditor({ stored }: { stored?: TemplateDetails }) {
+  const { isTablet } = useLayout();
   const form = useTemplateForm(stored?.template);
   const { control, draft, updateDraft, futureShiftCount, submitTemplate } = form;
 
@@ -53,7 +55,7 @@ export function TemplateEditor({ stored }: { stored?: TemplateDetails }) {
           </>
         }
         secondary={
-          <Section title={t('templates.appearance')}>
+          <Section title={isTablet ? undefined : t('templates.appearance')}>
             <Card>
               <ColourPicker value={draft.colour} onChange={(colour) => updateDraft({ colour })} />
               <Divider />

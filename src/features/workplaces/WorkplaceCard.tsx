@@ -36,9 +36,10 @@ function listRuleTexts(rules: PayRules, workplace: Workplace, formatter: Formatt
   const premiumTexts = rules.premiums.map(
     (premium) => `${premium.name} ${formatPremiumPay(premium, workplace.currency, formatter)}`,
   );
-  return thresholds
-    ? [t('workplaces.list.overtime', { thresholds }), ...premiumTexts]
-    : premiumTexts;
+  if (thresholds) return [t('workplaces.list.overtime', { thresholds }), ...premiumTexts];
+  return rules.otTiers.length > 0
+    ? premiumTexts
+    : [t('workplaces.list.noOvertime'), ...premiumTexts];
 }
 
 export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
@@ -66,7 +67,10 @@ export function WorkplaceCard({ workplace }: { workplace: Workplace }) {
       titles={
         <>
           <Text weight="semibold">{name}</Text>
-          <Text variant={hasRate ? 'figure' : 'body'} color={hasRate ? 'text' : 'statusBreak'}>
+          <Text
+            variant={hasRate ? 'figure' : 'body'}
+            color={hasRate || archived ? 'text' : 'statusBreak'}
+          >
             {rate}
             {hasRate && <Text color="textSecondary"> {t('workplaces.perHour')}</Text>}
           </Text>

@@ -1,43 +1,11 @@
 import { deleteWorkplace } from '../../commands/deleteWorkplace';
-import { setWorkplaceArchived } from '../../commands/setWorkplaceArchived';
-import { findById } from '../../domain/referenceData';
 import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
-import { useReferenceData } from '../../state/useSharedData';
 import { useUndoToast } from '../../state/useUndoToast';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { useConfirm } from '../../ui/overlays/ConfirmProvider';
 import { OverflowMenu, type MenuAction } from '../../ui/overlays/OverflowMenu';
+import { useArchive } from './useArchive';
 import { useWorkplaceEditor } from './useWorkplaceEditor';
-
-/** Archiving is stored at once, and leaves the unsaved edits as they are. */
-function useArchive() {
-  const { id } = useWorkplaceEditor().workplace;
-  const isArchived = findById(useReferenceData().workplaces, id)?.archived ?? false;
-  const { run } = useCommand(setWorkplaceArchived);
-  return { isArchived, setArchived: (archived: boolean) => run({ id, archived }) };
-}
-
-export function ArchivedNotice() {
-  const { isArchived, setArchived } = useArchive();
-  if (!isArchived) return null;
-  return (
-    <Notice
-      tone="info"
-      icon="archive-outline"
-      title={t('workplaces.menu.archivedTitle')}
-      message={t('workplaces.menu.archivedMessage')}
-    >
-      <Button
-        variant="tonal"
-        size="small"
-        label={t('workplaces.menu.restore')}
-        onPress={() => setArchived(false)}
-      />
-    </Notice>
-  );
-}
 
 export function WorkplaceMenu({ onDeleted }: { onDeleted: () => void }) {
   const { initial } = useWorkplaceEditor();

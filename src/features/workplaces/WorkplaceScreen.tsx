@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { StackScreen } from '../../ui/layout/StackScreen';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useDiscardGuard } from '../../ui/layout/useDiscardGuard';
+import { ArchivedNotice } from './ArchivedNotice';
 import { DetailsSection } from './DetailsSection';
 import { ExampleSection } from './example/ExampleSection';
 import { ExampleSummary } from './example/ExampleSummary';
@@ -15,7 +16,7 @@ import { MoreRulesRow } from './rules/MoreRulesRow';
 import { OvertimeSection } from './rules/OvertimeSection';
 import { useSaveWorkplace } from './useSaveWorkplace';
 import { useWorkplaceEditor } from './useWorkplaceEditor';
-import { ArchivedNotice, WorkplaceMenu } from './WorkplaceMenu';
+import { WorkplaceMenu } from './WorkplaceMenu';
 
 function RuleSections() {
   return (

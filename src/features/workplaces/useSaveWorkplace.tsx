@@ -3,6 +3,7 @@ import { Keyboard } from 'react-native';
 import { saveWorkplace } from '../../commands/saveWorkplace';
 import type { Workplace } from '../../domain/records/workplace';
 import { listChangedRules } from '../../domain/workplaces/payRules';
+import { scalePeriodRules } from '../../domain/workplaces/scalePeriodRules';
 import { listUndatedChanges } from '../../domain/workplaces/workplaceDraft';
 import { t } from '../../i18n/translate';
 import { useCommand } from '../../state/useCommand';
@@ -16,10 +17,14 @@ export function useSaveWorkplace(onSaved: () => void) {
   const confirm = useConfirm();
   const save = useCommand(saveWorkplace, { onSuccess: onSaved });
   const [workplaceAwaitingScope, setWorkplaceAwaitingScope] = useState<Workplace | null>(null);
-  const ruleChange = { before: storedRules, after: rules };
+  const before = {
+    ...storedRules,
+    ...scalePeriodRules(storedRules, initial.workplace.otPeriodDays, workplace.otPeriodDays),
+  };
+  const ruleChange = { before, after: rules };
 
   function askScopeOrSave(validWorkplace: Workplace) {
-    const hasRuleChanges = listChangedRules(storedRules, rules).length > 0;
+    const hasRuleChanges = listChangedRules(before, rules).length > 0;
     if (hasRuleChanges && (initial.hasPricedWork || history.length > 1)) {
       setWorkplaceAwaitingScope(validWorkplace);
     } else {

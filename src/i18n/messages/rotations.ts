@@ -5,13 +5,13 @@ export const rotations = {
   add: 'New rotation',
   defaultName: 'My rotation',
   emptyTitle: 'Fill a year in a few taps',
-  emptyMessage: 'Pick a common pattern, or lay out your own cycle of up to 56 days.',
+  emptyMessage: 'Pick a common pattern, or lay out your own cycle of up to 56\u00A0days.',
   footnote: 'A rotation keeps your calendar filled 12 months ahead.',
   status: {
     running: 'Today is day {{day}} of {{count}}',
     upcoming: 'Starts {{date}}',
     ended: 'Ended {{date}}',
-    stopped: 'Stopped. Generate to add shifts again.',
+    stopped: 'Stopped. Open it to restart.',
     missingTemplate: 'A template is missing. Open it to choose another.',
   },
   pattern: 'Pattern',
@@ -69,9 +69,9 @@ export const rotations = {
     overnight: '{{name}} on {{date}} ends {{weekday}} {{time}}',
     refill: 'To bring deleted shifts back, use Remove future and then Generate.',
     skipped_one:
-      '{{count}} day is left as it is: it already has this shift, or you changed or deleted it.',
+      '{{count}} shift is skipped: it is already in your calendar, or you changed or deleted it.',
     skipped_other:
-      '{{count}} days are left as they are: they already have this shift, or you changed or deleted it.',
+      '{{count}} shifts are skipped: they are already in your calendar, or you changed or deleted them.',
   },
   shifts: {
     title: 'Shifts in this cycle',

@@ -1,15 +1,17 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../domain/records/limits';
 import { getWeekday, type LocalDate } from '../../../domain/time/localDate';
 import { t } from '../../../i18n/translate';
 import { useToday } from '../../../state/useNow';
 import { DateSheet } from '../../../ui/fields/DateSheet';
 import { FieldError } from '../../../ui/fields/FieldError';
-import { FieldRow } from '../../../ui/fields/FieldRow';
 import { IconButton } from '../../../ui/IconButton';
 import { ListCard } from '../../../ui/ListCard';
-import { ActionRow } from '../../../ui/ListRow';
+import { ActionRow, ROW_STYLE } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
+import { Text } from '../../../ui/Text';
+import { SPACING } from '../../../ui/theme/metrics';
 import { useFormatter } from '../../../ui/useFormatter';
 
 interface HolidayDatesProps {
@@ -34,7 +36,8 @@ export function HolidayDates({ dates, error, onChange }: HolidayDatesProps) {
         {dates.map((date) => {
           const dateText = `${formatWeekday(getWeekday(date))} ${formatDate(date, 'dayMonthYear')}`;
           return (
-            <FieldRow key={date} label={dateText}>
+            <View key={date} style={[ROW_STYLE, styles.row]}>
+              <Text style={styles.date}>{dateText}</Text>
               <IconButton
                 icon="close"
                 size={20}
@@ -42,7 +45,7 @@ export function HolidayDates({ dates, error, onChange }: HolidayDatesProps) {
                 label={t('workplaces.premiums.removeDate', { date: dateText })}
                 onPress={() => onChange(dates.filter((other) => other !== date))}
               />
-            </FieldRow>
+            </View>
           );
         })}
         {!isFull && (
@@ -61,3 +64,8 @@ export function HolidayDates({ dates, error, onChange }: HolidayDatesProps) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
+  date: { flex: 1 },
+});

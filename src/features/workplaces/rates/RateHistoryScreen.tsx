@@ -6,17 +6,20 @@ import { useCommand } from '../../../state/useCommand';
 import { Button } from '../../../ui/Button';
 import { StackScreen } from '../../../ui/layout/StackScreen';
 import { TwoPane } from '../../../ui/layout/TwoPane';
+import { useLayout } from '../../../ui/layout/useLayout';
 import { ListCard } from '../../../ui/ListCard';
 import { Dialog } from '../../../ui/overlays/Dialog';
 import { useToast } from '../../../ui/overlays/ToastProvider';
 import { Section } from '../../../ui/Section';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
 import { DatedRateForm } from './DatedRateForm';
+import { RateChart } from './RateChart';
 import { RateHistoryRow } from './RateHistoryRow';
 import { RateSummary } from './RateSummary';
 
 export function RateHistoryScreen() {
   const { workplace, history, storedRules, today } = useWorkplaceEditor();
+  const { isTablet } = useLayout();
   const showToast = useToast();
   // A stored policy has an `id`, and a rate that is being added has none.
   const [openRate, setOpenRate] = useState<(DatedRate & { id?: string }) | null>(null);
@@ -67,6 +70,7 @@ export function RateHistoryScreen() {
           </Section>
         }
       />
+      {isTablet && <RateChart />}
       {openRate && (
         <Dialog
           title={t(`workplaces.history.${policyId ? 'correct' : 'add'}`)}

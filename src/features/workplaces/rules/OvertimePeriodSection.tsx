@@ -4,6 +4,7 @@ import { getWeekRange } from '../../../domain/time/localDate';
 import { getPayPeriodRange, getPayPeriodRule } from '../../../domain/time/payPeriod';
 import { DAYS_PER_WEEK } from '../../../domain/time/units';
 import { alignPayPeriod } from '../../../domain/workplaces/alignPayPeriod';
+import { formatHours } from '../../../i18n/durations';
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { DateField } from '../../../ui/fields/DateField';
@@ -15,9 +16,11 @@ import { ActionRow } from '../../../ui/ListRow';
 import { Section } from '../../../ui/Section';
 import { useFormatter } from '../../../ui/useFormatter';
 import { useWorkplaceEditor } from '../useWorkplaceEditor';
+import { usePeriodLength } from './usePeriodLength';
 
 export function OvertimePeriodSection() {
-  const { workplace, today, updateWorkplace } = useWorkplaceEditor();
+  const { workplace, rules, today, updateWorkplace } = useWorkplaceEditor();
+  const { isScaled, setDayCount } = usePeriodLength();
   const { settings } = useReferenceData();
   const { formatDateRange } = useFormatter();
   const { otPeriodDays, otPeriodAnchor } = workplace;
@@ -25,6 +28,13 @@ export function OvertimePeriodSection() {
   const currentPeriod = getFixedLengthPeriod(today, otPeriodAnchor ?? weekStartDate, otPeriodDays);
   const alignedPayPeriod = alignPayPeriod(workplace, settings);
   const currentPayPeriod = getPayPeriodRange(today, getPayPeriodRule(settings, workplace));
+  const thresholdText =
+    rules.weeklyOTThresholdMin === null
+      ? undefined
+      : t(`workplaces.period.${isScaled ? 'scaled' : 'threshold'}`, {
+          hours: formatHours(rules.weeklyOTThresholdMin),
+          days: otPeriodDays,
+        });
 
   return (
     <Section
@@ -37,23 +47,21 @@ export function OvertimePeriodSection() {
       <ListCard>
         <SwitchRow
           label={t('workplaces.period.isOwn')}
-          subtitle={t('workplaces.period.isOwnHint')}
+          subtitle={isScaled && !otPeriodAnchor ? thresholdText : t('workplaces.period.isOwnHint')}
           isOn={otPeriodAnchor !== null}
-          onChange={(isOn) =>
-            updateWorkplace({
-              otPeriodDays: DAYS_PER_WEEK,
-              otPeriodAnchor: isOn ? weekStartDate : null,
-            })
-          }
+          onChange={(isOn) => {
+            setDayCount(DAYS_PER_WEEK);
+            updateWorkplace({ otPeriodAnchor: isOn ? weekStartDate : null });
+          }}
         />
         {otPeriodAnchor && (
-          <FieldRow label={t('workplaces.period.dayCount')}>
+          <FieldRow label={t('workplaces.period.dayCount')} hint={thresholdText}>
             <Stepper
               label={t('workplaces.period.dayCount')}
               value={otPeriodDays}
               minimum={DAYS_PER_WEEK}
               maximum={LIMITS.overtimePeriodDays}
-              onChange={(dayCount) => updateWorkplace({ otPeriodDays: dayCount })}
+              onChange={setDayCount}
             />
           </FieldRow>
         )}

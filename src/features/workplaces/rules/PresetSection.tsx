@@ -9,6 +9,7 @@ import {
 import { t } from '../../../i18n/translate';
 import { useReferenceData } from '../../../state/useSharedData';
 import { IconTile } from '../../../ui/IconTile';
+import { useLayout } from '../../../ui/layout/useLayout';
 import { ListCard } from '../../../ui/ListCard';
 import { ListRow } from '../../../ui/ListRow';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';
@@ -18,6 +19,7 @@ import { useWorkplaceEditor } from '../useWorkplaceEditor';
 export function PresetSection() {
   const editor = useWorkplaceEditor();
   const { weekStart } = useReferenceData().settings;
+  const { isTablet } = useLayout();
   const [isOpen, setIsOpen] = useState(false);
   const preset = findMatchingPreset(editor);
   const footnote = t('workplaces.presets.footnote');
@@ -34,7 +36,10 @@ export function PresetSection() {
   }
 
   return (
-    <Section footnote={footnote}>
+    <Section
+      title={isTablet ? t('workplaces.presets.sectionTitle') : undefined}
+      footnote={footnote}
+    >
       <ListCard>
         <ListRow
           title={t('workplaces.presets.title')}

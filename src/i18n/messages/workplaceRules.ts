@@ -1,0 +1,128 @@
+/** The overtime and More rules part of `workplaces`. */
+export const workplaceRules = {
+  overtime: {
+    title: 'Overtime',
+    daily: 'Daily',
+    dailyTitle: 'Daily overtime after',
+    dailyMessage: 'Paid hours beyond this in one day are overtime.',
+    weekly: 'Weekly',
+    weeklyTitle: 'Weekly overtime after',
+    weeklyMessage: 'Paid hours beyond this in one week are overtime. No hour counts twice.',
+    period: 'Every {{days}} days',
+    periodTitle: 'Overtime after',
+    periodMessage: 'Paid hours beyond this in {{days}} days are overtime. No hour counts twice.',
+    thresholdHint: 'Leave it empty for none.',
+    after: 'After {{hours}}',
+    paidAt: 'Paid at',
+    multiplierTitle: 'Overtime is paid at',
+    multiplierHint: '1.5 is time and a half, and 2 is double time.',
+    multiplierSuffix: '× your rate',
+    multiplierOutOfRange: 'Enter 1 to {{maximum}}. For 25% extra, or a rate of 125%, enter 1.25.',
+  },
+  rules: {
+    title: 'More rules',
+    hint: 'Presets, double time, rounding',
+    count_one: '{{count}} rule',
+    count_other: '{{count}} rules',
+    counting: 'How hours are counted',
+    rounding: 'Round clock times',
+    roundingOption: 'Nearest {{count}} min',
+    roundingFootnote: 'Rounding moves the start and end of a session. Your punches are kept.',
+    workday: 'The workday has a fixed start',
+    workdayHint: 'Otherwise a whole shift counts towards the day it starts.',
+    workdayStart: 'Workday starts at',
+    payday: 'When you are paid',
+    defaultPayPeriod: 'As in Settings',
+    method: 'With a premium',
+  },
+  period: {
+    title: 'Overtime period',
+    isOwn: 'Overtime has its own period',
+    isOwnHint: 'Such as 14 or 28 days. Otherwise it follows your week.',
+    dayCount: 'Days in the period',
+    threshold: 'Overtime starts after {{hours}} in {{days}} days.',
+    scaled:
+      'Overtime now starts after {{hours}} in {{days}} days. Check this against your contract.',
+    anchor: 'First day',
+    anchorHint: 'Ask your employer when a period starts: it decides which hours are overtime.',
+    current: 'The current overtime period is {{range}}.',
+    currentUnaligned:
+      'The current overtime period is {{range}}, but your pay period is {{payRange}}.',
+    alignPayPeriod: 'Start my pay period on this day too',
+  },
+  methods: {
+    add: {
+      label: 'Both extras',
+      description: 'Each extra is worked out on your base rate. × 1.25 with × 1.5 pays × 1.75.',
+    },
+    highest: {
+      label: 'The higher one',
+      description: 'You get the premium or the overtime. × 1.25 with × 1.5 pays × 1.5.',
+    },
+    multiply: {
+      label: 'Multiplied',
+      description: 'Overtime is worked out on the premium rate. × 1.25 with × 1.5 pays × 1.875.',
+    },
+    averageRate: {
+      label: 'Average rate',
+      description:
+        'The overtime extra is worked out on your average rate for the period, premiums included, as in US federal law.',
+    },
+  },
+  tiers: {
+    title: 'Higher overtime rates',
+    footnote: 'When several apply to an hour, the highest is paid.',
+    add: 'Add a higher rate',
+    dialogTitle: 'Higher overtime rate',
+    remove: 'Remove this rate',
+    scope: 'Counted over',
+    threshold: 'After',
+    scopes: { day: 'A day', period: 'A week', longPeriod: 'The period', seventhDay: '7th day' },
+    hints: {
+      day: 'Counts the paid hours of one workday.',
+      period: 'Counts the paid hours that are not already daily overtime.',
+      seventhDay: 'The last day of a week in which you worked all seven. Enter 0 for all of it.',
+    },
+    day: 'After {{hours}} in a day',
+    period: 'After {{hours}} in a week',
+    longPeriod: 'After {{hours}} in the period',
+    seventhDay: 'After {{hours}} on the 7th day',
+    wholeSeventhDay: 'The 7th day in a row',
+    needsWeek: 'Only applies with a 7-day period',
+  },
+  presets: {
+    title: 'Overtime preset',
+    sectionTitle: 'Where you work',
+    choose: 'Start from the rules where you work',
+    footnote: 'A preset is a starting point. Check it against your contract, and edit any rule.',
+    premiumName: 'Late night',
+    usFederal: { label: 'US federal', description: '× 1.5 after 40 hours a week.' },
+    california: {
+      label: 'California',
+      description:
+        '× 1.5 after 8 hours a day or 40 a week, × 2 after 12 a day, and the 7th day in a row.',
+    },
+    usHospital: {
+      label: 'US hospital 8/80',
+      description: '× 1.5 after 8 hours a day or 80 in 14 days.',
+    },
+    usFirefighter14: {
+      label: 'US firefighter, 14 days',
+      description: '× 1.5 after 106 hours in 14 days.',
+    },
+    usFirefighter28: {
+      label: 'US firefighter, 28 days',
+      description: '× 1.5 after 212 hours in 28 days.',
+    },
+    alberta: { label: 'Alberta', description: '× 1.5 after 8 hours a day or 44 a week.' },
+    britishColumbia: {
+      label: 'British Columbia',
+      description: '× 1.5 after 8 hours a day or 40 a week, × 2 after 12 a day.',
+    },
+    ontario: { label: 'Ontario', description: '× 1.5 after 44 hours a week.' },
+    japan: {
+      label: 'Japan',
+      description: '× 1.25 after 8 hours a day or 40 a week. Adds a 25% late-night premium.',
+    },
+  },
+} as const;

@@ -65,7 +65,7 @@ const BUSY_MAY = {
     ],
     Shift: [
       SKIPPED_SHIFT,
-      buildTemplateShift(DAY_TEMPLATE, '2027-05-20', { note: 'Swapped with Priya' }),
+      buildTemplateShift(DAY_TEMPLATE, '2027-05-20', { note: 'Swapped from Friday' }),
       buildTemplateShift(LONG_TEMPLATE, '2027-05-20'),
       buildTemplateShift(LONG_TEMPLATE, '2027-05-22'),
       buildTemplateShift(DAY_TEMPLATE, '2027-05-22'),

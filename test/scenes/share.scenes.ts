@@ -10,7 +10,15 @@ const workplace = buildWorkplace({
 });
 
 export const scenes: Scene[] = [
-  { name: 'share-month', ...SHARE },
+  {
+    name: 'share-month',
+    ...SHARE,
+    async steps(page) {
+      const downloadEvent = page.waitForEvent('download');
+      await press(page, 'Share picture');
+      await (await downloadEvent).saveAs('screenshots/share-exported-picture.png');
+    },
+  },
   {
     name: 'share-week-with-notes',
     ...SHARE,
@@ -22,15 +30,6 @@ export const scenes: Scene[] = [
       await press(page, 'This week', 'radio');
       await press(page, 'Include notes', 'switch');
       await page.getByText(/pick up the kids/).scrollIntoViewIfNeeded();
-    },
-  },
-  {
-    name: 'share-exported-picture',
-    ...SHARE,
-    async steps(page) {
-      const downloadEvent = page.waitForEvent('download');
-      await press(page, 'Share picture');
-      await (await downloadEvent).saveAs('screenshots/share-exported-picture.png');
     },
   },
   { name: 'share-calendar-file', ...SHARE, steps: (page) => press(page, 'Calendar file', 'radio') },

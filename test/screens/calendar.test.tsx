@@ -5,7 +5,13 @@ import { openNodeSqlDriver } from '../../dev/node/nodeSqlDriver';
 import { restoreEntities } from '../../src/commands/restoreEntities';
 import { listDates } from '../../src/domain/time/localDate';
 import type { SqlDriver } from '../../src/services/sqlDriver';
-import { buildSession, buildShift, buildTemplate, buildWorkplace } from '../builders/entities';
+import {
+  buildSession,
+  buildShift,
+  buildTemplate,
+  buildWorkplace,
+  parseInstant,
+} from '../builders/entities';
 import { readEntities } from '../support/createTestContext';
 import { flushUpdates, renderApp, typeText } from '../support/renderApp';
 import { getDay, pressLabel } from './calendarControls';
@@ -109,6 +115,19 @@ describe('the grid', () => {
 
   test('a week without shifts offers to add some', async () => {
     await openPath('/calendar', { Shift: [buildShift({ date: '2027-01-04' })] });
+
+    await pressLabel('Week');
+
+    expect(screen.getByLabelText('Add shifts')).toBeOnTheScreen();
+  });
+
+  test('a week with only the end of a night shift offers to add shifts', async () => {
+    const shift = buildShift({
+      date: '2027-01-17',
+      startAt: parseInstant('2027-01-17 22:00'),
+      endAt: parseInstant('2027-01-18 06:00'),
+    });
+    await openPath('/calendar', { Shift: [shift] });
 
     await pressLabel('Week');
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildLeave,
   buildSession,
@@ -8,19 +8,10 @@ import {
   parseInstant,
 } from '../builders/entities';
 import { readEntities } from '../support/createTestContext';
-import { enterTime, flushUpdates, press } from '../support/renderApp';
+import { pickDate } from '../support/pickDate';
+import { enterTime, flushUpdates, press, typeText } from '../support/renderApp';
 import { getDay, pressLabel } from './calendarControls';
 import { openPath } from './openPath';
-
-/** The date picker draws its days only after a layout event, which Jest does not send. */
-async function pickJanuaryDate(dayOfMonth: number) {
-  const layout = { x: 0, y: 0, width: 360, height: 400 };
-  for (const view of screen.getByLabelText('Date').queryAll(({ props }) => props.onLayout)) {
-    await fireEvent(view, 'layout', { nativeEvent: { layout } });
-  }
-  await fireEvent.press(screen.getByTestId(`react-native-paper-dates-day-2027-0-${dayOfMonth}`));
-  await flushUpdates();
-}
 
 describe('the Day sheet', () => {
   test('a link opens the day, and a template adds its shift', async () => {
@@ -110,8 +101,7 @@ describe('the Shift Editor', () => {
   ])('a shift picked for 15 January in %s is on the 15th', async (timezone, expectedStart) => {
     const context = await openPath('/shift/new', {}, timezone);
 
-    await press(/^Date, /);
-    await pickJanuaryDate(15);
+    await pickDate('Date', '2027-01-15');
     await press('Save shift');
 
     expect(await readEntities(context, 'Shift')).toMatchObject([
@@ -150,6 +140,16 @@ describe('the Shift Editor', () => {
         breaks: [{ startAt: parseInstant('2027-01-18 13:15'), paid: false }],
       },
     ]);
+  });
+
+  test('a first calendar that is created from a shift is selected for it', async () => {
+    await openPath('/shift/new');
+    await press(/^Calendar, None/);
+    await typeText('Name', 'On call');
+
+    await press('Save');
+
+    expect(screen.getByLabelText(/^Calendar, On call/)).toBeOnTheScreen();
   });
 
   test('a shift that has not started can be marked as cancelled', async () => {

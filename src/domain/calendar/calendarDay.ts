@@ -90,6 +90,11 @@ export function listOpenShiftsOfDay({ entries }: CalendarDay): Shift[] {
   );
 }
 
+/** Whether `day` starts a shift that leave does not replace. */
+export function hasScheduledShift({ entries }: CalendarDay): boolean {
+  return entries.some((entry) => entry.kind === 'planned' && entry.status !== 'onLeave');
+}
+
 export function sumOvertimeMin({ entries }: CalendarDay): number {
   return sumEntryMin(entries, 'overtimeMin');
 }

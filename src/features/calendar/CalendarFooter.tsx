@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { hasScheduledShift } from '../../domain/calendar/calendarDay';
 import { formatHours } from '../../i18n/durations';
 import { t } from '../../i18n/translate';
 import type { CalendarRange } from '../../queries/getCalendarRange';
@@ -90,7 +91,7 @@ export function CalendarFooter({ position, filterState, onAddShifts }: CalendarF
   const styles = useStyles();
   const { isNarrow, isLargeText, isTablet } = useLayout();
   // The grid above reads the same query, and shows its failure with a retry.
-  const totals = useCalendarRange(position.page, filterState.filter).data?.totals;
+  const { days, totals } = useCalendarRange(position.page, filterState.filter).data ?? {};
   const isWeek = position.view === 'week';
   const isCompact = isNarrow || isLargeText;
   const hasFigures = (isWeek || isTablet) && !isCompact;
@@ -101,7 +102,7 @@ export function CalendarFooter({ position, filterState, onAddShifts }: CalendarF
         {totals && hasFigures && <TotalFigures totals={totals} />}
         {totals && !hasFigures && <TotalLine totals={totals} filterName={filterState.name} />}
       </View>
-      {isWeek && totals?.scheduledMin !== 0 ? (
+      {isWeek && days?.some(hasScheduledShift) ? (
         <CopyWeekButton position={position} filter={filterState.filter} isCompact={hasShortLabel} />
       ) : (
         <Button

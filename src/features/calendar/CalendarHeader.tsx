@@ -18,10 +18,10 @@ import type { CalendarPosition } from './useCalendarPosition';
 
 /** The margins, the three buttons and the title's arrow, in points. */
 const RESERVED_WIDTH = 184;
-/** A title that would need smaller type than this is shortened instead. */
-const MIN_FONT_SIZE = 22;
+/** Below these sizes, a month takes its short name and a week takes two lines. */
+const MIN_FONT_SIZES = { month: 22, week: 17 };
 
-/** A title that is too long for the row takes smaller type, and then the month's short name. */
+/** A title that is too long for the row takes smaller type. */
 function PageTitle({ position, onPress }: { position: CalendarPosition; onPress: () => void }) {
   const { view, page, today } = position;
   const { formatDate, formatDateRange } = useFormatter();
@@ -32,7 +32,7 @@ function PageTitle({ position, onPress }: { position: CalendarPosition; onPress:
   const fullTitle =
     view === 'month' ? formatDate(fromDate, 'monthYear') : formatDateRange(page.range, today);
   const fontSize = fitText([fullTitle], textWidth, maxFontSize)?.fontSize ?? 0;
-  const isFitting = fontSize >= MIN_FONT_SIZE;
+  const isFitting = fontSize >= MIN_FONT_SIZES[view];
   const sizeStyle = isFitting && { fontSize };
 
   return (
@@ -55,9 +55,9 @@ function PageTitle({ position, onPress }: { position: CalendarPosition; onPress:
         </Text>
       ) : (
         <Text
-          variant={isFitting ? 'title' : 'figure'}
+          variant={isFitting ? 'title' : 'heading'}
           weight="bold"
-          maxScale={1.2}
+          maxScale={maxScale}
           style={[styles.titleText, sizeStyle]}
         >
           {fullTitle}

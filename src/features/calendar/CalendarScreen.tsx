@@ -20,6 +20,9 @@ import { useQuickAdd } from './quickAdd/useQuickAdd';
 import { useCalendarFilter } from './useCalendarFilter';
 import { useCalendarPosition } from './useCalendarPosition';
 
+/** Of the window's height, on an upright tablet. */
+const STACKED_PANE_HEIGHT_RATIO = 0.31;
+
 /** A toast shows above `children`, so that it never covers their buttons. */
 function BottomBar({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }) {
   return (
@@ -30,7 +33,7 @@ function BottomBar({ style, children }: { style?: StyleProp<ViewStyle>; children
 }
 
 function Calendar({ status }: { status: CalendarStatus }) {
-  const { isTablet, isNarrow, width, height } = useLayout();
+  const { isTablet, isTabletLandscape, isNarrow, height } = useLayout();
   const { paddingHorizontal, paddingTop, paddingBottom } = useTabPadding();
   const position = useCalendarPosition();
   const filterState = useCalendarFilter();
@@ -72,30 +75,34 @@ function Calendar({ status }: { status: CalendarStatus }) {
 
   if (isTablet) {
     // Side by side, an upright tablet would leave a day no wider than on a phone.
-    const isStacked = height > width;
+    const isStacked = !isTabletLandscape;
+    const dayPane = (
+      <DayPane
+        isWide={isStacked}
+        date={paneDate}
+        filter={filter}
+        onSelectDate={(date) => {
+          quickAdd.finish();
+          position.openDate(date);
+        }}
+      />
+    );
     return (
-      <View style={[isStacked ? styles.column : styles.panes, { paddingHorizontal, paddingTop }]}>
+      <View style={[styles.panes, { paddingHorizontal, paddingTop }]}>
         <View style={styles.gridPane}>
           {header}
           {grid}
-          {isStacked ? (
-            (panel ?? footer)
-          ) : (
-            <BottomBar style={{ paddingBottom }}>{panel ?? footer}</BottomBar>
-          )}
+          <BottomBar style={isStacked ? styles.stackedBar : { paddingBottom }}>
+            {panel ?? footer}
+            {isStacked && (
+              <>
+                <Divider />
+                <View style={{ height: height * STACKED_PANE_HEIGHT_RATIO }}>{dayPane}</View>
+              </>
+            )}
+          </BottomBar>
         </View>
-        {isStacked && <Divider />}
-        <View style={isStacked ? styles.stackedDayPane : styles.dayPane}>
-          <DayPane
-            isWide={isStacked}
-            date={paneDate}
-            filter={filter}
-            onSelectDate={(date) => {
-              quickAdd.finish();
-              position.openDate(date);
-            }}
-          />
-        </View>
+        {!isStacked && <View style={styles.dayPane}>{dayPane}</View>}
         {offer}
       </View>
     );
@@ -139,5 +146,5 @@ const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row', gap: SPACING.xl },
   gridPane: { flex: 1, gap: SPACING.md },
   dayPane: { width: '32%', minWidth: 264, maxWidth: 400 },
-  stackedDayPane: { height: '32%' },
+  stackedBar: { gap: SPACING.sm },
 });

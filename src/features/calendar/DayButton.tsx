@@ -15,6 +15,7 @@ interface DayButtonProps extends Omit<DayProps, 'width' | 'height'> {
 /**
  * `children` draw the day in abbreviations that depend on its width, and the label says the same
  * in full. They lie over the button, because a label must repeat any text inside it verbatim.
+ * With `pointerEvents: 'none'`, the hit tests of iOS and Android skip them and reach the button.
  */
 export function DayButton(props: DayButtonProps) {
   const { day, isToday, isHighlighted, onPress, style, children } = props;

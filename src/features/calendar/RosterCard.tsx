@@ -9,7 +9,7 @@ import { useReferenceData } from '../../state/useSharedData';
 import { useLayout } from '../../ui/layout/useLayout';
 import { QueryView } from '../../ui/QueryView';
 import { Section } from '../../ui/Section';
-import { RADIUS } from '../../ui/theme/metrics';
+import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { MonthGrid, WEEKDAY_ROW_HEIGHT } from './month/MonthGrid';
@@ -29,11 +29,11 @@ function RosterSection({ range, hint, onPressDate }: RosterCardProps) {
   const styles = useStyles();
   const today = useToday();
   const { formatDate, formatDateRange } = useFormatter();
-  const layout = useLayout();
+  const { isTabletLandscape } = useLayout();
   const { weekStart } = useReferenceData().settings;
   const [width, setWidth] = useState(0);
   // A tablet on its side has room for one week under the form.
-  const view = layout.width > layout.height ? 'week' : 'month';
+  const view = isTabletLandscape ? 'week' : 'month';
   const page = getPage(view, getPageIndex(view, range.fromDate, weekStart), weekStart);
   const weekCount = listDates(page.gridRange).length / DAYS_PER_WEEK;
   const height = WEEKDAY_ROW_HEIGHT + weekCount * WEEK_HEIGHT;
@@ -42,24 +42,23 @@ function RosterSection({ range, hint, onPressDate }: RosterCardProps) {
   const query = useCalendarRange(page, NO_FILTER);
   return (
     <Section title={`${title} · ${hint}`}>
-      <View
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.card, { height }]}
-      >
-        <QueryView query={query}>
-          {({ days }) =>
-            width > 0 && (
-              <MonthGrid
-                days={days}
-                month={page.range}
-                size={{ width, height }}
-                today={today}
-                highlightedRange={range}
-                onPressDate={onPressDate}
-              />
-            )
-          }
-        </QueryView>
+      <View style={styles.card}>
+        <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={{ height }}>
+          <QueryView query={query}>
+            {({ days }) =>
+              width > 0 && (
+                <MonthGrid
+                  days={days}
+                  month={page.range}
+                  size={{ width, height }}
+                  today={today}
+                  highlightedRange={range}
+                  onPressDate={onPressDate}
+                />
+              )
+            }
+          </QueryView>
+        </View>
       </View>
     </Section>
   );
@@ -72,7 +71,10 @@ export function RosterCard(props: RosterCardProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // The padding separates a highlighted day from the background, which has a similar colour.
   card: {
+    paddingHorizontal: SPACING.xs,
+    paddingBottom: SPACING.sm,
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
     overflow: 'hidden',

@@ -39,7 +39,8 @@ interface ShareFormProps {
 }
 
 function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
-  const { width, height } = useLayout();
+  // An upright tablet has room for a larger preview under the fields.
+  const isWide = useLayout().isTabletLandscape;
   const [format, setFormat] = useState<ShareFormat>('picture');
   const [options, setOptions] = useState({ range: initialRange, includesNotes: false });
   const filterState = useCalendarFilter(initialFilterId);
@@ -108,8 +109,6 @@ function ShareForm({ initialRange, initialFilterId }: ShareFormProps) {
     </>
   );
   const previewView = <QueryView query={query}>{renderPreview}</QueryView>;
-  // An upright tablet has room for a larger preview under the fields.
-  const isWide = width > height;
 
   return (
     <StackScreen

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useEffect, useRef } from 'react';
 import type { CalendarGroup } from '../../domain/records/calendarGroup';
 import { findById } from '../../domain/referenceData';
 import { t } from '../../i18n/translate';
@@ -21,16 +22,28 @@ interface CalendarGroupRowProps {
   onChange: (calendarId: string | null) => void;
 }
 
-/** With no calendar yet, the row leads to the screen that creates one. */
+/** With no calendar yet, the row leads to the screen that creates one, and then selects it. */
 export function CalendarGroupRow({ value, onChange }: CalendarGroupRowProps) {
   const { calendarGroups } = useReferenceData();
   const label = t('shift.calendar');
-  if (calendarGroups.length === 0) {
+  const isCreatingRef = useRef(false);
+  const firstId = calendarGroups[0]?.id;
+
+  useEffect(() => {
+    if (firstId === undefined || !isCreatingRef.current) return;
+    isCreatingRef.current = false;
+    onChange(firstId);
+  }, [firstId, onChange]);
+
+  if (firstId === undefined) {
     return (
       <ListRow
         title={label}
         value={t('common.none')}
-        onPress={() => router.navigate('/calendars/new')}
+        onPress={() => {
+          isCreatingRef.current = true;
+          router.navigate('/calendars/new');
+        }}
       />
     );
   }

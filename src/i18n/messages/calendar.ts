@@ -40,7 +40,7 @@ export const calendar = {
     worked: 'worked {{name}} {{status}}',
     continued: '{{name}} until {{time}}',
     empty: 'nothing planned',
-    more: '+{{count}}',
+    more: '{{count}} more',
     skippedMark: 'Not worked',
     shortSkippedMark: 'Off',
     runningMark: 'Now',

@@ -33,7 +33,7 @@ export const shift = {
     title_one: 'Clashes with another shift',
     title_other: 'Clashes with {{count}} other shifts',
     line: '{{name}} · {{date}} · {{times}}',
-    footer: 'You can still save it.',
+    footer: 'A clash doesn’t stop you saving.',
   },
   onLeave: {
     title: 'You’re on leave that day',

@@ -86,18 +86,15 @@ export function DayContent({ isWide, footer, ...props }: DayContentProps) {
       <DayActions {...props} now={now} />
     </>
   );
-  if (isWide)
-    return (
-      <TwoPane
-        primary={
-          <>
-            {records}
-            {footer}
-          </>
-        }
-        secondary={controls}
-      />
+  if (isWide) {
+    const primary = (
+      <>
+        {records}
+        {footer}
+      </>
     );
+    return <TwoPane primary={primary} secondary={controls} />;
+  }
   return (
     <>
       {records}

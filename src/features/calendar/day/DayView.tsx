@@ -1,4 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { CalendarFilter } from '../../../domain/calendar/calendarFilter';
 import type { LocalDate } from '../../../domain/time/localDate';
@@ -80,8 +81,13 @@ export function DayPane({ date, filter, isWide, onSelectDate }: DayPaneProps) {
   const { paddingBottom } = useTabPadding();
   // The previous day stays on screen while the next loads.
   const shownDate = query.data?.day.date ?? date;
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  // A day that is chosen from the end of the pane would otherwise open above the visible part.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [shownDate]);
   return (
-    <ScrollView contentContainerStyle={[styles.pane, { paddingBottom }]}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={[styles.pane, { paddingBottom }]}>
       <View style={styles.header}>
         <Text role="heading" variant="figure" weight="bold" style={styles.title}>
           {formatDate(shownDate, 'long')}

@@ -12,6 +12,7 @@ const AXIS_HOURS = [0, 3, 6, 9, 12, 15, 18, 21, 24];
 // In points. The axis narrows before a day becomes narrower than `MIN_TOUCH_SIZE`.
 const MIN_AXIS_WIDTH = 12;
 const MAX_AXIS_WIDTH = 32;
+const NARROW_AXIS_FONT_SIZE = 9.5;
 /** A shorter timeline would leave an hour too thin to read, so the page scrolls instead. */
 const MIN_TIMELINE_HEIGHT = 264;
 
@@ -23,9 +24,11 @@ function HourLine({ hour, top, labelWidth }: { hour: number; top: number; labelW
   return (
     <View aria-hidden style={[styles.hourLine, { top: top - FITTED_LINE_HEIGHT / 2 }]}>
       <View style={[styles.label, { width: labelWidth }]}>
+        {/* `3a` fits `MIN_AXIS_WIDTH`, and `12a` shortens to `12`. */}
         <FittedText
-          candidates={labelWidth < MAX_AXIS_WIDTH ? [label.replace(/\D/g, '')] : [label]}
+          candidates={[label, label.replace(/\D/g, '')]}
           width={labelWidth}
+          maxFontSize={labelWidth < MAX_AXIS_WIDTH ? NARROW_AXIS_FONT_SIZE : undefined}
           color={colors.textSecondary}
         />
       </View>

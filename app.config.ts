@@ -4,6 +4,15 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.shiftplanner.timeclock';
 const BRAND_BACKGROUND = '#191A3C';
 
+/** What the server or Sentry can receive, as docs/privacy.md lists it. */
+const COLLECTED_DATA_TYPES = [
+  { type: 'NSPrivacyCollectedDataTypePurchaseHistory', isLinked: true },
+  // Synced records, and the rates and payslip amounts among them.
+  { type: 'NSPrivacyCollectedDataTypeOtherUserContent', isLinked: true },
+  { type: 'NSPrivacyCollectedDataTypeOtherFinancialInfo', isLinked: true },
+  { type: 'NSPrivacyCollectedDataTypeCrashData', isLinked: false },
+];
+
 const config: ExpoConfig = {
   name: 'Shift Planner',
   slug: 'shift-planner',
@@ -19,6 +28,21 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // expo-iap and @bacons/apple-targets ship only podspecs.
     useCocoaPods: true,
+    privacyManifests: {
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map(({ type, isLinked }) => ({
+        NSPrivacyCollectedDataType: type,
+        NSPrivacyCollectedDataTypeLinked: isLinked,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+      // expo-widgets shares its timelines through the app group's UserDefaults, and does not declare it.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,

@@ -3,16 +3,6 @@ import { withXcodeProject, type ConfigPlugin } from 'expo/config-plugins';
 const TARGET_NAME = 'ExpoWidgetsTarget';
 const FILE_NAME = 'PrivacyInfo.xcprivacy';
 
-/** expo-widgets shares the timelines through the app group's UserDefaults, and does not declare it. */
-const PRIVACY_MANIFEST = {
-  NSPrivacyAccessedAPITypes: [
-    {
-      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
-      NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
-    },
-  ],
-};
-
 /** The methods used here of the `xcode` package's project, which has no type declarations. */
 interface XcodeProject {
   pbxNativeTargetSection(): Record<string, { name?: string; buildPhases: { comment: string }[] }>;
@@ -52,10 +42,8 @@ function addManifestResource(project: XcodeProject): void {
  * Bundles the app's privacy manifest in the widget extension too. They share one file because the
  * extension links React Native, whose reasons `pod install` adds only to the app's manifest.
  */
-export const withWidgetPrivacyManifest: ConfigPlugin = (config) => {
-  config.ios = { ...config.ios, privacyManifests: PRIVACY_MANIFEST };
-  return withXcodeProject(config, (modConfig) => {
+export const withWidgetPrivacyManifest: ConfigPlugin = (config) =>
+  withXcodeProject(config, (modConfig) => {
     addManifestResource(modConfig.modResults as XcodeProject);
     return modConfig;
   });
-};

@@ -23,15 +23,22 @@ test('the pay period of the only workplace is stored in the settings', async () 
 });
 
 test('the pay period of one of two workplaces leaves the settings unchanged', async () => {
-  expect(await setMonthlyPeriod([buildWorkplace(), buildWorkplace({ id: 'other' })])).toMatchObject(
-    {
-      settings: { payPeriod: 'fortnightly' },
-      workplace: MONTHLY,
-    },
-  );
+  const workplaces = [buildWorkplace(), buildWorkplace({ id: 'other' })];
+  expect(await setMonthlyPeriod(workplaces)).toMatchObject({
+    settings: { payPeriod: 'fortnightly' },
+    workplace: MONTHLY,
+  });
 });
 
-test('a workplace with its own pay period keeps having one', async () => {
+test('an archived workplace does not count as a second one', async () => {
+  const workplaces = [buildWorkplace(), buildWorkplace({ id: 'other', archived: true })];
+  expect(await setMonthlyPeriod(workplaces)).toMatchObject({
+    settings: MONTHLY,
+    workplace: { payPeriod: null },
+  });
+});
+
+test('a workplace’s own pay period is replaced, and the settings are unchanged', async () => {
   expect(await setMonthlyPeriod([buildWorkplace({ payPeriod: 'weekly' })])).toMatchObject({
     settings: { payPeriod: 'fortnightly' },
     workplace: MONTHLY,

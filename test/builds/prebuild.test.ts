@@ -129,6 +129,18 @@ describe('the Xcode project', () => {
     expect(readText('ios/ShiftPlanner/PrivacyInfo.xcprivacy')).toContain('<string>1C8F.1</string>');
   });
 
+  test('declares the data of a purchase, sync and crash reports in its privacy manifest', () => {
+    const dataTypes = readPlist(
+      'ios/ShiftPlanner/PrivacyInfo.xcprivacy',
+    ).NSPrivacyCollectedDataTypes;
+    expect(dataTypes.map((dataType) => dataType.NSPrivacyCollectedDataType)).toEqual([
+      'NSPrivacyCollectedDataTypePurchaseHistory',
+      'NSPrivacyCollectedDataTypeOtherUserContent',
+      'NSPrivacyCollectedDataTypeOtherFinancialInfo',
+      'NSPrivacyCollectedDataTypeCrashData',
+    ]);
+  });
+
   test.each(['ShiftPlanner', 'ExpoWidgetsTarget'])('bundles the privacy manifest in %s', (name) => {
     const resourcePaths = findTarget(name)
       .props.buildPhases.filter(PBXResourcesBuildPhase.is)

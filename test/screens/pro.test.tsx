@@ -88,6 +88,18 @@ describe('Upgrade', () => {
     expect(screen.queryByText('Waiting for your payment')).not.toBeOnTheScreen();
   });
 
+  test('checking a pending purchase again starts no second payment', async () => {
+    const { entitlements } = await renderApp({ path: '/upgrade' });
+    entitlements.store.paymentOutcome = 'pending';
+    await press(/^Buy Pro/);
+    entitlements.store.paymentOutcome = 'purchased';
+
+    await press('Check again');
+
+    expect(screen.getByText('Waiting for your payment')).toBeOnTheScreen();
+    expect(entitlements.store.paymentCount).toBe(0);
+  });
+
   test('Restore without a purchase says so', async () => {
     await renderApp({ path: '/upgrade' });
     await press('Restore purchase');

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { getBackupText } from '../../src/queries/getBackupText';
 import { buildSession, buildShift, buildWorkplace } from '../builders/entities';
 import { createTestContext, readEntities } from '../support/createTestContext';
@@ -112,6 +113,18 @@ test('crash reports are off until the user turns them on', async () => {
   expect(crashReporter.isEnabled).toBe(true);
 });
 
+describe('on Android', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('Privacy says that Google relays a watch’s data', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+
+    await renderApp({ path: '/privacy' });
+
+    expect(screen.getByText(/through Google’s servers/)).toBeOnTheScreen();
+  });
+});
+
 describe('when the database cannot be opened', () => {
   async function launchOnCorruptDisk() {
     const context = await createTestContext({ entities: ENTITIES });
@@ -123,7 +136,7 @@ describe('when the database cannot be opened', () => {
   test('the app offers a copy of the file', async () => {
     const { files } = await launchOnCorruptDisk();
 
-    await press('Save a copy of the file');
+    await press('Save a copy');
 
     expect(files.sharedFiles).toMatchObject([{ name: 'shift-planner.db' }]);
   });
@@ -153,7 +166,7 @@ test('a rendering error shows a recovery screen that leads back to the app', asy
   await act(() => lifecycle.enterForeground());
   getNow.mockRestore();
 
-  await press('Back to the app');
+  await press('Return to the app');
 
   expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
 });

@@ -56,7 +56,11 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
       )}
       <FieldError error={error} />
       <View style={styles.buttons}>
-        <BackupButton label={t('backup.deleteAll.backUpFirst')} isDisabled={isErasing} />
+        <BackupButton
+          maxScale={MAX_BUTTON_SCALE}
+          label={t('backup.deleteAll.backUpFirst')}
+          isDisabled={isErasing}
+        />
         <Button
           variant="danger"
           maxScale={MAX_BUTTON_SCALE}
@@ -75,6 +79,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
         )}
         <Button
           variant="neutral"
+          maxScale={MAX_BUTTON_SCALE}
           label={t('common.cancel')}
           isDisabled={isErasing}
           onPress={onClose}

@@ -22,24 +22,20 @@ export function FailureLayout({ icon, title, message, children }: FailureLayoutP
   const { top, bottom } = useSafeAreaInsets();
   const { isTablet } = useLayout();
   return (
-    <ScrollView
-      style={styles.screen}
-      contentContainerStyle={[
-        styles.content,
-        { paddingTop: top, paddingBottom: bottom + SPACING.lg },
-      ]}
-    >
-      <View style={[styles.summary, !isTablet && styles.phoneSummary]}>
-        <IconTile icon={icon} color="statusBreak" size={80} />
-        <Text role="heading" variant="title" align="center">
-          {title}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {message}
-        </Text>
-      </View>
-      {children}
-    </ScrollView>
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.lg }]}>
+        <View style={[styles.summary, !isTablet && styles.phoneSummary]}>
+          <IconTile icon={icon} color="statusBreak" size={80} />
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+    </View>
   );
 }
 

@@ -6,8 +6,9 @@ import { useDeviceState } from '../../state/useSharedData';
 import { HeroCard } from '../../ui/Card';
 import { SwitchRow } from '../../ui/fields/Switch';
 import { IconTile } from '../../ui/IconTile';
+import { LandscapeTwoPane } from '../../ui/layout/LandscapeTwoPane';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -22,8 +23,6 @@ const TOPIC_ICONS = {
   purchase: 'receipt-text-outline',
   sync: 'cloud-sync-outline',
 } as const;
-
-const WEARABLES_TOPIC = Platform.OS === 'android' ? 'androidWearables' : 'wearables';
 
 function TopicSection({ title, topics }: { title: string; topics: (keyof typeof TOPIC_ICONS)[] }) {
   return (
@@ -60,23 +59,23 @@ function CrashReportSection() {
 }
 
 export function PrivacyScreen() {
+  const { isTabletLandscape } = useLayout();
+  const wearablesTopic = Platform.OS === 'android' ? 'androidWearables' : 'wearables';
   return (
-    <StackScreen title={t('privacy.title')} isWide>
-      <TwoPane
+    <StackScreen title={t('privacy.title')} isWide={isTabletLandscape}>
+      <HeroCard>
+        <IconTile icon="shield-lock-outline" color="statusRunning" size={56} />
+        <Text role="heading" variant="title">
+          {t('privacy.headline')}
+        </Text>
+        <Text color="textSecondary">{t('privacy.summary')}</Text>
+      </HeroCard>
+      <LandscapeTwoPane
         primary={
-          <>
-            <HeroCard>
-              <IconTile icon="shield-lock-outline" color="statusRunning" size={56} />
-              <Text role="heading" variant="title">
-                {t('privacy.headline')}
-              </Text>
-              <Text color="textSecondary">{t('privacy.summary')}</Text>
-            </HeroCard>
-            <TopicSection
-              title={t('privacy.onDevice')}
-              topics={['records', WEARABLES_TOPIC, 'deviceBackup']}
-            />
-          </>
+          <TopicSection
+            title={t('privacy.onDevice')}
+            topics={['records', wearablesTopic, 'deviceBackup']}
+          />
         }
         secondary={
           <>

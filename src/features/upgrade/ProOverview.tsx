@@ -28,48 +28,54 @@ const ARTWORK_SIZES = {
   tabletLandscape: { reservedHeight: 490, minHeight: 220, maxHeight: 400 },
 };
 
-/** On a tablet in landscape, the overview has two panes and needs the wide column. */
-export function useHasTwoPanes(): boolean {
-  const { isTablet, width, height } = useLayout();
-  return isTablet && width > height;
-}
-
 /** The artwork fills the height that the rest of the screen leaves. */
 function useArtworkHeight(): number {
-  const { isTablet, height } = useLayout();
-  const tabletLayout = useHasTwoPanes() ? 'tabletLandscape' : 'tabletPortrait';
+  const { isTablet, isTabletLandscape, height } = useLayout();
+  const tabletLayout = isTabletLandscape ? 'tabletLandscape' : 'tabletPortrait';
   const { reservedHeight, minHeight, maxHeight } = ARTWORK_SIZES[isTablet ? tabletLayout : 'phone'];
   return Math.min(Math.max(height - reservedHeight, minHeight), maxHeight);
 }
 
-/** What Pro includes: the scrolling content of Upgrade. */
-export function ProOverview() {
+function ProHero() {
   const { proUnlocked } = useDeviceState();
   const styles = useStyles();
   const { isTablet } = useLayout();
-  const hasTwoPanes = useHasTwoPanes();
   const artworkHeight = useArtworkHeight();
   return (
-    <View style={hasTwoPanes ? styles.row : styles.column}>
-      <HeroCard style={[styles.hero, hasTwoPanes && styles.pane]}>
-        <View style={styles.texts}>
-          <View style={styles.titleRow}>
-            <Text role="heading" variant={isTablet ? 'display' : 'title'} style={styles.title}>
-              {t(proUnlocked ? 'upgrade.ownedTitle' : 'upgrade.title')}
-            </Text>
+    <HeroCard style={styles.hero}>
+      <View style={styles.texts}>
+        <View style={styles.titleRow}>
+          <Text role="heading" variant={isTablet ? 'display' : 'title'} style={styles.title}>
+            {t(proUnlocked ? 'upgrade.ownedTitle' : 'upgrade.title')}
+          </Text>
+          {!proUnlocked && (
             <View style={styles.badge}>
               <Text variant="caption" weight="semibold" color="onPrimary" maxScale={1.3}>
                 {t('upgrade.badge')}
               </Text>
             </View>
-          </View>
-          <Text color="textSecondary">
-            {t(proUnlocked ? 'upgrade.ownedSubtitle' : 'upgrade.subtitle')}
-          </Text>
+          )}
         </View>
-        <BarsArtwork style={{ height: artworkHeight }} />
-      </HeroCard>
-      <View style={hasTwoPanes && styles.pane}>
+        <Text color="textSecondary">
+          {t(proUnlocked ? 'upgrade.ownedSubtitle' : 'upgrade.subtitle')}
+        </Text>
+      </View>
+      <BarsArtwork style={{ height: artworkHeight }} />
+    </HeroCard>
+  );
+}
+
+/** What Pro includes: the scrolling content of Upgrade. It has two panes on a tablet in landscape. */
+export function ProOverview() {
+  const { proUnlocked } = useDeviceState();
+  const styles = useStyles();
+  const { isTabletLandscape } = useLayout();
+  return (
+    <View style={isTabletLandscape ? styles.row : styles.column}>
+      <View style={isTabletLandscape && styles.pane}>
+        <ProHero />
+      </View>
+      <View style={isTabletLandscape && styles.pane}>
         <Section footnote={t('upgrade.coverage')}>
           <ListCard>
             {FEATURES.map(({ name, icon }) => (

@@ -23,6 +23,15 @@ function BuyButton({ purchase }: { purchase: ReturnType<typeof usePurchase> }) {
   if (method && (outcome === 'timeout' || outcome === 'storeUnavailable')) {
     return <Button label={t('common.retry')} onPress={() => startAttempt(method)} />;
   }
+  if (method && outcome === 'pending') {
+    return (
+      <Button
+        variant="tonal"
+        label={t('upgrade.checkAgain')}
+        onPress={() => startAttempt(method)}
+      />
+    );
+  }
   return (
     <Button label={t('upgrade.buyForPrice', { price })} isDisabled={isPending} onPress={buyPro} />
   );

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import { useDeviceState } from '../../state/useSharedData';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { ProOverview, useHasTwoPanes } from './ProOverview';
+import { useLayout } from '../../ui/layout/useLayout';
+import { ProOverview } from './ProOverview';
 import { PurchaseActions } from './PurchaseActions';
 
 /** A path inside the app. The router would open a URL with a scheme or a host in the browser. */
@@ -12,7 +13,7 @@ const nextPathSchema = z.string().regex(/^\/(?![/\\]|upgrade)/);
 export function UpgradeScreen() {
   const { proUnlocked } = useDeviceState();
   const isFocused = useIsFocused();
-  const hasTwoPanes = useHasTwoPanes();
+  const { isTabletLandscape } = useLayout();
   const nextPath = nextPathSchema.safeParse(useLocalSearchParams().next).data;
 
   useEffect(() => {
@@ -22,7 +23,7 @@ export function UpgradeScreen() {
   return (
     <StackScreen
       exit="close"
-      isWide={hasTwoPanes}
+      isWide={isTabletLandscape}
       footer={<PurchaseActions closesOnUnlock={nextPath !== undefined} />}
     >
       <Stack.Screen options={{ animation: 'slide_from_bottom' }} />

@@ -118,7 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
   // A transform does not affect the layout, so the margin makes room for it.
   tabletFaces: {
     alignSelf: 'center',
-    width: 430,
+    width: 420,
     marginVertical: 18,
     transform: [{ scale: 1.25 }],
   },

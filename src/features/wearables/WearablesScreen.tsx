@@ -5,8 +5,9 @@ import { useDeviceState } from '../../state/useSharedData';
 import { Button } from '../../ui/Button';
 import type { IconName } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
+import { LandscapeTwoPane } from '../../ui/layout/LandscapeTwoPane';
 import { StackScreen } from '../../ui/layout/StackScreen';
-import { TwoPane } from '../../ui/layout/TwoPane';
+import { useLayout } from '../../ui/layout/useLayout';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 import { Section } from '../../ui/Section';
@@ -22,6 +23,7 @@ const WIDGETS = [
 
 export function WearablesScreen() {
   const { proUnlocked } = useDeviceState();
+  const { isTabletLandscape } = useLayout();
   const platform = Platform.OS === 'android' ? 'android' : 'ios';
   const texts = t(`wearables.guide.${platform}`, { returnObjects: true });
   const openUpgrade = () =>
@@ -29,12 +31,12 @@ export function WearablesScreen() {
 
   return (
     <StackScreen
-      isWide
+      isWide={isTabletLandscape}
       title={t('wearables.guide.title')}
       footer={!proUnlocked && <Button label={t('wearables.guide.unlock')} onPress={openUpgrade} />}
     >
       <WearablesIllustration />
-      <TwoPane
+      <LandscapeTwoPane
         primary={
           <>
             <Section title={t('wearables.guide.widgets')}>

@@ -35,8 +35,8 @@ export const backup = {
     invalid: 'The backup was edited or damaged after it was made. Use the original file.',
   },
   problemDetails: {
-    invalidField: '{{field}}: {{reason}}',
-    invalidRecord: 'Record {{recordNumber}}, {{field}}: {{reason}}',
+    invalidField: 'The fault is in “{{field}}”: {{reason}}',
+    invalidRecord: 'The fault is in “{{field}}” of record {{recordNumber}}: {{reason}}',
   },
   deleteAll: {
     label: 'Delete all data',

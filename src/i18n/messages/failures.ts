@@ -6,13 +6,13 @@ export const failures = {
     newerMessage:
       'They were saved by a newer version of Shift Planner. Nothing has been changed. Update the app to open them.',
     retryFailed: 'They still can’t be opened. Save a copy, then restart your device.',
-    saveCopy: 'Save a copy of the file',
+    saveCopy: 'Save a copy',
     copyFailed: 'The file couldn’t be copied. Free some storage and try again.',
   },
   render: {
     title: 'Something went wrong',
     message:
       'This screen couldn’t be shown. Everything you saved is safe, and a running clock keeps running.',
-    restart: 'Back to the app',
+    restart: 'Return to the app',
   },
 } as const;

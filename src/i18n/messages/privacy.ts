@@ -1,7 +1,7 @@
 export const privacy = {
   title: 'Privacy',
   hint: 'What is stored where',
-  headline: 'Your records are yours',
+  headline: 'Your records are\u00A0yours',
   summary:
     'No account, no adverts and no tracking. Nothing is sent to us unless you buy Pro, turn on sync or turn on crash reports.',
   onDevice: 'On your devices',
@@ -17,7 +17,7 @@ export const privacy = {
     },
     androidWearables: {
       title: 'Widgets and watch',
-      text: 'Widgets get your next shifts, clock state and week totals. A watch gets your next shifts and clock state, never your pay. Google relays these and its punches when it is out of range.',
+      text: 'Widgets get your next shifts, clock state and week totals. A watch never gets your pay. Out of range, its shifts and punches go through Google’s servers.',
     },
     deviceBackup: {
       title: 'Your device’s own backup',

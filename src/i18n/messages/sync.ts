@@ -32,7 +32,8 @@ export const sync = {
   },
   accountFull: {
     title: 'The server’s copy is full',
-    message: 'It holds up to 200,000 records, so your latest changes stay on this device.',
+    message:
+      'It holds up to 200,000 records. Your latest changes are only on this device, so back them up to a file.',
   },
   dataReset: {
     title: 'Your synced data was reset',
@@ -47,7 +48,7 @@ export const sync = {
   turnOff: {
     title: 'Turn off sync?',
     message:
-      'Everything stays on this device. The server keeps its copy for your other devices, unless you erase it.',
+      'Everything stays on this device. The server keeps its copy for your other devices, unless you erase\u00A0it.',
     keep: 'Turn off',
     erase: 'Turn off and erase copy',
   },

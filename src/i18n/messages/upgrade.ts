@@ -8,6 +8,7 @@ export const upgrade = {
   buyForPrice: 'Buy Pro · {{price}}',
   loadingPrice: 'Getting the price…',
   buying: 'Buying Pro…',
+  checkAgain: 'Check again',
   restore: 'Restore purchase',
   restoring: 'Checking your purchase…',
   unlocked: 'Pro is unlocked. Thank you!',
@@ -35,7 +36,7 @@ export const upgrade = {
     },
     notPurchased: {
       title: 'Nothing to restore',
-      message: 'This store account hasn’t bought Pro. Sign in to the one that did.',
+      message: 'This store account hasn’t bought Pro. If another one did, sign in to it.',
     },
     timeout: {
       title: 'That’s taking too long',

@@ -73,7 +73,7 @@ export const wearables = {
   },
   guide: {
     title: 'Widgets and watch',
-    rowHint: 'Your shifts and the clock at a glance',
+    rowHint: 'Your shifts at a glance',
     widgets: 'Widgets',
     free: 'Free',
     pro: 'Pro',

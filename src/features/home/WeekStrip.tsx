@@ -12,7 +12,7 @@ import { IconTile } from '../../ui/IconTile';
 import { useLayout } from '../../ui/layout/useLayout';
 import { ShiftBadge } from '../../ui/ShiftBadge';
 import { Text } from '../../ui/Text';
-import { RADIUS, SPACING } from '../../ui/theme/metrics';
+import { RADIUS } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useFormatter } from '../../ui/useFormatter';
@@ -20,11 +20,9 @@ import { useFormatter } from '../../ui/useFormatter';
 /** A pane of a tablet in portrait is as narrow as a small phone. */
 const MIN_WIDE_PANE_WINDOW = 940;
 
-function DayBadge({ day }: { day: WeekDay }) {
+function DayBadge({ day, size }: { day: WeekDay; size: number }) {
   const styles = useStyles();
   const referenceData = useReferenceData();
-  const { width, isNarrow, isTablet } = useLayout();
-  const size = isNarrow || (isTablet && width < MIN_WIDE_PANE_WINDOW) ? 33 : 40;
   if (day.kind === 'off') {
     return (
       <View style={[styles.dayOff, { width: size, height: size }]}>
@@ -41,11 +39,12 @@ function DayBadge({ day }: { day: WeekDay }) {
   return <ShiftBadge identity={getShiftIdentity(day, referenceData)} kind={day.kind} size={size} />;
 }
 
-/** Each day opens in the calendar. Seven touch targets do not fit a narrow phone, which has one. */
+/** Each day opens in the calendar. Seven touch targets do not fit a narrow card, which has one. */
 export function WeekStrip({ days, today }: { days: readonly WeekDay[]; today: LocalDate }) {
   const styles = useStyles();
   const referenceData = useReferenceData();
-  const { isNarrow } = useLayout();
+  const { width, isNarrow, isTablet } = useLayout();
+  const isCompact = isNarrow || (isTablet && width < MIN_WIDE_PANE_WINDOW);
   const { formatDate } = useFormatter();
   const describeDay = (day: WeekDay) =>
     describeWeekDay(day, formatDate(day.date, 'weekdayShort'), referenceData);
@@ -58,11 +57,11 @@ export function WeekStrip({ days, today }: { days: readonly WeekDay[]; today: Lo
       >
         {formatDate(day.date, 'weekdayShort')}
       </Text>
-      <DayBadge day={day} />
+      <DayBadge day={day} size={isCompact ? 33 : 40} />
     </>
   );
 
-  if (isNarrow) {
+  if (isCompact) {
     return (
       <Touchable
         label={days.map(describeDay).join('. ')}
@@ -96,8 +95,8 @@ export function WeekStrip({ days, today }: { days: readonly WeekDay[]; today: Lo
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // A day's touch target is wider than its badge; the margin aligns the outer badges.
-  days: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -SPACING.xs },
+  // A day's touch target is wider than its badge; the margin makes it 44 points at a width of 360.
+  days: { flexDirection: 'row', justifyContent: 'space-between', marginHorizontal: -6 },
   day: { flex: 1, maxWidth: 48, alignItems: 'center', gap: 6, borderRadius: RADIUS.small },
   dayOff: {
     alignItems: 'center',

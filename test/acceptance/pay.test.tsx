@@ -80,10 +80,12 @@ test('acceptance 11: moving an end from 17:00 to 16:00 removes 60 paid minutes',
   });
   expect(screen.getByLabelText('Paid, 8:00')).toBeOnTheScreen();
 
-  await press(/^Tue, Jan 19, 09:00 – 17:00/);
+  await press(/^Tue, Jan 19, \$160.00, 09:00 – 17:00/);
   await enterTime('End time', '16:00');
   await press('Save');
 
   expect(screen.getByLabelText('Paid, 7:00')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Tue, Jan 19, 09:00 – 16:00/ })).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: /^Tue, Jan 19, \$140.00, 09:00 – 16:00/ }),
+  ).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   WORKPLACE_ID,
   parseInstant,
 } from '../builders/entities';
+import { buildSessionAt } from '../builders/pay';
 import { createTestContext } from '../support/createTestContext';
 import { layOutChart } from '../support/layOutChart';
 import { flushUpdates, launchApp, press, renderApp } from '../support/renderApp';
@@ -122,6 +123,22 @@ describe('Insights', () => {
     await act(() => selector.props.onResponderGrant({ nativeEvent: { locationX: 260 } }));
 
     expect(screen.getByText('Jan 11 – 17')).toBeOnTheScreen();
+  });
+
+  test('an earlier range with one week of work is not called the first week', async () => {
+    await renderApp({
+      path: '/insights',
+      deviceState: PRO,
+      entities: {
+        Workplace: [buildWorkplace()],
+        Session: [buildSessionAt('2026-10-28 09:00-17:00')],
+      },
+    });
+
+    await press('Earlier');
+
+    expect(screen.getByText('Hours per week')).toBeOnTheScreen();
+    expect(screen.queryByText('One week so far')).toBeNull();
   });
 
   test('without saved hours it says what to do', async () => {

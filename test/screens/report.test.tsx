@@ -84,7 +84,7 @@ test('with two workplaces, the lines stand under their names', async () => {
   });
 
   expect(screen.getByLabelText('Estimated gross before tax, $190.00').parent).toHaveTextContent(
-    /Corner CaféBase.*\$30.00Riverside HospitalBase.*\$160.00/,
+    /Corner CaféBase.*\$30.00.*Riverside HospitalBase.*\$160.00/,
   );
 });
 
@@ -124,8 +124,15 @@ test('a running session follows the clock and stays out of the totals', async ()
 
   await setNow(context, '2027-01-19 19:00');
 
-  expectLabel('Running now, Since 09:00, $200.00, 10:00 paid');
+  expectLabel('Running now, $200.00, Since 09:00, 10:00 paid');
   expectLabel('Worked, 0:00');
+});
+
+test('a range with only a running session does not ask the user to clock in', async () => {
+  await renderReport({ Session: [buildSession({ state: 'running', endAt: null })] });
+
+  expectLabel(/^Running now/);
+  expect(screen.queryByText('No sessions in these dates')).toBeNull();
 });
 
 test('the forecast is shown apart from the estimate', async () => {
@@ -139,7 +146,7 @@ test('paid leave has a line and a row', async () => {
   await renderReport({ Leave: [buildLeave()] });
 
   expectLabel('Paid leave, 8:00 × $20.00, $160.00');
-  expectLabel('Tue, Jan 19, Vacation, $160.00, 8:00 paid');
+  expectLabel('Tue, Jan 19, $160.00, Vacation, 8:00 paid');
 });
 
 test('a past shift without a session is flagged, and can be added as planned', async () => {
@@ -161,7 +168,7 @@ test('a saved session explains its rates and its overtime', async () => {
   expectLabel('20:00 – 22:00, 2:00, Base rate, $20.00/h');
   expectLabel('22:00 – 04:00, 6:00, Base + Night, $24.00/h');
   expectLabel(
-    '04:00 – 05:00, 1:00, Base + Night, Overtime × 1.5: past 8:00 in this workday, $34.00/h',
+    '04:00 – 05:00, 1:00, Base + Night, Overtime × 1.5: over 8:00 hours this workday, $34.00/h',
   );
 });
 
@@ -180,7 +187,7 @@ test('another time zone changes the times of a session, and no total', async () 
   context.time.setTimezone('America/New_York');
   await setNow(context, '2027-01-19 13:00');
 
-  expectLabel('Sun, Jan 17, 20:00 – 00:00 +1, $80.00, 4:00 paid');
+  expectLabel('Sun, Jan 17, $80.00, 20:00 – 00:00 +1, 4:00 paid');
   expectLabel('Worked, 4:00');
 });
 

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import type { Insights } from '../../domain/pay/insights';
+import { isDateInRange } from '../../domain/time/localDate';
 import { t } from '../../i18n/translate';
+import { useToday } from '../../state/useNow';
 import { EmptyState } from '../../ui/EmptyState';
 import { TwoPane } from '../../ui/layout/TwoPane';
 import { useLayout } from '../../ui/layout/useLayout';
@@ -30,6 +32,7 @@ function NoHoursState({ range }: Pick<Insights, 'range'>) {
 export function InsightsCharts({ insights }: { insights: Insights }) {
   const { weeks, pay, range, missingRateWorkplaceIds } = insights;
   const { isTablet, height } = useLayout();
+  const today = useToday();
   const getChartHeight = (chart: keyof typeof PHONE_HEIGHTS) =>
     isTablet ? Math.round(height * TABLET_HEIGHT_FRACTIONS[chart]) : PHONE_HEIGHTS[chart];
   const workedWeekCount = weeks.filter(({ paidMin }) => paidMin > 0).length;
@@ -38,7 +41,7 @@ export function InsightsCharts({ insights }: { insights: Insights }) {
   if (workedWeekCount === 0 && earnedPay.length === 0) return <NoHoursState range={range} />;
   return (
     <>
-      {workedWeekCount === 1 && (
+      {workedWeekCount === 1 && isDateInRange(today, range) && (
         <Notice
           tone="info"
           icon="chart-timeline-variant"

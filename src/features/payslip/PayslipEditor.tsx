@@ -67,7 +67,6 @@ export function PayslipEditor({ check, onDateChange }: PayslipEditorProps) {
         payslip && (
           <IconButton
             icon="trash-can-outline"
-            color="error"
             label={t('payslip.remove')}
             onPress={() => deletion.run(payslip.id)}
           />

@@ -22,7 +22,8 @@ interface CustomRangeCardProps {
 
 export function CustomRangeCard({ range, today, onChange }: CustomRangeCardProps) {
   const isTooLong = isReportRangeTooLong(range);
-  const labelGroup = useLayout().isNarrow ? 'shortShortcuts' : 'shortcuts';
+  const { isNarrow, isLargeText } = useLayout();
+  const labelGroup = isNarrow || isLargeText ? 'shortShortcuts' : 'shortcuts';
   const shortcuts = [
     { name: 'today', fromDate: today, toDate: today },
     { name: 'month', ...getMonthRange(today) },

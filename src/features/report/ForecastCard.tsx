@@ -7,7 +7,7 @@ import { ROW_STYLE, RowContent } from '../../ui/ListRow';
 import { RADIUS } from '../../ui/theme/metrics';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
-import { RowFigures } from './RowFigures';
+import { ForecastFigures } from './ForecastFigures';
 
 /** Outlined, as everything planned is, so that it is not taken for the estimate. */
 export function ForecastCard({ forecast }: { forecast: Forecast }) {
@@ -31,7 +31,7 @@ export function ForecastCard({ forecast }: { forecast: Forecast }) {
         leading={<IconTile icon="chart-timeline-variant" />}
         title={title}
         subtitle={message}
-        trailing={<RowFigures amounts={amounts} durationMin={totals.paidMin} />}
+        trailing={<ForecastFigures amounts={amounts} durationMin={totals.paidMin} />}
       />
     </View>
   );

@@ -12,6 +12,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import { useTheme } from '../../ui/theme/theme';
 import { useFormatter } from '../../ui/useFormatter';
 import { getPayColor } from '../payExplanation/payColors';
+import { MAX_LINE_SCALE } from '../payExplanation/PayLineRow';
 import { PayLines } from '../payExplanation/PayLines';
 import { ProportionBar } from './ProportionBar';
 
@@ -61,6 +62,7 @@ export function GrossBreakdown({ pay, hasWorkplaceNames }: GrossBreakdownProps) 
               variant="caption"
               weight="semibold"
               color="textSecondary"
+              maxScale={MAX_LINE_SCALE}
               style={styles.workplace}
             >
               {findById(workplaces, workplaceId)?.name}

@@ -49,7 +49,9 @@ export function ReportScreen() {
           <>
             {isTablet && <DailyHoursCard report={overview.report} />}
             <PendingWork overview={overview} selection={selection} />
-            {overview.report.sessionRows.length === 0 && <NoSessionsCard selection={selection} />}
+            {overview.report.sessionRows.length + overview.unsavedSessions.length === 0 && (
+              <NoSessionsCard selection={selection} />
+            )}
           </>
         )
       }

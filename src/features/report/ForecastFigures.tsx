@@ -3,14 +3,14 @@ import { formatHours } from '../../i18n/durations';
 import { useLayout } from '../../ui/layout/useLayout';
 import { Text } from '../../ui/Text';
 
-interface RowFiguresProps {
+interface ForecastFiguresProps {
   /** Formatted, one for each currency. Without any, the hours are the main figure. */
   amounts: string[];
   durationMin: number;
 }
 
-/** The pay and the hours at the end of a row. */
-export function RowFigures({ amounts, durationMin }: RowFiguresProps) {
+/** The pay and the hours at the end of the forecast card. */
+export function ForecastFigures({ amounts, durationMin }: ForecastFiguresProps) {
   const align = useLayout().isLargeText ? undefined : 'right';
   const hours = formatHours(durationMin);
   return (

@@ -1,10 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { InstantRange } from '../domain/time/instant';
-import { MINUTES_PER_HOUR } from '../domain/time/units';
 import { toLocalDate, toLocalTime } from '../domain/time/zonedTime';
-import { formatHours } from '../i18n/durations';
 import type { ShiftIdentity } from '../i18n/shiftIdentity';
-import { t } from '../i18n/translate';
 import { fitText } from './fitText';
 import { FITTED_LINE_HEIGHT, FittedText } from './FittedText';
 import { Icon, toIconName } from './Icon';
@@ -23,13 +20,14 @@ const DETAIL_FONT_SIZE = 11;
 const MIN_WORD_LENGTH = 3;
 const NEXT_DAY_MARK = '+1';
 
-type ShiftBlockProps = {
+interface ShiftBlockProps {
+  range: InstantRange;
   identity: Pick<ShiftIdentity, 'name' | 'colour' | 'icon'>;
   /** In points. The text shrinks, and then shortens, to fit it. */
   width: number;
   /** Allows one more line, for a start and an end that do not fit side by side. */
   canGrow?: boolean;
-} & ({ kind: 'planned'; range: InstantRange } | { kind: 'worked'; paidMin: number });
+}
 
 /** The whole name, then its first word. */
 export function listNameTexts(name: string): string[] {
@@ -37,26 +35,14 @@ export function listNameTexts(name: string): string[] {
   return firstWord.length >= MIN_WORD_LENGTH ? [name, firstWord] : [name];
 }
 
-/** From the longest form to the shortest: `7h 30`, `7:30`. */
-export function listDurationTexts(paidMin: number): string[] {
-  const hours = Math.floor(paidMin / MINUTES_PER_HOUR);
-  const minutes = paidMin % MINUTES_PER_HOUR;
-  const hoursText = t('templates.block.hours', { hours });
-  if (hours === 0) return [t('templates.block.minutes', { minutes })];
-  if (minutes === 0) return [hoursText];
-  return [`${hoursText} ${String(minutes).padStart(2, '0')}`, formatHours(paidMin)];
-}
-
 /**
- * A shift or a session in a calendar cell: planned is outlined and worked is filled. It is hidden
- * from screen readers, because the cell around it carries the label.
+ * A planned shift in a calendar cell. It is hidden from screen readers, because the cell around it
+ * carries the label.
  */
-export function ShiftBlock(props: ShiftBlockProps) {
-  const { identity, width, canGrow } = props;
-  const { colors, getShiftColor } = useTheme();
+export function ShiftBlock({ range, identity, width, canGrow }: ShiftBlockProps) {
+  const { getShiftColor } = useTheme();
   const { formatCompactTime, timezone } = useFormatter();
-  const shiftColor = getShiftColor(identity.colour);
-  const color = props.kind === 'worked' ? colors.onAccent : shiftColor;
+  const color = getShiftColor(identity.colour);
   const text = { width: width - HORIZONTAL_INSET, color };
 
   function listTimeLines({ startAt, endAt }: InstantRange): string[][] {
@@ -68,23 +54,13 @@ export function ShiftBlock(props: ShiftBlockProps) {
       : [[rangeText, startText]];
   }
 
-  const isOvernight =
-    props.kind === 'planned' &&
-    toLocalDate(props.range.endAt, timezone) > toLocalDate(props.range.startAt, timezone);
+  const isOvernight = toLocalDate(range.endAt, timezone) > toLocalDate(range.startAt, timezone);
   const names = listNameTexts(identity.name);
-  const detailLines =
-    props.kind === 'planned' ? listTimeLines(props.range) : [listDurationTexts(props.paidMin)];
+  const detailLines = listTimeLines(range);
   const height = SHIFT_BLOCK_HEIGHT + (detailLines.length - 1) * FITTED_LINE_HEIGHT;
 
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.block,
-        { width, height, borderColor: shiftColor },
-        props.kind === 'worked' && { backgroundColor: shiftColor },
-      ]}
-    >
+    <View aria-hidden style={[styles.block, { width, height, borderColor: color }]}>
       {fitText(names, text.width, NAME_FONT_SIZE) ? (
         <FittedText {...text} candidates={names} weight="semibold" maxFontSize={NAME_FONT_SIZE} />
       ) : (
@@ -94,7 +70,7 @@ export function ShiftBlock(props: ShiftBlockProps) {
         <FittedText key={index} {...text} candidates={candidates} maxFontSize={DETAIL_FONT_SIZE} />
       ))}
       {isOvernight && (
-        <View style={[styles.mark, { backgroundColor: shiftColor }]}>
+        <View style={[styles.mark, { backgroundColor: color }]}>
           <Text variant="micro" weight="bold" color="onAccent" maxScale={1} style={styles.markText}>
             {NEXT_DAY_MARK}
           </Text>

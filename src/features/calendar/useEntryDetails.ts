@@ -1,15 +1,26 @@
 import type { CalendarEntry } from '../../domain/calendar/calendarDay';
 import type { Leave } from '../../domain/records/leave';
 import type { Instant } from '../../domain/time/instant';
+import { MINUTES_PER_HOUR } from '../../domain/time/units';
 import { toLocalDate, toLocalTime } from '../../domain/time/zonedTime';
+import { formatHours } from '../../i18n/durations';
 import { getLeaveIdentity } from '../../i18n/leaveIdentity';
 import { t } from '../../i18n/translate';
-import { listDurationTexts } from '../../ui/ShiftBlock';
 import { useFormatter } from '../../ui/useFormatter';
 
 /** From the longest form to the shortest. */
 export function listLeaveNames(kind: Leave['kind']): string[] {
   return [getLeaveIdentity(kind).name, t(`calendar.cell.leaveMarks.${kind}`)];
+}
+
+/** From the longest form to the shortest: `7h 30`, `7:30`. */
+function listDurationTexts(paidMin: number): string[] {
+  const hours = Math.floor(paidMin / MINUTES_PER_HOUR);
+  const minutes = paidMin % MINUTES_PER_HOUR;
+  const hoursText = t('templates.block.hours', { hours });
+  if (hours === 0) return [t('templates.block.minutes', { minutes })];
+  if (minutes === 0) return [hoursText];
+  return [`${hoursText} ${String(minutes).padStart(2, '0')}`, formatHours(paidMin)];
 }
 
 /** Lines for a grid cell. Each is a list of forms, from the longest to the shortest. */

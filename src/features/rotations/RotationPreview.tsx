@@ -71,14 +71,7 @@ export function RotationPreview({ draft, templates, today, footnote }: RotationP
           {dayOfMonth === 1 ? formatDate(date, 'dayMonth') : dayOfMonth}
         </Text>
         <View style={styles.block}>
-          {shift && (
-            <ShiftBlock
-              kind="planned"
-              identity={getIdentity(shift)}
-              range={shift}
-              width={blockWidth}
-            />
-          )}
+          {shift && <ShiftBlock identity={getIdentity(shift)} range={shift} width={blockWidth} />}
         </View>
       </View>
     );

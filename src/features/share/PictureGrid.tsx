@@ -71,7 +71,6 @@ export function PictureGrid({ range, shifts }: PictureGridProps) {
         {shiftsByDate.get(date)?.map((shift) => (
           <ShiftBlock
             key={shift.id}
-            kind="planned"
             identity={shift.identity}
             range={shift}
             width={blockWidth}

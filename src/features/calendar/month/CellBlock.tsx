@@ -77,20 +77,7 @@ export function EntryBlock({ entry, size, width, canGrow }: EntryBlockProps) {
   const kind = getBlockKind(entry);
 
   if (size === 'regular' && kind === 'planned') {
-    return (
-      <ShiftBlock
-        identity={identity}
-        width={width}
-        kind="planned"
-        range={entry}
-        canGrow={canGrow}
-      />
-    );
-  }
-  if (size === 'regular' && entry.kind === 'worked' && entry.minutes) {
-    return (
-      <ShiftBlock identity={identity} width={width} kind="worked" paidMin={entry.minutes.paidMin} />
-    );
+    return <ShiftBlock identity={identity} width={width} range={entry} canGrow={canGrow} />;
   }
   return (
     <Block

@@ -14,13 +14,19 @@ import { getDay, pressLabel } from './calendarControls';
 import { openPath } from './openPath';
 
 describe('the Day sheet', () => {
-  test('a link opens the day, and a template adds its shift', async () => {
+  test('a link opens the day', async () => {
+    await openPath('/calendar?date=2027-03-10', { Template: [buildTemplate()] });
+    await flushUpdates();
+
+    expect(screen.getByLabelText(/^Wed(nesday)?, Mar(ch)? 10$/)).toBeOnTheScreen();
+  });
+
+  test('a template adds its shift to the open day', async () => {
     await openPath('/calendar?date=2027-03-10', { Template: [buildTemplate()] });
     await flushUpdates();
 
     await pressLabel('Day');
 
-    expect(screen.getByLabelText(/^Wed(nesday)?, Mar(ch)? 10$/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Planned, 07:00 – 15:00, Day/)).toBeOnTheScreen();
   });
 

@@ -34,15 +34,24 @@ async function listTextsRenderedByTick({ time }: TestContext) {
 }
 
 describe('Onboarding', () => {
-  test('"Turn on reminders" asks for permission, and a refusal still leads to Home', async () => {
+  async function refuseReminders() {
     const context = await createTestContext({ deviceState: { hasCompletedOnboarding: false } });
     context.notifications.permission = 'askable';
     context.notifications.promptOutcome = 'blocked';
     await launchApp(context);
-
     await press('Turn on reminders');
+    return context;
+  }
+
+  test('"Turn on reminders" asks for permission', async () => {
+    const context = await refuseReminders();
 
     expect(context.notifications.permission).toBe('blocked');
+  });
+
+  test('a refused permission still leads to Home', async () => {
+    await refuseReminders();
+
     expect(await screen.findByRole('button', { name: 'Clock In' })).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { t } from '../i18n/translate';
 import { useLayout } from './layout/useLayout';
 import { Text } from './Text';
@@ -11,8 +11,12 @@ export interface Figure {
   color?: ColorName;
 }
 
-/** Fixed shares keep the columns of stacked rows aligned. The third holds the longest text. */
-const THREE_COLUMN_WIDTHS = ['27%', '27%', '35%'] as const;
+/** Fixed shares keep the columns of stacked rows aligned. On a narrow phone the third needs more. */
+function getColumnWidth(index: number, columnCount: number, isNarrow: boolean): DimensionValue {
+  if (columnCount < 3) return '47%';
+  if (!isNarrow) return '29%';
+  return index === 2 ? '35%' : '27%';
+}
 
 /** Up to three labelled figures in columns, or at large text sizes in lines. Each reads "Paid, 7:30". */
 export function FigureRow({ figures }: { figures: Figure[] }) {
@@ -28,10 +32,7 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
           style={
             isLargeText
               ? styles.line
-              : [
-                  styles.column,
-                  { minWidth: figures.length < 3 ? '47%' : THREE_COLUMN_WIDTHS[index] },
-                ]
+              : [styles.column, { minWidth: getColumnWidth(index, figures.length, isNarrow) }]
           }
         >
           <Text variant="caption" color="textSecondary">

@@ -60,7 +60,7 @@ export const scenes: Scene[] = [
         }),
       ],
     },
-    steps: (page) => scrollToText(page, /^Gross pay/),
+    steps: (page) => scrollToText(page, /^Estimated gross/),
   },
   {
     name: 'report-sessions-and-leave',
@@ -120,7 +120,7 @@ export const scenes: Scene[] = [
     name: 'report-load-failed',
     path: '/report',
     async steps(page) {
-      await page.getByText(/^Gross pay/).waitFor();
+      await page.getByText(/^Estimated gross/).waitFor();
       await page.evaluate(() => Object.assign(globalThis.devTools.disk, { isCorrupt: true }));
       await press(page, 'Previous week');
     },

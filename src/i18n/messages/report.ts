@@ -19,7 +19,7 @@ export const report = {
     tooLong: 'A report covers up to {{count}} years. Choose dates that are closer together.',
   },
   calculating: 'Adding up your hours…',
-  grossCaption: 'Gross pay · estimate before tax',
+  grossCaption: 'Estimated gross · estimate before tax',
   grossLabel: 'Estimated gross before tax',
   noRate: {
     caption: 'Paid time',

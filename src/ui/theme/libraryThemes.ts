@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { MIN_TOUCH_SIZE } from './metrics';
 import type { Theme } from './theme';
 import { FONT_FAMILIES, getTextStyle } from './typography';
 
@@ -13,9 +14,14 @@ export function createPaperTheme({ isDark, colors }: Theme, isMotionReduced: boo
     animation: { scale: isMotionReduced ? 0 : 1 },
     fonts: {
       ...fonts,
-      // The date picker's days and its month.
+      // The date picker's days.
       bodySmall: { ...fonts.bodySmall, ...getTextStyle('body', 1, 'medium') },
-      titleSmall: { ...fonts.titleSmall, ...getTextStyle('heading', 1) },
+      // Its month, whose line height is the height of the button around it.
+      titleSmall: {
+        ...fonts.titleSmall,
+        ...getTextStyle('heading', 1),
+        lineHeight: MIN_TOUCH_SIZE,
+      },
     },
     colors: {
       ...base.colors,
